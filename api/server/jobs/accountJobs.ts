@@ -1,0 +1,3 @@
+import type { JobHandlers } from './types.ts';
+
+export const accountJobs = {} satisfies Partial<JobHandlers>;

@@ -1,0 +1,128 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Sql } from 'sql-template-tag';
+import { DatabaseConnectionError, isTransactionConflict, rethrowDatabaseError } from './databaseErrors.ts';
+import { createPool } from './pool.ts';
+
+/**
+ * Rows have camelCase keys. `numeric` and `bigint` arrive as numbers, `timestamptz` as an ISO string
+ * and `date` as YYYY-MM-DD. Every statement is prepared: pass lists as `= ANY(${array})`.
+ */
+export interface Queryable {
+  queryRows<Row>(statement: Sql): Promise<Row[]>;
+  queryOptionalRow<Row>(statement: Sql): Promise<Row | undefined>;
+  /** Throws when the statement returns no row. */
+  queryRow<Row>(statement: Sql): Promise<Row>;
+  /** Returns the affected row count. */
+  execute(statement: Sql): Promise<number>;
+}
+
+export interface Transaction extends Queryable {
+  /** Runs `callback` once the transaction has committed. Emit socket events here. */
+  afterCommit(callback: () => void): void;
+}
+
+export interface Database extends Queryable {
+  /** Retries on deadlock, so `operation` must have no effect outside `transaction`. */
+  runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const POOL_SIZE = 10;
+const STATEMENT_TIMEOUT_MS = 20_000;
+const MAX_TRANSACTION_ATTEMPTS = 4;
+const MAX_PREPARED_STATEMENTS = 2000;
+
+const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+const typeOverrides = new pg.TypeOverrides();
+typeOverrides.setTypeParser(builtins.INT8, Number);
+typeOverrides.setTypeParser(builtins.NUMERIC, Number);
+typeOverrides.setTypeParser(builtins.DATE, String);
+typeOverrides.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+
+const statementNames = new Map<string, string>();
+
+function getStatementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+function toCamelCase(columnName: string): string {
+  return columnName.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+  function runStatement({ text, values }: Sql): Promise<pg.QueryArrayResult> {
+    return client.query({ name: getStatementName(text), text, values, rowMode: 'array' }).catch(rethrowDatabaseError);
+  }
+
+  async function queryRows<Row>(statement: Sql): Promise<Row[]> {
+    const result = await runStatement(statement);
+    const keys = result.fields.map((field) => toCamelCase(field.name));
+    return result.rows.map((values) => {
+      const row: Record<string, unknown> = {};
+      keys.forEach((key, index) => (row[key] = values[index]));
+      return row as Row;
+    });
+  }
+
+  return {
+    queryRows,
+    queryOptionalRow: async <Row>(statement: Sql) => (await queryRows<Row>(statement))[0],
+    async queryRow<Row>(statement: Sql) {
+      const [row] = await queryRows<Row>(statement);
+      if (row === undefined) throw new Error(`Statement returned no row: ${statement.text}`);
+      return row;
+    },
+    execute: async (statement) => (await runStatement(statement)).rowCount ?? 0,
+  };
+}
+
+async function attemptTransaction<Result>(
+  pool: pg.Pool,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(rethrowDatabaseError);
+  const commitCallbacks: (() => void)[] = [];
+  let result: Result;
+  try {
+    await client.query('BEGIN').catch(rethrowDatabaseError);
+    result = await operation({ ...createQueryable(client), afterCommit: (callback) => commitCallbacks.push(callback) });
+    await client.query('COMMIT').catch(rethrowDatabaseError);
+  } catch (error) {
+    // release(error) destroys the connection instead of returning it to the pool.
+    if (error instanceof DatabaseConnectionError) client.release(error);
+    else await client.query('ROLLBACK').then(() => client.release(), client.release);
+    throw error;
+  }
+  client.release();
+  for (const callback of commitCallbacks) callback();
+  return result;
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = createPool(databaseUrl, logger, {
+    max: POOL_SIZE,
+    idleTimeoutMillis: 60_000,
+    types: typeOverrides,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: STATEMENT_TIMEOUT_MS + 1000,
+    options: '-c jit=off -c timezone=UTC',
+  });
+  return {
+    ...createQueryable(pool),
+    async runTransaction(operation) {
+      for (let attemptCount = 1; ; attemptCount++) {
+        try {
+          return await attemptTransaction(pool, operation);
+        } catch (error) {
+          if (attemptCount === MAX_TRANSACTION_ATTEMPTS || !isTransactionConflict(error)) throw error;
+        }
+      }
+    },
+    close: () => pool.end(),
+  };
+}

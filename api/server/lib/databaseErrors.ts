@@ -1,0 +1,32 @@
+import pg from 'pg';
+
+/** A driver or network failure, as opposed to an error that PostgreSQL reported. */
+export class DatabaseConnectionError extends Error {}
+
+/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
+const UNAVAILABLE_STATE_PATTERN = /^(08|53|57)/;
+
+function getSqlState(error: unknown): string {
+  return (error instanceof pg.DatabaseError && error.code) || '';
+}
+
+export function rethrowDatabaseError(error: Error): never {
+  throw error instanceof pg.DatabaseError ? error : new DatabaseConnectionError(error.message, { cause: error });
+}
+
+/** True for a deadlock or a serialization failure. */
+export function isTransactionConflict(error: unknown): boolean {
+  return ['40P01', '40001'].includes(getSqlState(error));
+}
+
+export function isDatabaseUnavailable(error: unknown): boolean {
+  return (
+    error instanceof DatabaseConnectionError ||
+    isTransactionConflict(error) ||
+    UNAVAILABLE_STATE_PATTERN.test(getSqlState(error))
+  );
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return getSqlState(error) === '23505' && (error as pg.DatabaseError).constraint === constraintName;
+}

@@ -1,0 +1,20 @@
+import { MAX_PHOTO_BYTES } from '@shotline/core/media/photos';
+import type { RequestHandler } from 'express';
+import multer from 'multer';
+import { ApiError } from '../lib/apiError.ts';
+
+const parseMultipart = multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 256 } }).single(
+  'file',
+);
+
+/** Reads the multipart field `file` into `request.file`. Every parser failure is a 4xx, which clients do not retry. */
+export const readPhotoUpload: RequestHandler = (request, response, next) => {
+  void parseMultipart(request, response, (error: unknown) => {
+    if (!error) return next();
+    next(
+      error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE'
+        ? new ApiError(413, 'photo_too_large', `file exceeds ${MAX_PHOTO_BYTES} bytes`)
+        : new ApiError(400, 'malformed_request', 'The multipart body is malformed'),
+    );
+  });
+};

@@ -1,0 +1,34 @@
+import type { Photo } from '@shotline/core/media/photos';
+import sql from 'sql-template-tag';
+import type { Queryable } from '../lib/database.ts';
+
+export interface MediaRow extends Photo {
+  ownerId: string | null;
+}
+
+export function findMedia(database: Queryable, storageKey: string): Promise<MediaRow | undefined> {
+  return database.queryOptionalRow(
+    sql`SELECT storage_key, width, height, owner_id FROM media WHERE storage_key = ${storageKey}`,
+  );
+}
+
+/** Returns false when `storageKey` exists. */
+export async function insertMedia(database: Queryable, media: MediaRow): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    INSERT INTO media (storage_key, owner_id, width, height)
+    VALUES (${media.storageKey}, ${media.ownerId}, ${media.width}, ${media.height})
+    ON CONFLICT DO NOTHING`);
+  return rowCount === 1;
+}
+
+/** Deletes media rows that have had no reference for `retentionDays`. Returns their keys. */
+export async function deleteUnreferencedMedia(database: Queryable, retentionDays: number): Promise<string[]> {
+  const rows = await database.queryRows<{ storageKey: string }>(sql`
+    DELETE FROM media WHERE storage_key IN (
+      SELECT storage_key FROM media
+      WHERE released_at < now() - make_interval(days => ${retentionDays})
+        AND NOT EXISTS (SELECT FROM photos WHERE photos.storage_key = media.storage_key)
+      FOR UPDATE SKIP LOCKED)
+    RETURNING storage_key`);
+  return rows.map((row) => row.storageKey);
+}

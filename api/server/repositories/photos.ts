@@ -1,0 +1,77 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import type { Queryable } from '../lib/database.ts';
+
+export type PhotoParentType =
+  | 'avatar'
+  | 'dive'
+  | 'dive_conflict'
+  | 'post'
+  | 'listing'
+  | 'conversation'
+  | 'message'
+  | 'site'
+  | 'site_revision'
+  | 'site_suggestion'
+  | 'species'
+  | 'pro_request';
+
+export interface PhotoParent {
+  type: PhotoParentType;
+  id: string;
+}
+
+const PHOTO_JSON_FIELDS = sql`'storageKey', media.storage_key, 'width', media.width, 'height', media.height`;
+
+function buildPhotoSource(parentType: PhotoParentType, parentId: Sql): Sql {
+  return sql`FROM photos JOIN media USING (storage_key)
+    WHERE photos.parent_id = ${parentId} AND photos.parent_type = '${raw(parentType)}'`;
+}
+
+/**
+ * A subquery that yields the parent's `Photo[]`. `extraFields` (json_build_object arguments) and
+ * `condition` may refer to the `photos` and `media` rows.
+ */
+export function buildPhotosSubquery(
+  parentType: PhotoParentType,
+  parentId: Sql,
+  { extraFields, condition = sql`TRUE` }: { extraFields?: Sql; condition?: Sql } = {},
+): Sql {
+  const fields = extraFields ? sql`${PHOTO_JSON_FIELDS}, ${extraFields}` : PHOTO_JSON_FIELDS;
+  return sql`(SELECT coalesce(json_agg(json_build_object(${fields}) ORDER BY photos.position), '[]')
+    ${buildPhotoSource(parentType, parentId)} AND ${condition})`;
+}
+
+/** A subquery that yields the parent's first `Photo`, or NULL. */
+export function buildCoverSubquery(parentType: PhotoParentType, parentId: Sql): Sql {
+  return sql`(SELECT json_build_object(${PHOTO_JSON_FIELDS}) ${buildPhotoSource(parentType, parentId)} ORDER BY photos.position LIMIT 1)`;
+}
+
+/** The distinct keys, in order, that are uploads of `userId` or already on `parent`. */
+export async function filterAttachableKeys(
+  database: Queryable,
+  userId: string,
+  parent: PhotoParent,
+  storageKeys: string[],
+): Promise<string[]> {
+  if (storageKeys.length === 0) return [];
+  const rows = await database.queryRows<{ storageKey: string }>(sql`
+    SELECT storage_key FROM media
+    WHERE storage_key = ANY(${storageKeys}::uuid[]) AND (owner_id = ${userId} OR EXISTS (
+      SELECT FROM photos
+      WHERE parent_id = ${parent.id} AND parent_type = ${parent.type} AND photos.storage_key = media.storage_key))
+    ORDER BY array_position(${storageKeys}::uuid[], storage_key)
+    FOR KEY SHARE`);
+  return rows.map((row) => row.storageKey);
+}
+
+/** Sets the parent's photos to the distinct, existing `storageKeys` without an ownership check. */
+export async function replacePhotos(database: Queryable, parent: PhotoParent, storageKeys: string[]): Promise<void> {
+  await database.execute(sql`
+    WITH removed AS (
+      DELETE FROM photos
+      WHERE parent_id = ${parent.id} AND parent_type = ${parent.type} AND storage_key <> ALL(${storageKeys}::uuid[]))
+    INSERT INTO photos (parent_type, parent_id, storage_key, position)
+    SELECT ${parent.type}, ${parent.id}, storage_key, position
+    FROM unnest(${storageKeys}::uuid[]) WITH ORDINALITY AS keys (storage_key, position)
+    ON CONFLICT (parent_id, parent_type, storage_key) DO UPDATE SET position = excluded.position`);
+}

@@ -1,0 +1,45 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { MemberRole } from '@shotline/core/members/types';
+import sql from 'sql-template-tag';
+import type { Queryable } from '../lib/database.ts';
+
+export interface SessionRow {
+  sessionId: string;
+  /** Null when the account was deleted. */
+  userId: string | null;
+  role: MemberRole;
+  isSuspended: boolean;
+}
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+/** Returns the new session's bearer token. Only its hash is stored. */
+export async function createSession(database: Queryable, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await database.execute(sql`INSERT INTO sessions (token_hash, user_id) VALUES (${hashToken(token)}, ${userId})`);
+  return token;
+}
+
+export function findSession(database: Queryable, token: string): Promise<SessionRow | undefined> {
+  return database.queryOptionalRow(sql`
+    SELECT sessions.id AS session_id, sessions.user_id, users.role, users.suspended_at IS NOT NULL AS is_suspended
+    FROM sessions LEFT JOIN users ON users.id = sessions.user_id
+    WHERE sessions.token_hash = ${hashToken(token)}`);
+}
+
+export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {
+  await database.execute(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+}
+
+/** Returns the ids of the deleted sessions. */
+export async function deleteUserSessions(
+  database: Queryable,
+  userId: string,
+  exceptSessionId?: string,
+): Promise<string[]> {
+  const rows = await database.queryRows<{ id: string }>(sql`
+    DELETE FROM sessions WHERE user_id = ${userId} AND id IS DISTINCT FROM ${exceptSessionId}::uuid RETURNING id`);
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,4 @@
+import type { Router } from 'express';
+import type { ServerContext } from '../lib/context.ts';
+
+export const registerReviewRoutes: (router: Router, context: ServerContext) => void = () => undefined;
