@@ -1,0 +1,23 @@
+import '../global.css';
+import '@/locales/i18n';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { RootProvider, type RootProps } from '@/providers/RootProvider';
+
+const routeContext = require.context('../app');
+
+function Root(props: RootProps): ReactNode {
+  return (
+    <RootProvider {...props}>
+      <ExpoRoot context={routeContext} />
+    </RootProvider>
+  );
+}
+
+/** Called once by an entry point, with that platform's adapters. */
+export function registerApp(props: RootProps): void {
+  void SplashScreen.preventAutoHideAsync();
+  registerRootComponent(() => <Root {...props} />);
+}

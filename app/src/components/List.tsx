@@ -1,0 +1,45 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { showErrorToast } from '@/stores/feedbackStore';
+import { SCREEN_PADDING } from '@/theme/tokens';
+import { FAB_CLEARANCE } from './Fab';
+
+export interface ListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'onRefresh' | 'refreshing' | 'contentContainerStyle'
+> {
+  /** Enables pull to refresh. */
+  onRefresh?(): Promise<unknown>;
+  /** Padding around the content; 0 for full-width rows. */
+  padding?: number;
+}
+
+function RowSeparator(): ReactNode {
+  return <View className="h-3" />;
+}
+
+/** A virtualized list with the screen's padding, row spacing and room for a Fab. */
+export function List<Item>({ onRefresh, padding = SCREEN_PADDING, ...props }: ListProps<Item>): ReactNode {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshList(): void {
+    setIsRefreshing(true);
+    void onRefresh?.()
+      .catch(showErrorToast)
+      .finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <FlashList
+      contentContainerStyle={{ padding, paddingBottom: FAB_CLEARANCE }}
+      ItemSeparatorComponent={RowSeparator}
+      keyboardShouldPersistTaps="handled"
+      // With it enabled, rows inserted at the top stay hidden above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onRefresh={onRefresh && refreshList}
+      refreshing={isRefreshing}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+interface QueryViewProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  children(data: Data): ReactNode;
+}
+
+/** Renders the query's data, cached data included; otherwise its error or a skeleton. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  return <Skeleton className="p-4" />;
+}

@@ -1,0 +1,49 @@
+import { useContext, useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { cn } from '@/lib/classNames';
+import { Text } from '../Text';
+import { FormStateContext } from './formState';
+
+export interface FieldProps {
+  label: string;
+  /** Shown under the input while there is no error. */
+  hint?: string;
+  /** In a FieldRow, pass "flex-1". */
+  className?: string;
+}
+
+/** The label above an input, and its error or hint under it. Also works outside a Form. */
+export function Field({
+  label,
+  hint,
+  errorText,
+  className,
+  children,
+}: PropsWithChildren<FieldProps & { errorText?: string }>): ReactNode {
+  const invalidFieldViews = useContext(FormStateContext)?.invalidFieldViews;
+  const viewRef = useRef<View>(null);
+
+  useLayoutEffect(() => {
+    const view = viewRef.current;
+    if (!errorText || !view) return;
+    invalidFieldViews?.add(view);
+    return () => void invalidFieldViews?.delete(view);
+  }, [errorText, invalidFieldViews]);
+
+  return (
+    <View ref={viewRef} collapsable={false} className={cn('gap-1', className)}>
+      <Text variant="caption">{label}</Text>
+      {children}
+      {errorText ? (
+        <Text role="alert" variant="caption" color="error">
+          {errorText}
+        </Text>
+      ) : null}
+      {hint && !errorText ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  );
+}
+
+export function FieldRow({ children }: PropsWithChildren): ReactNode {
+  return <View className="flex-row gap-2.5">{children}</View>;
+}

@@ -1,0 +1,3 @@
+import type { SyncModule } from '../types';
+
+export const listingSyncModule: SyncModule = { handlers: {} };
