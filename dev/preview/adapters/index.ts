@@ -1,0 +1,25 @@
+import type { Adapters } from '@/adapters/types';
+import { DateTimeInput } from './DateTimeInput';
+import { photoFileStore } from './photoFileStore';
+import { photoPicker } from './photoPicker';
+import { createRecordStore } from './recordStore';
+import { shareProvider } from './shareProvider';
+
+const TOKEN_KEY = 'session-token';
+
+export const browserAdapters: Adapters = {
+  tokenStore: {
+    readToken: async () => localStorage.getItem(TOKEN_KEY),
+    writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  contactsProvider: {
+    pickContactName: async () => window.prompt('On a phone this opens your contacts. Contact name:', 'Marta Vella'),
+  },
+  crashReporter: { reportError: (error) => console.error(error) },
+  recordStore: createRecordStore(),
+  photoPicker,
+  photoFileStore,
+  shareProvider,
+  DateTimeInput,
+};

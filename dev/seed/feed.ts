@@ -1,0 +1,3 @@
+import type { SeedContext } from './context.ts';
+
+export const seedFeed: (context: SeedContext) => Promise<void> = async () => undefined;

@@ -1,0 +1,68 @@
+import type { Queryable } from '@shotline/api/lib/database';
+import { hash } from 'bcryptjs';
+import { insertMember, type MemberClient, type MemberOptions } from '../server/apiClient.ts';
+
+const SAMPLE_PASSWORD = 'shotline-sample';
+
+const SAMPLE_PROFILES = {
+  diver: { displayName: 'Maya Ellis', countryCode: 'MT', certLevel: 'Rescue Diver', priorDiveCount: 196 },
+  pro: {
+    displayName: 'Ana Ribeiro',
+    countryCode: 'EG',
+    certLevel: 'Instructor',
+    proRole: 'instructor',
+    reviewsEnabled: true,
+    priorDiveCount: 1500,
+  },
+  owner: {
+    displayName: 'Luca Borg',
+    countryCode: 'MT',
+    certLevel: 'Divemaster',
+    agency: 'SSI',
+    proRole: 'divemaster',
+    priorDiveCount: 840,
+  },
+  moderator: { displayName: 'Noor Haddad', countryCode: 'JO', certLevel: 'Advanced Open Water', role: 'moderator' },
+  kenji: {
+    displayName: 'Kenji Mori',
+    countryCode: 'MT',
+    certLevel: 'Advanced Open Water',
+    agency: 'NAUI',
+    priorDiveCount: 380,
+  },
+  chloe: {
+    displayName: 'Chloé Lefèvre',
+    countryCode: 'FR',
+    certLevel: 'Three Star',
+    agency: 'CMAS',
+    priorDiveCount: 122,
+  },
+  wayan: { displayName: 'Wayan Suardika', countryCode: 'ID', certLevel: 'Divemaster', priorDiveCount: 610 },
+  tom: {
+    displayName: 'Tom Featherstonehaugh-Whitaker',
+    countryCode: 'GB',
+    certLevel: 'Sports Diver',
+    agency: 'BSAC',
+    priorDiveCount: 34,
+  },
+} satisfies Record<string, MemberOptions>;
+
+export type SampleMemberName = keyof typeof SAMPLE_PROFILES;
+export type SampleMembers = Record<SampleMemberName, MemberClient>;
+
+function getSampleEmail(memberName: string): string {
+  return `${memberName}@shotline.test`;
+}
+
+export function describeTestLogins(): string {
+  return `Test logins (password ${SAMPLE_PASSWORD}): ${['diver', 'pro', 'owner', 'moderator'].map(getSampleEmail).join(', ')}`;
+}
+
+export async function insertSampleMembers(database: Queryable, baseUrl: string): Promise<SampleMembers> {
+  const passwordHash = await hash(SAMPLE_PASSWORD, 10);
+  const entries = Object.entries(SAMPLE_PROFILES).map(async ([memberName, profile]) => [
+    memberName,
+    await insertMember(database, baseUrl, { ...profile, passwordHash, email: getSampleEmail(memberName) }),
+  ]);
+  return Object.fromEntries(await Promise.all(entries)) as SampleMembers;
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumOptions } from '@shotline/dev/testing/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { launchOptions: getChromiumOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+});
