@@ -7,7 +7,7 @@ CREATE TABLE users (
   password_hash text NOT NULL,
   -- Empty until Profile setup is saved.
   display_name text NOT NULL DEFAULT '',
-  search_name text GENERATED ALWAYS AS (normalize_text(display_name)) STORED,
+  search_name text COLLATE "C" GENERATED ALWAYS AS (normalize_text(display_name)) STORED,
   avatar_key uuid,
   country_code text CHECK (country_code ~ '^[A-Z]{2}$'),
   cert_level text,
@@ -23,7 +23,9 @@ CREATE TABLE users (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE UNIQUE INDEX users_confirmed_phone_key ON users (phone) WHERE phone_confirmed_at IS NOT NULL;
+CREATE INDEX users_phone_idx ON users (phone) WHERE phone IS NOT NULL;
 CREATE INDEX users_search_name_idx ON users USING gin (search_name gin_trgm_ops);
+CREATE INDEX users_name_order_idx ON users (search_name, id);
 
 -- A null user_id marks a session of a deleted account, which answers 401 account_deleted.
 CREATE TABLE sessions (
@@ -34,6 +36,16 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_user_idx ON sessions (user_id);
 
+-- The member's one live code.
+CREATE TABLE one_time_codes (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  purpose text NOT NULL CHECK (purpose IN ('sign_in', 'confirm_phone')),
+  channel text NOT NULL CHECK (channel IN ('email', 'sms')),
+  code_hash text NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz(3) NOT NULL
+);
+
 CREATE TABLE follows (
   follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   followee_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -41,6 +53,7 @@ CREATE TABLE follows (
   PRIMARY KEY (follower_id, followee_id),
   CHECK (follower_id <> followee_id)
 );
+CREATE INDEX follows_follower_idx ON follows (follower_id, created_at DESC, followee_id DESC);
 CREATE INDEX follows_followee_idx ON follows (followee_id, created_at DESC, follower_id DESC);
 
 CREATE TABLE blocks (

@@ -2,6 +2,10 @@ import type { Account } from '@shotline/core/members/types';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../lib/database.ts';
 
+/** The `MemberSummary` columns of the row named `users`. */
+export const MEMBER_SUMMARY_COLUMNS = sql`
+  users.id, users.display_name, users.avatar_key, users.is_pro, users.country_code, users.cert_level, users.agency`;
+
 /** A `Member` JSON value for the users row named `alias`. */
 export function buildMemberJson(alias: string): Sql {
   return raw(
@@ -16,9 +20,8 @@ export function buildMemberSubquery(userId: Sql): Sql {
 
 export function getAccount(database: Queryable, userId: string): Promise<Account> {
   return database.queryRow(sql`
-    SELECT id, email, phone, phone_confirmed_at IS NOT NULL AS is_phone_confirmed, display_name, avatar_key,
-      country_code, cert_level, agency, prior_dive_count, role, is_pro, pro_role, reviews_enabled,
-      rating_avg, rating_count, created_at
+    SELECT ${MEMBER_SUMMARY_COLUMNS}, email, phone, phone_confirmed_at IS NOT NULL AS is_phone_confirmed,
+      prior_dive_count, role, pro_role, reviews_enabled, rating_avg, rating_count, created_at
     FROM users WHERE id = ${userId}`);
 }
 

@@ -1,11 +1,20 @@
+import { accountUpdateSchema } from '@shotline/core/members/schemas';
 import type { Router } from 'express';
 import type { ServerContext } from '../lib/context.ts';
+import { parseBody } from '../lib/input.ts';
 import { getAccount } from '../repositories/members.ts';
 import { deleteSession } from '../repositories/sessions.ts';
+import { saveProfile } from '../services/accounts/profile.ts';
 
-export function registerAccountRoutes(router: Router, { database, realtime }: ServerContext): void {
+export function registerAccountRoutes(router: Router, context: ServerContext): void {
+  const { database, realtime } = context;
+
   router.get('/me', async (request, response) => {
     response.json(await getAccount(database, request.viewer.id));
+  });
+
+  router.patch('/me', async (request, response) => {
+    response.json(await saveProfile(context, request.viewer.id, parseBody(accountUpdateSchema, request.body)));
   });
 
   router.post('/auth/logout', async (request, response) => {

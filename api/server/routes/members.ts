@@ -1,4 +1,54 @@
-import type { Router } from 'express';
+import { pageQuerySchema } from '@shotline/core/common/paging';
+import { memberSearchQuerySchema } from '@shotline/core/members/schemas';
+import { FOLLOW_LIST_NAMES } from '@shotline/core/members/types';
+import type { RequestHandler, Router } from 'express';
+import { createNotFoundError } from '../lib/apiError.ts';
 import type { ServerContext } from '../lib/context.ts';
+import { parseIdParameter, parseQuery } from '../lib/input.ts';
+import { searchMembers } from '../repositories/accounts/memberSearch.ts';
+import { findProfile } from '../repositories/accounts/profiles.ts';
+import { listBlockedMembers, listFollows } from '../repositories/accounts/relationships.ts';
+import { blockMember, followMember, unblockMember, unfollowMember } from '../services/accounts/relationships.ts';
 
-export const registerMemberRoutes: (router: Router, context: ServerContext) => void = () => undefined;
+type RelationshipChange = (context: ServerContext, viewerId: string, userId: string) => Promise<void>;
+
+const removeFollower: RelationshipChange = (context, viewerId, userId) => unfollowMember(context, userId, viewerId);
+
+export function registerMemberRoutes(router: Router, context: ServerContext): void {
+  const { database } = context;
+
+  function createRelationshipHandler(changeRelationship: RelationshipChange): RequestHandler {
+    return async (request, response) => {
+      await changeRelationship(context, request.viewer.id, parseIdParameter(request, 'userId'));
+      response.status(204).end();
+    };
+  }
+
+  router.get('/users', async (request, response) => {
+    response.json(await searchMembers(database, request.viewer.id, parseQuery(memberSearchQuerySchema, request.query)));
+  });
+
+  router.get('/users/:id', async (request, response) => {
+    const userId = parseIdParameter(request);
+    const profile = await findProfile(database, request.viewer.id, userId);
+    if (!profile) throw createNotFoundError('user', userId);
+    response.json(profile);
+  });
+
+  for (const listName of FOLLOW_LIST_NAMES) {
+    router.get(`/users/:id/${listName}`, async (request, response) => {
+      const pageQuery = parseQuery(pageQuerySchema, request.query);
+      response.json(await listFollows(database, request.viewer.id, parseIdParameter(request), listName, pageQuery));
+    });
+  }
+
+  router.put('/follows/:userId', createRelationshipHandler(followMember));
+  router.delete('/follows/:userId', createRelationshipHandler(unfollowMember));
+  router.delete('/followers/:userId', createRelationshipHandler(removeFollower));
+  router.put('/blocks/:userId', createRelationshipHandler(blockMember));
+  router.delete('/blocks/:userId', createRelationshipHandler(unblockMember));
+
+  router.get('/blocks', async (request, response) => {
+    response.json(await listBlockedMembers(database, request.viewer.id, parseQuery(pageQuerySchema, request.query)));
+  });
+}

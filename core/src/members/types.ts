@@ -3,6 +3,9 @@ export type MemberRole = 'member' | 'moderator';
 export const PRO_ROLES = ['instructor', 'divemaster', 'other'] as const;
 export type ProRole = (typeof PRO_ROLES)[number];
 
+export const FOLLOW_LIST_NAMES = ['followers', 'following'] as const;
+export type FollowListName = (typeof FOLLOW_LIST_NAMES)[number];
+
 /** A member inside another resource. */
 export interface Member {
   id: string;
@@ -16,6 +19,29 @@ export interface MemberSummary extends Member {
   countryCode: string | null;
   certLevel: string | null;
   agency: string | null;
+}
+
+/** A member's profile as the caller may see it. */
+export interface MemberProfile extends MemberSummary {
+  proRole: ProRole | null;
+  reviewsEnabled: boolean;
+  /** Null, with a `ratingCount` of 0, for other callers while reviews are off. */
+  ratingAvg: number | null;
+  ratingCount: number;
+  priorDiveCount: number;
+  /** Dives that the caller and this member made together. */
+  sharedDiveCount: number;
+  followerCount: number;
+  followingCount: number;
+  /** True when the caller follows this member. */
+  isFollowing: boolean;
+  /** True when this member follows the caller. */
+  isFollower: boolean;
+  /** True when the caller has blocked this member. */
+  isBlocked: boolean;
+  /** False for the caller's own profile and across a block in either direction. */
+  canContact: boolean;
+  createdAt: string;
 }
 
 /** The signed-in member. `displayName` is empty until Profile setup is saved. */

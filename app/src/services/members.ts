@@ -1,0 +1,38 @@
+import type { Page } from '@shotline/core/common/paging';
+import type { FollowListName, MemberProfile, MemberSummary } from '@shotline/core/members/types';
+import type { HttpClient } from './httpClient';
+
+type MemberPage = Page<MemberSummary>;
+
+export function searchMembers(http: HttpClient, q: string, cursor: string | null): Promise<MemberPage> {
+  return http.get('/users', { q, cursor });
+}
+
+export function fetchMemberProfile(http: HttpClient, userId: string): Promise<MemberProfile> {
+  return http.get(`/users/${userId}`);
+}
+
+export function fetchFollowList(
+  http: HttpClient,
+  userId: string,
+  listName: FollowListName,
+  cursor: string | null,
+): Promise<MemberPage> {
+  return http.get(`/users/${userId}/${listName}`, { cursor });
+}
+
+export function fetchBlockedMembers(http: HttpClient, cursor: string | null): Promise<MemberPage> {
+  return http.get('/blocks', { cursor });
+}
+
+export function setFollowing(http: HttpClient, userId: string, isFollowing: boolean): Promise<void> {
+  return http[isFollowing ? 'put' : 'delete'](`/follows/${userId}`);
+}
+
+export function setBlocked(http: HttpClient, userId: string, isBlocked: boolean): Promise<void> {
+  return http[isBlocked ? 'put' : 'delete'](`/blocks/${userId}`);
+}
+
+export function removeFollower(http: HttpClient, userId: string): Promise<void> {
+  return http.delete(`/followers/${userId}`);
+}
