@@ -2,7 +2,9 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations as runJobMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import type { Logger } from 'pino';
+import { createDatabase } from './lib/database.ts';
 import { createPool } from './lib/pool.ts';
+import { seedSpecies } from './services/species.ts';
 
 // Resolves to api/db/migrations from both api/server and the bundle in api/dist.
 const MIGRATION_DIRECTORY = fileURLToPath(new URL('../db/migrations', import.meta.url));
@@ -24,6 +26,8 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       logger: { info: logDebug, warn: logDebug, error: logDebug },
     });
     await runJobMigrations({ pgPool: pool });
+    const database = createDatabase(databaseUrl, logger);
+    await seedSpecies(database).finally(() => database.close());
   } finally {
     // Closing the connection releases the advisory lock.
     client.release();

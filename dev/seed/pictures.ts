@@ -8,9 +8,17 @@ const WATER_PALETTES = [
 ] as const;
 const CORAL_COLORS = ['#ff8a65', '#f06292', '#ffd166', '#b388ff', '#4dd0a1'];
 
+/** game-icons.net has no whole shark. */
+const SHARK_ICON = {
+  body: `<path fill="currentColor" fill-rule="evenodd" d="M-40 268q70-52 200-60q22-56 74-84q-12 48 4 86q70 8 138 28l24-24
+    l2 30q22 6 40 6q40-66 106-98q-34 56-56 116q8 36 30 66q-50-18-80-56q-24 0-44 6l4 28l-32-22q-30 8-58 12l12 32l-48-26
+    q-50 8-96 8q14 46 52 80q-76-20-112-82q-56-4-92-14l22-12l-48 4q-30-10-42-24zM24 254a7 7 0 1 0 .1 0zM92 250q8 22 0 44h4
+    q10-22 0-44zM106 248q8 23 0 46h4q10-23 0-46zM120 246q8 24 0 48h4q10-24 0-48z"/>`,
+};
+
 /** Draws a game-icons.net icon (CC BY 3.0) with its top left corner at (x, y). */
 function drawIcon(iconName: string, x: number, y: number, size: number, color: string, opacity = 1): string {
-  const icon = icons.icons[iconName];
+  const icon = iconName === 'shark' ? SHARK_ICON : icons.icons[iconName];
   if (!icon) throw new Error(`iconName "${iconName}" is not in @iconify-json/game-icons`);
   return `<g color="${color}" opacity="${opacity}" transform="translate(${x} ${y}) scale(${size / 512})">${icon.body}</g>`;
 }

@@ -1,10 +1,15 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): Promise<unknown>;
+}
+
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  query: QueryState<Data>;
   children(data: Data): ReactNode;
 }
 

@@ -19,7 +19,7 @@ export function Field({
   errorText,
   className,
   children,
-}: PropsWithChildren<FieldProps & { errorText?: string }>): ReactNode {
+}: PropsWithChildren<Partial<FieldProps> & { errorText?: string }>): ReactNode {
   const invalidFieldViews = useContext(FormStateContext)?.invalidFieldViews;
   const viewRef = useRef<View>(null);
 
@@ -32,7 +32,7 @@ export function Field({
 
   return (
     <View ref={viewRef} collapsable={false} className={cn('gap-1', className)}>
-      <Text variant="caption">{label}</Text>
+      {label ? <Text variant="caption">{label}</Text> : null}
       {children}
       {errorText ? (
         <Text role="alert" variant="caption" color="error">

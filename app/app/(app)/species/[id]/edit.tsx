@@ -1,0 +1,1 @@
+export { SpeciesEditorScreen as default } from '@/screens/species/SpeciesEditorScreen';

@@ -1,0 +1,3 @@
+declare module '*.jpg' {
+  export { default } from '*.png';
+}
