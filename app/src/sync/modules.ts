@@ -1,3 +1,4 @@
+import { followeeSyncModule } from './buddies/followeeSyncModule';
 import { chatSyncModule } from './chat/chatSyncModule';
 import { diveSyncModule } from './dives/diveSyncModule';
 import { listingSyncModule } from './listings/listingSyncModule';
@@ -10,6 +11,7 @@ export const SYNC_MODULES: SyncModule[] = [
   photoSyncModule,
   chatSyncModule,
   diveSyncModule,
+  followeeSyncModule,
   listingSyncModule,
   siteSyncModule,
   speciesSyncModule,
