@@ -1,0 +1,23 @@
+import { getSharedFacts, normalizeDiveFields } from './diveFields.ts';
+import type { AcceptInput } from './schemas.ts';
+import type { Dive, DiveFields } from './types.ts';
+
+export type CopyOptions = Pick<AcceptInput, 'includePersonalFields' | 'overrides'>;
+
+/**
+ * The fields of the copy that accepting a tag creates. `source` is the dive as the buddy may see it.
+ * `overrides` can contradict inherited values, so validate the result with diveFieldsSchema.
+ */
+export function buildCopyFields(source: Dive, { includePersonalFields, overrides }: CopyOptions = {}): DiveFields {
+  const { startBar, endBar, weightKg, suit } = source;
+  const hasOtherSiteName = overrides?.siteName !== undefined && overrides.siteName !== source.siteName;
+  return normalizeDiveFields({
+    ...getSharedFacts(source),
+    ...(includePersonalFields && { startBar, endBar, weightKg, suit }),
+    ...(hasOtherSiteName && { siteId: null }),
+    notes: source.notes,
+    photoKeys: source.photos.map((photo) => photo.storageKey),
+    visibility: 'private',
+    ...Object.fromEntries(Object.entries(overrides ?? {}).filter(([, value]) => value !== undefined)),
+  });
+}
