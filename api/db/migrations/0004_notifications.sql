@@ -14,3 +14,4 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_user_idx ON notifications (user_id, created_at DESC, id DESC);
 CREATE INDEX notifications_actor_idx ON notifications (actor_id);
+CREATE INDEX notifications_unread_idx ON notifications (user_id) INCLUDE (actor_id) WHERE read_at IS NULL;

@@ -9,3 +9,33 @@ CREATE TABLE pro_requests (
 );
 CREATE TRIGGER pro_requests_delete_photos AFTER DELETE ON pro_requests
 FOR EACH ROW EXECUTE FUNCTION delete_parent_photos('pro_request');
+CREATE INDEX pro_requests_user_idx ON pro_requests (user_id, created_at DESC, id DESC);
+CREATE UNIQUE INDEX pro_requests_pending_key ON pro_requests (user_id) WHERE state = 'pending';
+CREATE INDEX pro_requests_queue_idx ON pro_requests (created_at, id) WHERE state = 'pending';
+
+CREATE TABLE reports (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Null after account deletion: the report stays in the queue.
+  reporter_id uuid REFERENCES users ON DELETE SET NULL,
+  target_type text NOT NULL CHECK (target_type IN (
+    'user', 'dive', 'post', 'comment', 'listing', 'message', 'site', 'business', 'review', 'species'
+  )),
+  target_id uuid NOT NULL,
+  reason text NOT NULL,
+  state text NOT NULL DEFAULT 'open' CHECK (state IN ('open', 'closed')),
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE UNIQUE INDEX reports_open_key ON reports (target_id, target_type, reporter_id, md5(reason)) WHERE state = 'open';
+CREATE INDEX reports_queue_idx ON reports (created_at, id) WHERE state = 'open';
+CREATE INDEX reports_reporter_idx ON reports (reporter_id);
+
+CREATE TABLE moderation_decisions (
+  queue text NOT NULL CHECK (queue IN ('pro-requests', 'business-claims', 'reports', 'site-suggestions')),
+  item_id uuid NOT NULL,
+  moderator_id uuid REFERENCES users ON DELETE SET NULL,
+  is_approved boolean NOT NULL,
+  reason text,
+  decided_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (item_id, queue)
+);
+CREATE INDEX moderation_decisions_moderator_idx ON moderation_decisions (moderator_id);

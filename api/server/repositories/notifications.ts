@@ -20,17 +20,26 @@ function buildRecipientCondition(userId: string): Sql {
   return sql`user_id = ${userId} AND ${buildNotBlockedCondition(userId, sql`actor_id`)}`;
 }
 
-/** Returns undefined when a block separates the recipient and the actor. */
-export function upsertNotification(database: Queryable, draft: NotificationDraft): Promise<Notification | undefined> {
-  return database.queryOptionalRow(sql`
-    INSERT INTO notifications (user_id, type, actor_id, target_type, target_id, group_key, details)
-    SELECT ${draft.userId}, ${draft.type}, ${draft.actorId}, ${draft.targetType}, ${draft.targetId}, ${draft.groupKey},
-      ${JSON.stringify(draft.details ?? {})}
-    WHERE ${buildNotBlockedCondition(draft.userId, sql`${draft.actorId}`)}
+/** A statement that stores the rows of the SELECT `rows` and returns each as a `Notification`. */
+export function buildNotificationUpsert(rows: Sql): Sql {
+  return sql`
+    INSERT INTO notifications (user_id, type, actor_id, target_type, target_id, group_key, details) ${rows}
     ON CONFLICT (user_id, group_key) DO UPDATE SET
       type = excluded.type, actor_id = excluded.actor_id, target_type = excluded.target_type,
       target_id = excluded.target_id, details = excluded.details, created_at = now(), read_at = NULL
-    RETURNING ${NOTIFICATION_COLUMNS}`);
+    RETURNING ${NOTIFICATION_COLUMNS}`;
+}
+
+/** Returns undefined when the recipient was deleted or a block separates the recipient and the actor. */
+export function upsertNotification(database: Queryable, draft: NotificationDraft): Promise<Notification | undefined> {
+  return database.queryOptionalRow(
+    buildNotificationUpsert(sql`
+      SELECT recipient.id, ${draft.type}, ${draft.actorId}, ${draft.targetType}, ${draft.targetId}, ${draft.groupKey},
+        ${JSON.stringify(draft.details ?? {})}
+      FROM users recipient
+      WHERE recipient.id = ${draft.userId} AND ${buildNotBlockedCondition(draft.userId, sql`${draft.actorId}`)}
+      FOR KEY SHARE`),
+  );
 }
 
 export async function listNotifications(
@@ -51,9 +60,11 @@ export function countUnreadNotifications(database: Queryable, userId: string): P
   );
 }
 
-/** Returns the number of notifications that were unread. */
-export function markNotificationsRead(database: Queryable, userId: string): Promise<number> {
-  return database.execute(sql`UPDATE notifications SET read_at = now() WHERE user_id = ${userId} AND read_at IS NULL`);
+/** Marks the notifications created up to `until`, or all without it. Returns the number that were unread. */
+export function markNotificationsRead(database: Queryable, userId: string, until?: string | null): Promise<number> {
+  return database.execute(sql`
+    UPDATE notifications SET read_at = now()
+    WHERE user_id = ${userId} AND read_at IS NULL AND created_at <= ${until ?? 'infinity'}`);
 }
 
 /** Returns the deleted row count. */

@@ -1,7 +1,8 @@
 import { pageQuerySchema } from '@shotline/core/common/paging';
+import { notificationReadSchema } from '@shotline/core/notifications/schemas';
 import type { Router } from 'express';
 import type { ServerContext } from '../lib/context.ts';
-import { parseQuery } from '../lib/input.ts';
+import { parseBody, parseQuery } from '../lib/input.ts';
 import { countUnreadNotifications, listNotifications, markNotificationsRead } from '../repositories/notifications.ts';
 
 export function registerNotificationRoutes(router: Router, { database, realtime }: ServerContext): void {
@@ -14,7 +15,8 @@ export function registerNotificationRoutes(router: Router, { database, realtime 
   });
 
   router.post('/notifications/read', async (request, response) => {
-    const rowCount = await markNotificationsRead(database, request.viewer.id);
+    const { until } = parseBody(notificationReadSchema, request.body);
+    const rowCount = await markNotificationsRead(database, request.viewer.id, until);
     if (rowCount > 0) realtime.emitToUser(request.viewer.id, 'notification:changed', {});
     response.status(204).end();
   });

@@ -39,6 +39,8 @@ export interface NotificationDetails {
   count?: number;
   /** Name of the site, listing or business. */
   title?: string;
+  /** Start of a comment's text. */
+  excerpt?: string;
   reason?: string;
   stars?: number;
   priceCents?: number;
