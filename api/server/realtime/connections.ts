@@ -1,7 +1,8 @@
 import type { Server } from 'socket.io';
-import { toApiError } from '../lib/apiError.ts';
 import type { ServerContext, Viewer } from '../lib/context.ts';
 import { authenticateToken } from '../services/sessions.ts';
+import { registerChatHandlers } from './chatHandlers.ts';
+import { reportSocketError } from './socketErrors.ts';
 import { getSessionRoom, getUserRoom } from './socketServer.ts';
 
 /** Authenticates each socket by `auth.token`. A refusal carries `{ status, code, message }` as the error's `data`. */
@@ -13,10 +14,8 @@ export function acceptConnections(io: Server, context: ServerContext): void {
         next();
       },
       (error: unknown) => {
-        const apiError = toApiError(error);
-        next(
-          Object.assign(new Error(apiError.message), { data: { status: apiError.status, ...apiError.toPayload() } }),
-        );
+        const data = reportSocketError(context.logger, error);
+        next(Object.assign(new Error(data.message), { data }));
       },
     );
   });
@@ -24,5 +23,6 @@ export function acceptConnections(io: Server, context: ServerContext): void {
   io.on('connection', (socket) => {
     const viewer = socket.data as Viewer;
     void socket.join([getUserRoom(viewer.id), getSessionRoom(viewer.sessionId)]);
+    registerChatHandlers(socket, viewer, context);
   });
 }
