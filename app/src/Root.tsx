@@ -5,8 +5,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { RootProvider, type RootProps } from '@/providers/RootProvider';
-
-const routeContext = require.context('../app');
+import { routeContext } from './routeContext';
 
 function Root(props: RootProps): ReactNode {
   return (

@@ -8,6 +8,7 @@ import { TONES, type Tone } from './tones';
 interface ChipProps {
   label: string;
   icon?: IconComponent;
+  isIconFilled?: boolean;
   tone?: Tone;
   isSelected?: boolean;
   isDisabled?: boolean;
@@ -20,6 +21,7 @@ interface ChipProps {
 export function Chip({
   label,
   icon,
+  isIconFilled,
   isSelected = false,
   tone = isSelected ? 'primary' : undefined,
   isDisabled = false,
@@ -35,7 +37,7 @@ export function Chip({
         tone ? ['border-transparent', TONES[tone].backgroundClass] : 'border-border bg-surface',
       )}
     >
-      {icon && <Icon icon={icon} color={color} size={15} />}
+      {icon && <Icon icon={icon} color={color} size={15} isFilled={isIconFilled} />}
       <Text variant="label" color={color} numberOfLines={1} className="shrink">
         {label}
       </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInputScrolling } from '@/hooks/useInputScrolling';
 import { cn } from '@/lib/classNames';
 import { navigateBack } from '@/lib/navigation';
 import { IconButton } from './IconButton';
@@ -81,9 +82,12 @@ export function Screen({
 
 /** A scrolling Screen body with the standard padding and spacing. */
 export function ScrollBody({ className, children }: PropsWithChildren<{ className?: string }>): ReactNode {
+  const { scrollViewProps, contentRef } = useInputScrolling();
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName={cn('gap-3 p-4', className)}>
-      {children}
+    <ScrollView tabIndex={0} contentContainerClassName="grow" {...scrollViewProps}>
+      <View ref={contentRef} collapsable={false} className={cn('gap-3 p-4', className)}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

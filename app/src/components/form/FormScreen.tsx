@@ -1,22 +1,14 @@
 import { useFormikContext } from 'formik';
 import History from 'lucide-react-native/icons/rotate-ccw';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useInputScrolling } from '@/hooks/useInputScrolling';
 import { confirmAction } from '@/stores/feedbackStore';
 import { Notice } from '../Notice';
 import { Screen, type ScreenProps } from '../Screen';
 import { useFormState } from './formState';
 import { SubmitButton } from './SubmitButton';
-
-/** Room for a field's label above it and its error below it. */
-const FIELD_MARGIN = 48;
-
-function measureView(view: Pick<View, 'measureLayout'>, container: View): Promise<{ top: number; height: number }> {
-  return new Promise((resolve) =>
-    view.measureLayout(container, (_left, top, _width, height) => resolve({ top, height })),
-  );
-}
 
 function RestoredDraftNotice(): ReactNode {
   const { t } = useTranslation();
@@ -52,36 +44,16 @@ export function FormScreen({
 }: PropsWithChildren<Omit<ScreenProps, 'footer'> & { submitLabel: string }>): ReactNode {
   const { submitCount, isSubmitting } = useFormikContext();
   const { invalidFieldViews } = useFormState();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const scrollOffsetRef = useRef(0);
+  const { scrollViewProps, contentRef, scrollToTopmost } = useInputScrolling();
+  const scrollToFirstError = useEffectEvent(() => scrollToTopmost([...invalidFieldViews]));
 
   useEffect(() => {
-    const content = contentRef.current;
-    if (isSubmitting || !content || invalidFieldViews.size === 0) return;
-    void Promise.all([...invalidFieldViews].map((view) => measureView(view, content))).then((layouts) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...layouts.map(({ top }) => top)) - FIELD_MARGIN) });
-    });
-  }, [submitCount, isSubmitting, invalidFieldViews]);
-
-  /** The keyboard shrinks the viewport, which can leave the focused input below it. */
-  async function revealFocusedInput(viewportHeight: number): Promise<void> {
-    const input = TextInput.State.currentlyFocusedInput?.();
-    if (!input || !contentRef.current) return;
-    const { top, height } = await measureView(input, contentRef.current);
-    const minimumOffset = top + height + FIELD_MARGIN - viewportHeight;
-    if (minimumOffset > scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: minimumOffset, animated: false });
-  }
+    if (!isSubmitting) void scrollToFirstError();
+  }, [submitCount, isSubmitting]);
 
   return (
     <Screen {...screenProps} footer={<SubmitButton label={submitLabel} />}>
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={32}
-        onScroll={(event) => (scrollOffsetRef.current = event.nativeEvent.contentOffset.y)}
-        onLayout={(event) => void revealFocusedInput(event.nativeEvent.layout.height)}
-      >
+      <ScrollView {...scrollViewProps}>
         <View ref={contentRef} collapsable={false} className="gap-3 p-4">
           <RestoredDraftNotice />
           {children}

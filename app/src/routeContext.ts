@@ -1,0 +1,2 @@
+/** The route files, as Metro lists them. */
+export const routeContext = require.context('../app');
