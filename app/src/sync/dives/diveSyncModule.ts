@@ -1,3 +1,35 @@
-import type { SyncModule } from '../types';
+import { deleteBuddyTag, deleteDiveConflict, deleteOwnTag, putBuddyTag, putSourceBaseline } from '@/services/dives';
+import type { OutboxCommit, SyncContext, SyncModule } from '../types';
+import { pullLogbook } from './divePull';
+import { buildRequestOperations, buildWriteRequest } from './diveRequests';
+import { getLogbook } from './logbook';
+import { commitResponse, ignoreNotFound, sendDiveWrite } from './sendDiveWrite';
+import { sendTagAccept } from './sendTagAccept';
 
-export const diveSyncModule: SyncModule = { handlers: {} };
+/** Queues the dive as the logbook shows it, which includes the deferred site or photo. */
+async function saveDeferredReference(context: SyncContext, { diveId }: { diveId: string }): Promise<OutboxCommit> {
+  return (state, isSuperseded) => {
+    const dive = getLogbook(context.store).findDive(diveId);
+    return dive && !isSuperseded ? buildRequestOperations(state, [buildWriteRequest(context, dive.id, dive)]) : [];
+  };
+}
+
+export const diveSyncModule: SyncModule = {
+  handlers: {
+    dive: sendDiveWrite,
+    deferredDivePhoto: saveDeferredReference,
+    deferredDiveSite: saveDeferredReference,
+    buddyTag: ({ http }, { diveId, user, isTagged }) =>
+      commitResponse(diveId, (isTagged ? putBuddyTag : deleteBuddyTag)(http, diveId, user.id)),
+    tagAccept: sendTagAccept,
+    async tagRemoval({ http }, { sourceDiveId }) {
+      await deleteOwnTag(http, sourceDiveId).catch(ignoreNotFound);
+      return () => [{ collection: 'tagInbox', key: sourceDiveId, value: null }];
+    },
+    conflictDismissal: ({ http }, { diveId, updatedAt }) =>
+      commitResponse(diveId, deleteDiveConflict(http, diveId, updatedAt)),
+    sourceReview: ({ http }, { diveId, baseline }) => commitResponse(diveId, putSourceBaseline(http, diveId, baseline)),
+  },
+  pullChanges: pullLogbook,
+  subscribe: ({ socketClient }, requestPull) => socketClient.subscribeToEvent('logbook:changed', requestPull),
+};

@@ -1,0 +1,83 @@
+import { toDiveFields, toDiveValues } from '@shotline/core/dives/diveFields';
+import { MAX_SUPERSEDED_MUTATIONS } from '@shotline/core/dives/limits';
+import type { DiveValues } from '@shotline/core/dives/types';
+import type { Member } from '@shotline/core/members/types';
+import { getCollection } from '../localStore';
+import { buildDequeueOperation, buildEnqueueOperations } from '../outbox';
+import type { LocalOperation, LocalState, SyncContext } from '../types';
+import {
+  getDiveDependencies,
+  getDiveEntryId,
+  isCopyEntry,
+  isDeferredEntry,
+  listDiveEntries,
+  type DiveRequest,
+} from './diveEntries';
+import { getLogbook } from './logbook';
+import type { DiveWrite } from './types';
+
+export function getSiteEntryId(siteId: string): string {
+  return `site:${siteId}`;
+}
+
+/** The request for `write`. It replaces the dive's queued write and runs after the dive's site and photos. */
+export function toWriteRequest(state: LocalState, write: DiveWrite): DiveRequest {
+  const entries = listDiveEntries(state, write.diveId);
+  return {
+    id: entries.findLast((entry) => entry.kind === 'dive')?.id ?? getDiveEntryId(write.diveId),
+    kind: 'dive',
+    payload: write,
+    requires: entries.filter(isCopyEntry).map((entry) => entry.id),
+    runAfter: write.values?.siteId ? [getSiteEntryId(write.values.siteId)] : [],
+    photoKeys: write.values?.photos.map((photo) => photo.storageKey),
+  };
+}
+
+/**
+ * Stamps a save of `values`, or a deletion when that is null. Call it inside a store write.
+ * `editedUpdatedAt` is the version that the member edited, when a pull may have replaced it since.
+ */
+export function buildWriteRequest(
+  context: SyncContext,
+  diveId: string,
+  values: DiveValues | null,
+  editedUpdatedAt?: string,
+): DiveRequest {
+  const state = context.store.getState();
+  const queuedWrite = listDiveEntries(state, diveId).findLast((entry) => entry.kind === 'dive')?.payload;
+  const latestVersion =
+    queuedWrite ?? getLogbook(context.store).findDive(diveId) ?? getCollection(state, 'dives').get(diveId);
+  const earliestTime = latestVersion ? Date.parse(latestVersion.updatedAt) + 1 : 0;
+  const [baseUpdatedAt = null] = [editedUpdatedAt, latestVersion?.updatedAt].sort();
+  return toWriteRequest(state, {
+    diveId,
+    values: values && toDiveValues(toDiveFields(values), values.photos),
+    updatedAt: new Date(Math.max(context.getServerTime(), earliestTime)).toISOString(),
+    baseUpdatedAt: queuedWrite ? queuedWrite.baseUpdatedAt : baseUpdatedAt,
+    mutationId: context.createId(),
+    supersededMutationIds: queuedWrite
+      ? [...queuedWrite.supersededMutationIds, queuedWrite.mutationId].slice(-MAX_SUPERSEDED_MUTATIONS)
+      : [],
+  });
+}
+
+/** The request that tags `user` on `diveId` or withdraws the tag. It replaces the queued one for that pair. */
+export function buildTagRequest(state: LocalState, diveId: string, user: Member, isTagged: boolean): DiveRequest {
+  const queuedEntry = listDiveEntries(state, diveId).find(
+    (entry) => entry.kind === 'buddyTag' && entry.payload.user.id === user.id,
+  );
+  return {
+    id: queuedEntry?.id ?? `buddyTag:${diveId}:${user.id}`,
+    kind: 'buddyTag',
+    payload: { diveId, user, isTagged },
+    ...getDiveDependencies(state, diveId),
+  };
+}
+
+/** Queues `requests`. A dive write carries the dive's site and photos, so it replaces the deferred ones. */
+export function buildRequestOperations(state: LocalState, requests: DiveRequest[]): LocalOperation[] {
+  const deferredEntries = requests
+    .filter((request) => request.kind === 'dive')
+    .flatMap((request) => listDiveEntries(state, request.payload.diveId).filter(isDeferredEntry));
+  return [...deferredEntries.map((entry) => buildDequeueOperation(entry.id)), ...buildEnqueueOperations(state, requests)];
+}

@@ -1,0 +1,87 @@
+import type { Dive, DiveBuddy, DiveValues } from '@shotline/core/dives/types';
+import type { DiveEntry } from './diveEntries';
+import type { LocalDive } from './types';
+
+function createLocalDive(id: string, values: DiveValues, updatedAt: string): LocalDive {
+  return {
+    ...values,
+    id,
+    groupId: id,
+    sourceDiveId: null,
+    buddies: [],
+    sharedAt: null,
+    updatedAt,
+    deletedAt: null,
+    isHidden: false,
+    conflict: null,
+    sourceUpdate: null,
+  };
+}
+
+/** Puts `dive` in the group of `source`, with the tagger and the buddies who have accepted. */
+function joinSource(dive: LocalDive, source: Dive): LocalDive {
+  const coBuddies = source.buddies.filter((buddy) => buddy.state === 'accepted' && !buddy.isInherited);
+  const inheritedBuddies = [source.owner, ...coBuddies.map((buddy) => buddy.user)]
+    .filter((user) => !dive.buddies.some((buddy) => buddy.user.id === user.id))
+    .map((user): DiveBuddy => ({ user, state: 'accepted', isInherited: true }));
+  return { ...dive, groupId: source.groupId, buddies: [...dive.buddies, ...inheritedBuddies] };
+}
+
+function applyBuddyTag(dive: LocalDive, { payload, error }: DiveEntry & { kind: 'buddyTag' }): LocalDive {
+  const { user, isTagged } = payload;
+  if (error) return { ...dive, refusedTags: [...(dive.refusedTags ?? []), { user, error }] };
+  if (!isTagged) {
+    const isKept = (buddy: DiveBuddy): boolean =>
+      buddy.user.id !== user.id || buddy.isInherited || buddy.state === 'removed';
+    return { ...dive, buddies: dive.buddies.filter(isKept) };
+  }
+  if (dive.buddies.some((buddy) => buddy.user.id === user.id)) return dive;
+  return { ...dive, buddies: [...dive.buddies, { user, state: 'pending', isInherited: false }] };
+}
+
+function applyPayload(dive: LocalDive | undefined, diveId: string, entry: DiveEntry): LocalDive | undefined {
+  switch (entry.kind) {
+    case 'dive': {
+      const { values, updatedAt } = entry.payload;
+      if (!values) return undefined;
+      return dive ? { ...dive, ...values, updatedAt } : createLocalDive(diveId, values, updatedAt);
+    }
+    case 'tagAccept': {
+      const { copy, source } = entry.payload;
+      if (dive || !copy) return dive && joinSource(dive, source);
+      return joinSource({ ...createLocalDive(diveId, copy.values, copy.updatedAt), sourceDiveId: source.id }, source);
+    }
+    case 'buddyTag':
+      return dive && applyBuddyTag(dive, entry);
+    case 'conflictDismissal':
+      return dive?.conflict?.updatedAt === entry.payload.updatedAt ? { ...dive, conflict: null } : dive;
+    case 'sourceReview':
+      return dive?.sourceUpdate
+        ? { ...dive, sourceUpdate: { ...dive.sourceUpdate, baseline: entry.payload.baseline } }
+        : dive;
+    case 'deferredDivePhoto':
+      return dive && { ...dive, photos: [...dive.photos, entry.payload.photo] };
+    case 'deferredDiveSite':
+      return dive?.siteId === null && dive.siteName === entry.payload.siteName
+        ? { ...dive, siteId: entry.payload.siteId }
+        : dive;
+  }
+}
+
+function getEntrySync(entry: DiveEntry): LocalDive['sync'] {
+  if (entry.kind === 'deferredDivePhoto') return { state: 'failed', error: entry.payload.error };
+  // A refused tag or site never fails its dive.
+  if (entry.kind === 'deferredDiveSite' || (entry.kind === 'buddyTag' && entry.state === 'failed')) return undefined;
+  return { state: entry.state, error: entry.error };
+}
+
+/** The dive `diveId` after the queued change `entry`; undefined when it is absent or deleted. */
+export function applyQueuedChange(
+  dive: LocalDive | undefined,
+  diveId: string,
+  entry: DiveEntry,
+): LocalDive | undefined {
+  const changedDive = applyPayload(dive, diveId, entry);
+  const sync = getEntrySync(entry);
+  return changedDive && sync && changedDive.sync?.state !== 'failed' ? { ...changedDive, sync } : changedDive;
+}

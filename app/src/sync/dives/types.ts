@@ -1,0 +1,99 @@
+import type { ErrorPayload } from '@shotline/core/common/errors';
+import type {
+  BuddyTag,
+  Dive,
+  DiveFields,
+  DivePhoto,
+  DiveTombstone,
+  DiveTotals,
+  DiveValues,
+  OwnDive,
+  SharedFacts,
+} from '@shotline/core/dives/types';
+import type { Member } from '@shotline/core/members/types';
+
+/** A dive as the server last reported it. Local changes live in the outbox until they are acknowledged. */
+export type ReplicaDive = Omit<OwnDive, 'owner' | 'ownerId' | 'number'>;
+
+export interface RefusedTag {
+  user: Member;
+  error: ErrorPayload;
+}
+
+/** One of the member's dives with its queued changes applied. */
+export interface LocalDive extends Omit<ReplicaDive, 'revision'> {
+  /** Absent when the server has acknowledged every change. */
+  sync?: { state: 'pending' | 'failed'; error?: ErrorPayload };
+  /** Tags that the server refused. They are not in `buddies`. */
+  refusedTags?: RefusedTag[];
+}
+
+export interface Logbook {
+  /** Newest first, without drafts. */
+  dives: readonly LocalDive[];
+  totals: DiveTotals;
+  /** Pending tags that have no queued response, oldest dive first. */
+  inboxTags: readonly BuddyTag[];
+  /** Follows a `copyId` to the dive that its accept resolved to. */
+  findDive(diveId: string): LocalDive | undefined;
+}
+
+/** Editor values as typed. A draft stays on the device and can be incomplete. */
+export interface DiveDraft {
+  id: string;
+  savedAt: string;
+  formValues: object;
+}
+
+export interface LogbookPullState {
+  cursor: string;
+  /** Progress of the first pull; null once that has reached the end of the change feed. */
+  firstSyncProgress: { loadedCount: number; totalCount: number } | null;
+}
+
+export interface DiveWrite {
+  diveId: string;
+  /** Null deletes the dive. */
+  values: DiveValues | null;
+  updatedAt: string;
+  baseUpdatedAt: string | null;
+  mutationId: string;
+  supersededMutationIds: string[];
+}
+
+export interface DiveCopy {
+  values: DiveValues;
+  /** The fields that the member changed in the accept sheet. */
+  changedFields: Partial<DiveFields>;
+  updatedAt: string;
+}
+
+/** In each payload, `diveId` is the member's own dive. */
+export interface DivePayloads {
+  dive: DiveWrite;
+  buddyTag: { diveId: string; user: Member; isTagged: boolean };
+  /** A null `copy` links the tag to the existing dive `diveId`. */
+  tagAccept: { diveId: string; source: Dive; copy: DiveCopy | null };
+  conflictDismissal: { diveId: string; updatedAt: string };
+  sourceReview: { diveId: string; baseline: SharedFacts };
+  /** The dive synced without this photo or site, whose own entry had failed. It is saved again once that succeeds. */
+  deferredDivePhoto: { diveId: string; photo: DivePhoto; error?: ErrorPayload };
+  deferredDiveSite: { diveId: string; siteId: string; siteName: string | null };
+}
+
+declare module '../types' {
+  interface LocalCollections {
+    /** Tombstones stay, so that a late response cannot restore a deleted dive. */
+    dives: ReplicaDive | DiveTombstone;
+    /** By `copyId`. */
+    diveAliases: { diveId: string };
+    diveDrafts: DiveDraft;
+    /** By source dive id. */
+    tagInbox: BuddyTag;
+    logbookPull: LogbookPullState;
+  }
+
+  interface OutboxPayloads extends DivePayloads {
+    tagRemoval: { sourceDiveId: string };
+  }
+}
