@@ -1,3 +1,24 @@
-import type { SyncModule } from '../types';
+import { hasStatus } from '@/lib/errors';
+import { deleteListing, saveListing } from '@/services/listings';
+import type { SyncContext, SyncModule } from '../types';
+import type { ListingDraft } from './listingOutbox';
 
-export const listingSyncModule: SyncModule = { handlers: {} };
+async function sendListing(context: SyncContext, { listingId, input }: ListingDraft): Promise<void> {
+  await saveListing(context.http, listingId, input);
+  context.invalidateQueries(['listings']);
+}
+
+async function sendListingDeletion(context: SyncContext, { listingId }: { listingId: string }): Promise<void> {
+  await deleteListing(context.http, listingId).catch((error: unknown) => {
+    if (!hasStatus(error, 404)) throw error;
+  });
+  context.invalidateQueries(['listings']);
+}
+
+export const listingSyncModule: SyncModule = {
+  handlers: { listing: sendListing, listing_deletion: sendListingDeletion },
+  subscribe: ({ socketClient, invalidateQueries }) =>
+    socketClient.subscribeToEvent('notification:new', ({ targetType }) => {
+      if (targetType === 'listing') invalidateQueries(['listings']);
+    }),
+};
