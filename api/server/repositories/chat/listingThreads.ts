@@ -28,20 +28,12 @@ export function buildListingUnreadCountSubquery(listingId: Sql): Sql {
   return buildSellerAggregate(sql`coalesce(sum(membership.unread_count), 0)`, listingId);
 }
 
-/** True when `buyerId` has a conversation about the listing and no block with its seller. */
-export async function hasListingThread(database: Queryable, listingId: string, buyerId: string): Promise<boolean> {
-  const row = await database.queryOptionalRow(sql`
-    SELECT FROM conversations
-    WHERE listing_id = ${listingId} AND first_user_id = ${buyerId} AND ${UNBLOCKED_CONVERSATION_CONDITION}`);
-  return row !== undefined;
-}
-
 /** True when `buyerId` may see the listing or already has a conversation about it. */
 export async function canDiscussListing(database: Queryable, listingId: string, buyerId: string): Promise<boolean> {
-  const row = await database.queryOptionalRow(
-    sql`SELECT FROM listings WHERE id = ${listingId} AND ${buildListingAccessCondition(buyerId, 'listings')}`,
-  );
-  return row !== undefined || hasListingThread(database, listingId, buyerId);
+  const row = await database.queryOptionalRow(sql`
+    SELECT FROM listings WHERE id = ${listingId} AND (${buildListingAccessCondition(buyerId, 'listings')}
+      OR EXISTS (SELECT FROM conversations WHERE listing_id = listings.id AND first_user_id = ${buyerId}))`);
+  return row !== undefined;
 }
 
 /** Locks the listing's conversations in id order until the transaction ends. */

@@ -1,7 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useUnreadMessageCount } from '@/features/chat/useConversations';
 import { TabBar } from '@/features/shell/TabBar';
 
 export function TabLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} badgeCounts={{}} />} />;
+  const badgeCounts = { chats: useUnreadMessageCount() };
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} badgeCounts={badgeCounts} />} />
+  );
 }

@@ -1,3 +1,10 @@
 import type { SyncModule } from '../types';
+import { sendQueuedMessage } from './messageOutbox';
+import { sendPendingReads } from './readReceipts';
 
-export const chatSyncModule: SyncModule = { handlers: {} };
+/** Received messages are in the query cache, which every connect refetches over REST. */
+export const chatSyncModule: SyncModule = {
+  handlers: { message: sendQueuedMessage },
+  subscribe: (context) =>
+    context.socketClient.subscribeToConnect(() => void sendPendingReads(context).catch(context.reportError)),
+};

@@ -1,0 +1,71 @@
+import type { Conversation } from '@shotline/core/chat/types';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { CountBadge } from '@/components/CountBadge';
+import { Text } from '@/components/Text';
+import { Avatar } from '@/features/members/Avatar';
+import { getMemberName } from '@/features/members/memberText';
+import { useAccount } from '@/hooks/useAccount';
+import { useLocalCollection } from '@/hooks/useSyncEngine';
+import { formatRelativeTime } from '@/lib/dateFormat';
+import { listMessageEntries } from '@/sync/chat/messageOutbox';
+import { describeMessage } from './chatText';
+import { COVER_SIZE, ListingCover } from './ListingCover';
+
+function ConversationPicture({ conversation: { listing, otherMember } }: { conversation: Conversation }): ReactNode {
+  if (!listing) return <Avatar member={otherMember} size={COVER_SIZE} />;
+  return (
+    <View>
+      <ListingCover listing={listing} />
+      <View className="absolute -bottom-1.5 -right-1.5 rounded-full border-2 border-surface">
+        <Avatar member={otherMember} size={24} />
+      </View>
+    </View>
+  );
+}
+
+/** A link to the thread, with its latest stored or queued message. */
+export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { id, kind, listing, otherMember, unreadCount } = conversation;
+  const entry = listMessageEntries(useLocalCollection('outbox'), id).at(-1);
+  const message = entry?.state === 'pending' ? entry.payload : conversation.lastMessage;
+  const hasUnread = unreadCount > 0;
+  return (
+    <Card onPress={() => router.push(`/conversations/${id}`)} className="flex-row items-center gap-3.5 py-3">
+      <ConversationPicture conversation={conversation} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="strong" numberOfLines={1} className="flex-1">
+            {getMemberName(otherMember)}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {formatRelativeTime(message?.sentAt ?? conversation.lastMessageAt)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          <Badge label={t(`chat.kinds.${kind}`)} tone={listing ? 'info' : 'success'} />
+          <Text variant="caption" color="text" numberOfLines={1} className="flex-1">
+            {listing?.title}
+          </Text>
+        </View>
+        <View className="min-h-5 flex-row items-center gap-2">
+          <Text variant={hasUnread ? 'label' : 'caption'} numberOfLines={1} className="flex-1">
+            {message ? describeMessage(message, conversation, message.senderId === account.id) : t('chat.noMessages')}
+          </Text>
+          {entry && <Badge label={t(`chat.delivery.${entry.state}`)} tone={entry.error ? 'error' : 'warning'} />}
+          {hasUnread && (
+            <View role="img" aria-label={t('chat.unread', { count: unreadCount })}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
