@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
 
 await build({
-  entryPoints: { index: 'server/index.ts' },
+  entryPoints: { index: 'server/index.ts', bcryptWorker: 'server/lib/bcryptWorker.mjs' },
   outdir: 'dist',
   outExtension: { '.js': '.mjs' },
   bundle: true,

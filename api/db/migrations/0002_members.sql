@@ -32,6 +32,8 @@ CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   token_hash bytea NOT NULL UNIQUE,
   user_id uuid REFERENCES users ON DELETE SET NULL,
+  -- True for the session whose code first confirmed the email address.
+  can_reset_account boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX sessions_user_idx ON sessions (user_id);
@@ -40,7 +42,8 @@ CREATE INDEX sessions_user_idx ON sessions (user_id);
 CREATE TABLE one_time_codes (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   purpose text NOT NULL CHECK (purpose IN ('sign_in', 'confirm_phone')),
-  channel text NOT NULL CHECK (channel IN ('email', 'sms')),
+  -- The email address or phone number that the code was sent to.
+  destination text NOT NULL,
   code_hash text NOT NULL,
   attempt_count integer NOT NULL DEFAULT 0,
   expires_at timestamptz(3) NOT NULL

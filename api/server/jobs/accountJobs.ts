@@ -1,3 +1,23 @@
+import type { CodeRequest } from '@shotline/core/members/authSchemas';
+import { resolveCodeRequest } from '../services/accounts/codeSignIn.ts';
+import { deliverCode, type CodeDelivery } from '../services/accounts/oneTimeCodes.ts';
 import type { JobHandlers } from './types.ts';
 
-export const accountJobs = {} satisfies Partial<JobHandlers>;
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      resolve_code_request: CodeRequest;
+      deliver_code: CodeDelivery;
+    }
+  }
+}
+
+export const accountJobs = {
+  resolve_code_request: resolveCodeRequest,
+
+  deliver_code: (context, delivery) =>
+    deliverCode(context, delivery).catch((error: Error) => {
+      // The job runner logs and stores the message, and an SMTP refusal quotes the recipient's address.
+      throw new Error(error.message.replace(/\S+@\S+/g, '[address]'));
+    }),
+} satisfies Partial<JobHandlers>;

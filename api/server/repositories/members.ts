@@ -1,5 +1,6 @@
 import type { Account } from '@shotline/core/members/types';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { ApiError } from '../lib/apiError.ts';
 import type { Queryable } from '../lib/database.ts';
 
 /** The `MemberSummary` columns of the row named `users`. */
@@ -18,11 +19,14 @@ export function buildMemberSubquery(userId: Sql): Sql {
   return sql`(SELECT ${buildMemberJson('member')} FROM users member WHERE member.id = ${userId})`;
 }
 
-export function getAccount(database: Queryable, userId: string): Promise<Account> {
-  return database.queryRow(sql`
+/** Throws 401 when the account was deleted after the request was authenticated. */
+export async function getAccount(database: Queryable, userId: string): Promise<Account> {
+  const account = await database.queryOptionalRow<Account>(sql`
     SELECT ${MEMBER_SUMMARY_COLUMNS}, email, phone, phone_confirmed_at IS NOT NULL AS is_phone_confirmed,
       prior_dive_count, role, pro_role, reviews_enabled, rating_avg, rating_count, created_at
     FROM users WHERE id = ${userId}`);
+  if (!account) throw new ApiError(401, 'account_deleted', `Account ${userId} was deleted`);
+  return account;
 }
 
 /** Locks users rows in id order until the transaction ends. Returns the ids that exist. */

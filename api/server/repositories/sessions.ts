@@ -16,9 +16,11 @@ function hashToken(token: string): Buffer {
 }
 
 /** Returns the new session's bearer token. Only its hash is stored. */
-export async function createSession(database: Queryable, userId: string): Promise<string> {
+export async function createSession(database: Queryable, userId: string, canResetAccount = false): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await database.execute(sql`INSERT INTO sessions (token_hash, user_id) VALUES (${hashToken(token)}, ${userId})`);
+  await database.execute(sql`
+    INSERT INTO sessions (token_hash, user_id, can_reset_account)
+    VALUES (${hashToken(token)}, ${userId}, ${canResetAccount})`);
   return token;
 }
 
@@ -27,6 +29,13 @@ export function findSession(database: Queryable, token: string): Promise<Session
     SELECT sessions.id AS session_id, sessions.user_id, users.role, users.suspended_at IS NOT NULL AS is_suspended
     FROM sessions LEFT JOIN users ON users.id = sessions.user_id
     WHERE sessions.token_hash = ${hashToken(token)}`);
+}
+
+/** True during the first hour of the session that confirmed the account's email address. */
+export async function canSessionResetAccount(database: Queryable, sessionId: string): Promise<boolean> {
+  const row = await database.queryOptionalRow(sql`
+    SELECT FROM sessions WHERE id = ${sessionId} AND can_reset_account AND created_at > now() - interval '1 hour'`);
+  return row !== undefined;
 }
 
 export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {

@@ -1,9 +1,12 @@
+import { passwordChangeSchema, phoneConfirmationSchema, phoneUpdateSchema } from '@shotline/core/members/authSchemas';
 import { accountUpdateSchema } from '@shotline/core/members/schemas';
 import type { Router } from 'express';
 import type { ServerContext } from '../lib/context.ts';
 import { parseBody } from '../lib/input.ts';
 import { getAccount } from '../repositories/members.ts';
 import { deleteSession } from '../repositories/sessions.ts';
+import { changePassword } from '../services/accounts/passwords.ts';
+import { confirmPhone, savePhone } from '../services/accounts/phone.ts';
 import { saveProfile } from '../services/accounts/profile.ts';
 
 export function registerAccountRoutes(router: Router, context: ServerContext): void {
@@ -15,6 +18,20 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
 
   router.patch('/me', async (request, response) => {
     response.json(await saveProfile(context, request.viewer.id, parseBody(accountUpdateSchema, request.body)));
+  });
+
+  router.put('/me/password', async (request, response) => {
+    await changePassword(context, request.viewer, parseBody(passwordChangeSchema, request.body), request.ip);
+    response.status(204).end();
+  });
+
+  router.put('/me/phone', async (request, response) => {
+    response.json(await savePhone(context, request.viewer.id, parseBody(phoneUpdateSchema, request.body).phone));
+  });
+
+  router.post('/me/phone/confirm', async (request, response) => {
+    const { code } = parseBody(phoneConfirmationSchema, request.body);
+    response.json(await confirmPhone(context, request.viewer.id, code));
   });
 
   router.post('/auth/logout', async (request, response) => {

@@ -62,3 +62,14 @@ export interface AuthResult {
   token: string;
   user: Account;
 }
+
+export interface CodeSignInResult extends AuthResult {
+  /** True when this sign-in first confirmed the email address, which someone else may have registered. */
+  canResetAccount: boolean;
+}
+
+export interface PhoneUpdateResult {
+  user: Account;
+  /** True when a confirmation code is on its way by SMS. */
+  isCodeSent: boolean;
+}

@@ -1,5 +1,4 @@
 import type { Account } from '@shotline/core/members/types';
-import { createNotFoundError } from '../../lib/apiError.ts';
 import type { Realtime, ServerContext } from '../../lib/context.ts';
 import type { Transaction } from '../../lib/database.ts';
 import { getAccount, lockUsers } from '../../repositories/members.ts';
@@ -15,7 +14,7 @@ export function runAccountChange(
   applyChange: (transaction: Transaction, account: Account) => Promise<void>,
 ): Promise<Account> {
   return database.runTransaction(async (transaction) => {
-    if ((await lockUsers(transaction, [userId])).length === 0) throw createNotFoundError('user', userId);
+    await lockUsers(transaction, [userId]);
     await applyChange(transaction, await getAccount(transaction, userId));
     emitAccountChange(transaction, realtime, userId);
     return getAccount(transaction, userId);
