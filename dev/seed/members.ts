@@ -2,7 +2,8 @@ import type { Queryable } from '@shotline/api/lib/database';
 import { hash } from 'bcryptjs';
 import { insertMember, type MemberClient, type MemberOptions } from '../server/apiClient.ts';
 
-const SAMPLE_PASSWORD = 'shotline-sample';
+export const SAMPLE_PASSWORD = 'shotline-sample';
+export const SAMPLE_EMAIL_DOMAIN = 'shotline.test';
 
 const SAMPLE_PROFILES = {
   diver: { displayName: 'Maya Ellis', countryCode: 'MT', certLevel: 'Rescue Diver', priorDiveCount: 196 },
@@ -51,7 +52,7 @@ export type SampleMemberName = keyof typeof SAMPLE_PROFILES;
 export type SampleMembers = Record<SampleMemberName, MemberClient>;
 
 function getSampleEmail(memberName: string): string {
-  return `${memberName}@shotline.test`;
+  return `${memberName}@${SAMPLE_EMAIL_DOMAIN}`;
 }
 
 export function describeTestLogins(): string {
