@@ -21,3 +21,11 @@ export async function buildTextSearchCondition(
   );
   return searchQuery === null ? sql`FALSE` : sql`${raw(alias)}.search_vector @@ ${searchQuery}::tsquery`;
 }
+
+/** Deletes the dictionary words that no row of `tableName` contains any more. */
+export async function deleteUnusedSearchWords(database: Queryable, tableName: SearchedTable): Promise<void> {
+  await database.execute(sql`
+    WITH used_words AS MATERIALIZED (SELECT DISTINCT unnest(tsvector_to_array(search_vector)) AS word FROM ${raw(tableName)})
+    DELETE FROM search_words
+    WHERE table_name = ${tableName} AND NOT EXISTS (SELECT FROM used_words WHERE used_words.word = search_words.word)`);
+}
