@@ -7,4 +7,5 @@ export const JOB_HANDLERS: JobHandlers = { ...accountJobs, ...listingJobs, ...me
 
 export const JOB_CRONTAB = `
 30 3 * * * delete_unreferenced_media
+45 3 * * * delete_unused_listing_words
 `;
