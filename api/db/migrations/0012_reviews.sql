@@ -12,3 +12,17 @@ CREATE TABLE reviews (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (author_id, target_type, target_id)
 );
+CREATE INDEX reviews_target_idx ON reviews (target_id, target_type, created_at DESC, id DESC) INCLUDE (stars, hidden_at);
+
+-- ON DELETE CASCADE for the polymorphic reviews.target_id. The trigger argument is the target_type.
+CREATE FUNCTION delete_target_reviews() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM reviews WHERE target_id = OLD.id AND target_type = TG_ARGV[0];
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER users_delete_reviews AFTER DELETE ON users
+FOR EACH ROW EXECUTE FUNCTION delete_target_reviews('pro');
+
+CREATE TRIGGER businesses_delete_reviews AFTER DELETE ON businesses
+FOR EACH ROW EXECUTE FUNCTION delete_target_reviews('business');

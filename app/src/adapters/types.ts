@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { MapAssetStore, MapViewProps } from './mapTypes';
 
 export interface TokenStore {
   readToken(): Promise<string | null>;
@@ -74,5 +75,7 @@ export interface Adapters {
   contactsProvider: ContactsProvider;
   shareProvider: ShareProvider;
   crashReporter: CrashReporter;
+  mapAssetStore: MapAssetStore;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  MapView: ComponentType<MapViewProps>;
 }

@@ -11,3 +11,8 @@ export interface Viewport {
   north: number;
   zoom: number;
 }
+
+/** The centre and zoom of a map. */
+export interface Camera extends Coordinates {
+  zoom: number;
+}

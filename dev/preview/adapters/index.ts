@@ -1,5 +1,7 @@
 import type { Adapters } from '@/adapters/types';
 import { DateTimeInput } from './DateTimeInput';
+import { mapAssetStore } from './mapAssetStore';
+import { MapView } from './MapView';
 import { photoFileStore } from './photoFileStore';
 import { photoPicker } from './photoPicker';
 import { createRecordStore } from './recordStore';
@@ -21,5 +23,7 @@ export const browserAdapters: Adapters = {
   photoPicker,
   photoFileStore,
   shareProvider,
+  mapAssetStore,
   DateTimeInput,
+  MapView,
 };

@@ -2,6 +2,8 @@ import type { Adapters } from '../types';
 import { contactsProvider } from './contactsProvider';
 import { createCrashReporter } from './crashReporter';
 import { DateTimeInput } from './DateTimeInput';
+import { mapAssetStore } from './mapAssetStore';
+import { MapView } from './MapView';
 import { photoFileStore } from './photoFileStore';
 import { photoPicker } from './photoPicker';
 import { createRecordStore } from './recordStore';
@@ -17,6 +19,8 @@ export function createDeviceAdapters(sentryDsn: string | undefined): Adapters {
     photoFileStore,
     contactsProvider,
     shareProvider,
+    mapAssetStore,
     DateTimeInput,
+    MapView,
   };
 }
