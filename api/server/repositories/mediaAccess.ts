@@ -13,9 +13,13 @@ function buildParentConditions(viewer: Viewer): Record<PhotoParentType, Sql> {
 
     species: sql`TRUE`,
 
-    dive: sql`EXISTS (SELECT FROM dives WHERE dives.id = photos.parent_id AND ${buildDiveAccessCondition(viewer.id, 'dives')})`,
+    // A copy gives only its owner access to an inherited photo. Others need the photographer's dive.
+    dive: sql`EXISTS (
+      SELECT FROM dives
+      WHERE dives.id = photos.parent_id AND dives.owner_id IN (media.owner_id, ${viewer.id})
+        AND ${buildDiveAccessCondition(viewer.id, 'dives')})`,
 
-    dive_conflict: sql`FALSE`,
+    dive_conflict: sql`(SELECT owner_id FROM dives WHERE dives.id = photos.parent_id) = ${viewer.id}`,
 
     post: sql`EXISTS (SELECT FROM posts WHERE posts.id = photos.parent_id AND ${buildVisibilityCondition(viewer.id, 'posts')})`,
 

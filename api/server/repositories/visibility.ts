@@ -23,15 +23,20 @@ export function buildVisibilityCondition(viewerId: UserId, alias: string): Sql {
       AND EXISTS (SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = ${item}.owner_id)))))`;
 }
 
+/** True when a pending or accepted tag lets the viewer open the dives row named `alias`. */
+export function buildTagAccessCondition(viewerId: UserId, alias: string): Sql {
+  const dive = raw(alias);
+  return sql`(${dive}.deleted_at IS NULL AND ${dive}.hidden_at IS NULL
+    AND (
+      SELECT access_tag.state <> 'removed' FROM buddy_tags access_tag
+      WHERE access_tag.dive_id = ${dive}.id AND access_tag.tagged_user_id = ${viewerId}) IS TRUE
+    AND ${buildNotBlockedCondition(viewerId, sql`${dive}.owner_id`)})`;
+}
+
 /** True when the viewer may open the dives row named `alias`: by the visibility rule, or as a tagged buddy. */
 export function buildDiveAccessCondition(viewerId: UserId, alias: string): Sql {
-  const dive = raw(alias);
-  return sql`(${dive}.deleted_at IS NULL AND (${buildVisibilityCondition(viewerId, alias)} OR (
-    ${dive}.hidden_at IS NULL
-    AND EXISTS (
-      SELECT FROM buddy_tags access_tag
-      WHERE access_tag.dive_id = ${dive}.id AND access_tag.tagged_user_id = ${viewerId} AND access_tag.state <> 'removed')
-    AND ${buildNotBlockedCondition(viewerId, sql`${dive}.owner_id`)})))`;
+  return sql`(${raw(alias)}.deleted_at IS NULL
+    AND (${buildVisibilityCondition(viewerId, alias)} OR ${buildTagAccessCondition(viewerId, alias)}))`;
 }
 
 export async function isBlockedPair(database: Queryable, firstUserId: string, secondUserId: string): Promise<boolean> {

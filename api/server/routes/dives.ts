@@ -1,4 +1,80 @@
+import { pageQuerySchema } from '@shotline/core/common/paging';
+import {
+  conflictDismissalSchema,
+  diveChangesQuerySchema,
+  diveDeletionSchema,
+  diveInputSchema,
+  sharedFactsSchema,
+} from '@shotline/core/dives/schemas';
 import type { Router } from 'express';
+import { createNotFoundError } from '../lib/apiError.ts';
 import type { ServerContext } from '../lib/context.ts';
+import { parseBody, parseIdParameter, parseQuery } from '../lib/input.ts';
+import {
+  findDive,
+  listDiveChanges,
+  listMemberDives,
+  listOwnDives,
+  listSharedDives,
+  listSiteDives,
+} from '../repositories/dives/diveReads.ts';
+import { deleteDive } from '../services/dives/deleteDive.ts';
+import { dismissConflict, reviewSource } from '../services/dives/diveReviews.ts';
+import { runLogbookWrite } from '../services/dives/logbookWrite.ts';
+import { saveDive } from '../services/dives/saveDive.ts';
 
-export const registerDiveRoutes: (router: Router, context: ServerContext) => void = () => undefined;
+const NESTED_LISTS = {
+  '/users/:id/dives': listMemberDives,
+  '/users/:id/shared-dives': listSharedDives,
+  '/sites/:id/dives': listSiteDives,
+};
+
+export function registerDiveRoutes(router: Router, context: ServerContext): void {
+  const { database } = context;
+
+  router.get('/dives', async (request, response) => {
+    response.json(await listOwnDives(database, request.viewer.id, parseQuery(pageQuerySchema, request.query)));
+  });
+
+  router.get('/dives/changes', async (request, response) => {
+    response.json(await listDiveChanges(database, request.viewer.id, parseQuery(diveChangesQuerySchema, request.query)));
+  });
+
+  for (const [path, listDives] of Object.entries(NESTED_LISTS)) {
+    router.get(path, async (request, response) => {
+      const parentId = parseIdParameter(request);
+      response.json(await listDives(database, request.viewer.id, parentId, parseQuery(pageQuerySchema, request.query)));
+    });
+  }
+
+  router.get('/dives/:id', async (request, response) => {
+    const diveId = parseIdParameter(request);
+    const dive = await findDive(database, request.viewer.id, diveId);
+    if (!dive) throw createNotFoundError('Dive', diveId);
+    response.json(dive);
+  });
+
+  router.put('/dives/:id', async (request, response) => {
+    const diveId = parseIdParameter(request);
+    const input = parseBody(diveInputSchema, request.body);
+    response.json(await runLogbookWrite(context, request.viewer.id, (write) => saveDive(write, diveId, input)));
+  });
+
+  router.delete('/dives/:id', async (request, response) => {
+    const diveId = parseIdParameter(request);
+    const deletion = parseQuery(diveDeletionSchema, request.query);
+    response.json(await runLogbookWrite(context, request.viewer.id, (write) => deleteDive(write, diveId, deletion)));
+  });
+
+  router.delete('/dives/:id/conflict', async (request, response) => {
+    const diveId = parseIdParameter(request);
+    const { updatedAt } = parseQuery(conflictDismissalSchema, request.query);
+    response.json(await runLogbookWrite(context, request.viewer.id, (write) => dismissConflict(write, diveId, updatedAt)));
+  });
+
+  router.put('/dives/:id/source-baseline', async (request, response) => {
+    const diveId = parseIdParameter(request);
+    const baseline = parseBody(sharedFactsSchema, request.body);
+    response.json(await runLogbookWrite(context, request.viewer.id, (write) => reviewSource(write, diveId, baseline)));
+  });
+}

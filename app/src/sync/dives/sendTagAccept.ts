@@ -54,7 +54,7 @@ export async function sendTagAccept(
   if (!version) return;
   return (state) => [
     { collection: 'tagInbox', key: source.id, value: null },
-    ...buildResponseOperations(state, diveId, version),
+    ...buildResponseOperations(state, copy ? diveId : version.id, version),
     ...buildChangedFieldOperations(context, state, payload, version),
   ];
 }

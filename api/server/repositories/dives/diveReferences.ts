@@ -1,0 +1,25 @@
+import sql from 'sql-template-tag';
+import type { Queryable } from '../../lib/database.ts';
+
+interface SiteRow {
+  id: string;
+  name: string;
+  mergedIntoId: string | null;
+}
+
+/** The site that `siteId` redirects to, locked against a merge, rename or deletion until the transaction ends. */
+export async function lockSurvivingSite(transaction: Queryable, siteId: string): Promise<SiteRow | undefined> {
+  const site = await transaction.queryOptionalRow<SiteRow>(
+    sql`SELECT id, name, merged_into_id FROM sites WHERE id = ${siteId} FOR SHARE`,
+  );
+  return site?.mergedIntoId ? lockSurvivingSite(transaction, site.mergedIntoId) : site;
+}
+
+/** The sorted, distinct ids of the cards that `speciesIds` redirect to. Unknown ids are dropped. */
+export async function lockSurvivingSpecies(transaction: Queryable, speciesIds: string[]): Promise<string[]> {
+  if (speciesIds.length === 0) return [];
+  const rows = await transaction.queryRows<{ id: string }>(
+    sql`SELECT coalesce(merged_into_id, id) AS id FROM species WHERE id = ANY(${speciesIds}::uuid[]) FOR SHARE`,
+  );
+  return [...new Set(rows.map((row) => row.id))].sort();
+}

@@ -1,0 +1,160 @@
+import type { DiveFields, SharedFacts } from '@shotline/core/dives/types';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+import type { Queryable } from '../../lib/database.ts';
+import { replacePhotos } from '../photos.ts';
+import { buildResolvedDiveId } from './diveAliases.ts';
+import { buildOpenFields } from './diveProjection.ts';
+
+/** What a write needs to know about the stored dive or tombstone. */
+export interface DiveRecord {
+  id: string;
+  ownerId: string;
+  groupId: string;
+  sourceDiveId: string | null;
+  updatedAt: string;
+  deletedAt: string | null;
+  mutationIds: string[];
+  fields: DiveFields;
+  conflictUpdatedAt: string | null;
+  conflictPhotoKeys: string[];
+  hasTags: boolean;
+  pendingUserIds: string[];
+}
+
+export interface VersionStamp {
+  revision: number;
+  updatedAt: string;
+  mutationIds: string[];
+}
+
+export interface DiveRow extends VersionStamp {
+  id: string;
+  ownerId: string;
+  fields: DiveFields;
+  /** These four apply only when the row is created. */
+  groupId?: string;
+  sourceDiveId?: string;
+  originDiveId?: string | null;
+  sourceBaseline?: SharedFacts;
+}
+
+const FIELD_COLUMNS = Object.entries({
+  start_at: 'startAt',
+  utc_offset_min: 'utcOffsetMin',
+  site_id: 'siteId',
+  site_name: 'siteName',
+  max_depth_m: 'maxDepthM',
+  duration_min: 'durationMin',
+  water_temp_c: 'waterTempC',
+  visibility_m: 'visibilityM',
+  gas: 'gas',
+  o2_pct: 'o2Pct',
+  tank_l: 'tankL',
+  start_bar: 'startBar',
+  end_bar: 'endBar',
+  weight_kg: 'weightKg',
+  suit: 'suit',
+  notes: 'notes',
+  buddy_names: 'buddyNames',
+  visibility: 'visibility',
+} satisfies Record<string, keyof DiveFields>);
+
+function buildPhotoKeysSubquery(parentType: 'dive' | 'dive_conflict'): Sql {
+  return sql`ARRAY(SELECT storage_key FROM photos WHERE parent_id = dive.id AND parent_type = '${raw(parentType)}' ORDER BY position)`;
+}
+
+function findRecord(database: Queryable, condition: Sql): Promise<DiveRecord | undefined> {
+  return database.queryOptionalRow(sql`
+    SELECT id, owner_id, group_id, source_dive_id, updated_at, deleted_at, mutation_ids,
+      json_build_object(${buildOpenFields(sql`dive`)},
+        'notes', notes, 'buddyNames', buddy_names, 'photoKeys', ${buildPhotoKeysSubquery('dive')}) AS fields,
+      conflict_version ->> 'updatedAt' AS conflict_updated_at,
+      ${buildPhotoKeysSubquery('dive_conflict')} AS conflict_photo_keys,
+      EXISTS (SELECT FROM buddy_tags WHERE dive_id = dive.id) AS has_tags,
+      ARRAY(SELECT tagged_user_id FROM buddy_tags WHERE dive_id = dive.id AND state = 'pending') AS pending_user_ids
+    FROM dives dive WHERE ${condition} ORDER BY deleted_at DESC LIMIT 1`);
+}
+
+/** The dive of any owner. With `userId`, `diveId` can be an alias of that member. */
+export function findDiveRecord(database: Queryable, diveId: string, userId?: string): Promise<DiveRecord | undefined> {
+  return findRecord(database, sql`id = ${userId ? buildResolvedDiveId(userId, diveId) : diveId}`);
+}
+
+export function findGroupRecord(database: Queryable, ownerId: string, groupId: string): Promise<DiveRecord | undefined> {
+  return findRecord(database, sql`group_id = ${groupId} AND owner_id = ${ownerId} AND deleted_at IS NULL`);
+}
+
+/** The live copy of `originDiveId`, or else the one deleted last. */
+export function findCopyRecord(
+  database: Queryable,
+  ownerId: string,
+  originDiveId: string,
+): Promise<DiveRecord | undefined> {
+  return findRecord(database, sql`origin_dive_id = ${originDiveId} AND owner_id = ${ownerId}`);
+}
+
+/** Creates, replaces or restores the dive with its species. Returns false when `row.id` belongs to another member. */
+export async function upsertDive(database: Queryable, row: DiveRow): Promise<boolean> {
+  const { fields } = row;
+  const savedRow = await database.queryOptionalRow(sql`
+    WITH saved AS (
+      INSERT INTO dives (
+        id, owner_id, group_id, source_dive_id, origin_dive_id, source_baseline, revision, updated_at, mutation_ids,
+        shared_at, ${raw(FIELD_COLUMNS.map(([column]) => column).join())})
+      VALUES (
+        ${row.id}, ${row.ownerId}, coalesce(${row.groupId}, gen_random_uuid()), ${row.sourceDiveId}, ${row.originDiveId},
+        ${JSON.stringify(row.sourceBaseline)}, ${row.revision}, ${row.updatedAt}, ${row.mutationIds},
+        CASE WHEN ${fields.sharedToFeed} THEN now() END, ${join(FIELD_COLUMNS.map(([, field]) => fields[field]))})
+      ON CONFLICT (id) DO UPDATE SET
+        revision = excluded.revision, updated_at = excluded.updated_at, mutation_ids = excluded.mutation_ids,
+        shared_at = CASE WHEN excluded.shared_at IS NOT NULL THEN coalesce(dives.shared_at, excluded.shared_at) END,
+        deleted_at = NULL, ${raw(FIELD_COLUMNS.map(([column]) => `${column} = excluded.${column}`).join())}
+      WHERE dives.owner_id = excluded.owner_id
+      RETURNING id),
+    removed_species AS (
+      DELETE FROM dive_species WHERE dive_id = (SELECT id FROM saved) AND species_id <> ALL(${fields.speciesIds}::uuid[])),
+    added_species AS (
+      INSERT INTO dive_species (dive_id, species_id) SELECT id, unnest(${fields.speciesIds}::uuid[]) FROM saved
+      ON CONFLICT DO NOTHING)
+    SELECT FROM saved`);
+  return savedRow !== undefined;
+}
+
+/** Turns the dive into a tombstone and erases its text, site, species and photo references. */
+export async function markDiveDeleted(database: Queryable, diveId: string, stamp: VersionStamp): Promise<void> {
+  await database.execute(sql`
+    WITH removed_photos AS (DELETE FROM photos WHERE parent_id = ${diveId} AND parent_type IN ('dive', 'dive_conflict')),
+    removed_species AS (DELETE FROM dive_species WHERE dive_id = ${diveId})
+    UPDATE dives SET revision = ${stamp.revision}, updated_at = ${stamp.updatedAt}, deleted_at = ${stamp.updatedAt},
+      mutation_ids = ${stamp.mutationIds}, site_id = NULL, site_name = NULL, suit = NULL, notes = '', buddy_names = '{}',
+      shared_at = NULL, conflict_version = NULL
+    WHERE id = ${diveId}`);
+}
+
+/** Records a write that lost, so that its replay is recognized. */
+export async function updateMutationIds(database: Queryable, diveId: string, mutationIds: string[]): Promise<void> {
+  await database.execute(sql`UPDATE dives SET mutation_ids = ${mutationIds} WHERE id = ${diveId}`);
+}
+
+/** Replaces the dive's conflict version and its photo references. Null removes them. */
+export async function updateConflictVersion(
+  database: Queryable,
+  diveId: string,
+  revision: number,
+  version: Pick<DiveRecord, 'fields' | 'updatedAt'> | null,
+): Promise<void> {
+  const versionJson = version && JSON.stringify({ ...version.fields, photoKeys: undefined, updatedAt: version.updatedAt });
+  await database.execute(sql`UPDATE dives SET conflict_version = ${versionJson}, revision = ${revision} WHERE id = ${diveId}`);
+  await replacePhotos(database, { type: 'dive_conflict', id: diveId }, version?.fields.photoKeys ?? []);
+}
+
+export async function updateSourceBaseline(
+  database: Queryable,
+  diveId: string,
+  revision: number,
+  baseline: SharedFacts,
+): Promise<void> {
+  await database.execute(
+    sql`UPDATE dives SET source_baseline = ${JSON.stringify(baseline)}, revision = ${revision} WHERE id = ${diveId}`,
+  );
+}

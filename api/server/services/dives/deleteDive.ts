@@ -1,0 +1,28 @@
+import type { DiveDeletion } from '@shotline/core/dives/schemas';
+import type { DiveVersion } from '@shotline/core/dives/types';
+import { createNotFoundError } from '../../lib/apiError.ts';
+import { getDiveVersion } from '../../repositories/dives/diveReads.ts';
+import { markDiveDeleted, updateMutationIds } from '../../repositories/dives/diveWrites.ts';
+import { acquireRevision, findOwnRecord, type LogbookWrite } from './logbookWrite.ts';
+import { publishSourceChange } from './tagEvents.ts';
+import { addMutationIds, clampUpdatedAt, isReplay } from './writeOrder.ts';
+
+/** Deletes the caller's dive unless it was saved after `deletion.updatedAt`. Returns the winning version. */
+export async function deleteDive(write: LogbookWrite, diveId: string, deletion: DiveDeletion): Promise<DiveVersion> {
+  const { transaction, userId } = write;
+  const revision = await acquireRevision(write, [diveId]);
+  const record = await findOwnRecord(write, diveId);
+  if (!record) throw createNotFoundError('Dive', diveId);
+
+  const updatedAt = clampUpdatedAt(deletion.updatedAt, record);
+  const isWinner = updatedAt >= record.updatedAt && !isReplay(record, deletion);
+  const mutationIds = addMutationIds(record, deletion, isWinner);
+  if (isWinner) {
+    await markDiveDeleted(transaction, record.id, { revision, updatedAt, mutationIds });
+    write.addChangedUsers([userId]);
+    await publishSourceChange(write, record, true);
+  } else {
+    await updateMutationIds(transaction, record.id, mutationIds);
+  }
+  return getDiveVersion(transaction, userId, record.id);
+}

@@ -1,0 +1,34 @@
+import { getSharedFacts } from '@shotline/core/dives/diveFields';
+import type { SharedFactsInput } from '@shotline/core/dives/schemas';
+import type { DiveVersion } from '@shotline/core/dives/types';
+import { getDiveVersion } from '../../repositories/dives/diveReads.ts';
+import { updateConflictVersion, updateSourceBaseline } from '../../repositories/dives/diveWrites.ts';
+import { acquireRevision, getOwnLiveRecord, type LogbookWrite } from './logbookWrite.ts';
+
+/** Discards the dive's conflict version if its `updatedAt` is `conflictUpdatedAt`. */
+export async function dismissConflict(
+  write: LogbookWrite,
+  diveId: string,
+  conflictUpdatedAt: string,
+): Promise<DiveVersion> {
+  const revision = await acquireRevision(write, [diveId]);
+  const record = await getOwnLiveRecord(write, diveId);
+  if (record.conflictUpdatedAt === new Date(conflictUpdatedAt).toISOString()) {
+    await updateConflictVersion(write.transaction, record.id, revision, null);
+    write.addChangedUsers([write.userId]);
+  }
+  return getDiveVersion(write.transaction, write.userId, record.id);
+}
+
+/** Records `baseline` as the source's facts that the owner of the copy `diveId` has reviewed. */
+export async function reviewSource(
+  write: LogbookWrite,
+  diveId: string,
+  baseline: SharedFactsInput,
+): Promise<DiveVersion> {
+  const revision = await acquireRevision(write, [diveId]);
+  const record = await getOwnLiveRecord(write, diveId);
+  await updateSourceBaseline(write.transaction, record.id, revision, getSharedFacts(baseline));
+  write.addChangedUsers([write.userId]);
+  return getDiveVersion(write.transaction, write.userId, record.id);
+}

@@ -1,0 +1,105 @@
+import { isDeepStrictEqual } from 'node:util';
+import { areDiveFieldsEqual, normalizeDiveFields } from '@shotline/core/dives/diveFields';
+import type { DiveInput } from '@shotline/core/dives/schemas';
+import type { DiveFields, DiveVersion } from '@shotline/core/dives/types';
+import { createNotFoundError } from '../../lib/apiError.ts';
+import { insertDiveAlias } from '../../repositories/dives/diveAliases.ts';
+import { findVisibleDive, getDiveVersion } from '../../repositories/dives/diveReads.ts';
+import {
+  findCopyRecord,
+  findGroupRecord,
+  updateConflictVersion,
+  updateMutationIds,
+  upsertDive,
+  type DiveRecord,
+  type DiveRow,
+} from '../../repositories/dives/diveWrites.ts';
+import { replacePhotos } from '../../repositories/photos.ts';
+import { resolvePhotos, resolveSiteAndSpecies } from './diveReferences.ts';
+import { acquireRevision, findOwnRecord, type LogbookWrite } from './logbookWrite.ts';
+import { publishSourceChange } from './tagEvents.ts';
+import { addMutationIds, clampUpdatedAt, isConcurrent, isReplay, isWinningSave } from './writeOrder.ts';
+
+interface DiveSave {
+  diveId: string;
+  input: DiveInput;
+  fields: DiveFields;
+  revision: number;
+}
+
+/** Stores `row` with its photos. Returns false when `row.id` belongs to another member. */
+export async function storeDive(write: LogbookWrite, row: DiveRow, storedPhotoKeys: string[] = []): Promise<boolean> {
+  if (!(await upsertDive(write.transaction, row))) return false;
+  if (!isDeepStrictEqual(row.fields.photoKeys, storedPhotoKeys))
+    await replacePhotos(write.transaction, { type: 'dive', id: row.id }, row.fields.photoKeys);
+  write.addChangedUsers([write.userId]);
+  return true;
+}
+
+/** The photos that `record` holds. A tombstone holds none, so a restored copy takes those of its source. */
+async function listHeldPhotoKeys({ transaction, userId }: LogbookWrite, record: DiveRecord): Promise<string[]> {
+  if (record.deletedAt === null || record.sourceDiveId === null)
+    return [...record.fields.photoKeys, ...record.conflictPhotoKeys];
+  const source = await findVisibleDive(transaction, userId, record.sourceDiveId);
+  return source?.photos.map((photo) => photo.storageKey) ?? [];
+}
+
+/** Stores the later of `save` and `record`, and keeps the other as the conflict version when neither includes it. */
+async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord | undefined): Promise<void> {
+  const { transaction, userId } = write;
+  const { input, revision } = save;
+  const id = record?.id ?? save.diveId;
+  const updatedAt = clampUpdatedAt(input.updatedAt, record);
+  const fields = await resolvePhotos(write, id, save.fields, record ? await listHeldPhotoKeys(write, record) : []);
+  const isWinner = !record || isWinningSave(record, updatedAt, input);
+  const mutationIds = addMutationIds(record, input, isWinner);
+
+  if (record?.deletedAt === null && isConcurrent(record, input) && !areDiveFieldsEqual(record.fields, fields)) {
+    await updateConflictVersion(transaction, id, revision, isWinner ? record : { fields, updatedAt });
+    write.addChangedUsers([userId]);
+  }
+  if (isWinner) {
+    const row = { id, ownerId: userId, fields, revision, updatedAt, mutationIds, originDiveId: input.originDiveId };
+    if (!(await storeDive(write, row, record?.fields.photoKeys))) throw createNotFoundError('Dive', id);
+    if (record) await publishSourceChange(write, record, false);
+  } else {
+    await updateMutationIds(transaction, id, mutationIds);
+  }
+}
+
+/** A save that would restore a deleted dive goes to the owner's live dive in the same group, when there is one. */
+async function findTargetRecord(write: LogbookWrite, input: DiveInput, record: DiveRecord): Promise<DiveRecord> {
+  const isRestore = record.deletedAt !== null && isWinningSave(record, clampUpdatedAt(input.updatedAt, record), input);
+  return (isRestore && (await findGroupRecord(write.transaction, write.userId, record.groupId))) || record;
+}
+
+/** Creates the dive and returns its id, unless another device has already saved a copy of `originDiveId`. */
+async function createDive(write: LogbookWrite, save: DiveSave): Promise<string> {
+  const { transaction, userId } = write;
+  const { originDiveId, updatedAt } = save.input;
+  const copy = originDiveId ? await findCopyRecord(transaction, userId, originDiveId) : undefined;
+  if (copy && (copy.deletedAt === null || copy.deletedAt >= clampUpdatedAt(updatedAt))) {
+    await insertDiveAlias(transaction, userId, save.diveId, copy.id);
+    return copy.id;
+  }
+  await applySave(write, save, undefined);
+  return save.diveId;
+}
+
+/** Returns the id of the dive that the save applied to. */
+async function replaceDive(write: LogbookWrite, save: DiveSave, record: DiveRecord): Promise<string> {
+  if (save.input.originDiveId || isReplay(record, save.input)) return record.id;
+  const targetRecord = await findTargetRecord(write, save.input, record);
+  if (!isReplay(targetRecord, save.input)) await applySave(write, save, targetRecord);
+  return targetRecord.id;
+}
+
+/** Creates or replaces the caller's dive and returns the winning version. */
+export async function saveDive(write: LogbookWrite, diveId: string, input: DiveInput): Promise<DiveVersion> {
+  // Sites and species are locked before logbooks, in the same order as in a merge.
+  const fields = await resolveSiteAndSpecies(write, normalizeDiveFields(input));
+  const save = { diveId, input, fields, revision: await acquireRevision(write, [diveId]) };
+  const record = await findOwnRecord(write, diveId);
+  const savedId = record ? await replaceDive(write, save, record) : await createDive(write, save);
+  return getDiveVersion(write.transaction, write.userId, savedId);
+}
