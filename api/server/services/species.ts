@@ -14,6 +14,7 @@ import {
   upsertPhotoCredit,
   upsertSpecies,
 } from '../repositories/species.ts';
+import { moveSpeciesSightings } from './dives/diveMaintenance.ts';
 import { attachPhotos } from './media.ts';
 
 /** A card's id derives from its original scientific name, so a renamed or merged card is not added again. */
@@ -60,7 +61,11 @@ export function saveSpecies(
 }
 
 /** Moves the source card's sightings and photos to the target and redirects its id. */
-export function mergeSpecies({ database }: ServerContext, sourceId: string, targetId: string): Promise<Species> {
+export function mergeSpecies(
+  { database, realtime }: ServerContext,
+  sourceId: string,
+  targetId: string,
+): Promise<Species> {
   if (sourceId === targetId) throw createValidationError({ targetId: { code: 'invalid' } });
   return database.runTransaction(async (transaction) => {
     const liveCount = await lockLiveSpecies(transaction, [sourceId, targetId]);
@@ -77,6 +82,7 @@ export function mergeSpecies({ database }: ServerContext, sourceId: string, targ
     await replacePhotos(transaction, { type: 'species', id: targetId }, storageKeys);
     await replacePhotos(transaction, { type: 'species', id: sourceId }, []);
     await redirectSpecies(transaction, sourceId, targetId);
+    await moveSpeciesSightings(transaction, realtime, sourceId, targetId);
     return getSpecies(transaction, targetId);
   });
 }
