@@ -66,3 +66,9 @@ export function haveSimilarNames(firstSite: SiteNames, secondSite: SiteNames): b
 export function getNameKey(name: string): string {
   return listDistinctiveWords(name).join('');
 }
+
+/** The non-empty `otherNames` that differ from `name` and from each other by more than case and accents. */
+export function listAliases(name: string, otherNames: string[]): string[] {
+  const seenNames = new Set(['', normalizeText(name)]);
+  return otherNames.filter((alias) => !seenNames.has(normalizeText(alias)) && seenNames.add(normalizeText(alias)));
+}

@@ -13,8 +13,8 @@ import { countryCodeSchema } from '../geo/countries.ts';
 import { MAX_REASON_LENGTH } from '../moderation/reports.ts';
 import { ENTRY_TYPES, SITE_LEVELS, SITE_TYPES, type SiteFieldName } from './types.ts';
 
-export const MAX_SITE_NAME_LENGTH = 120;
-export const MAX_SITE_DEPTH_M = 330;
+export const MAX_SITE_NAME_LENGTH = 200;
+const MAX_SITE_DEPTH_M = 330;
 export const MAX_SITE_PHOTOS = 60;
 export const MAX_SUGGESTED_PHOTOS = 10;
 const MAX_VESSEL_LENGTH_M = 500;
@@ -30,7 +30,7 @@ function getLatestYear(): number {
   return addHours(Date.now(), MAX_UTC_OFFSET_HOURS).getUTCFullYear();
 }
 
-const siteContentSchema = object({
+export const siteContentSchema = object({
   name: createRequiredTextSchema(MAX_SITE_NAME_LENGTH),
   type: string().oneOf(SITE_TYPES).required(),
   lat: latitudeSchema.required(),

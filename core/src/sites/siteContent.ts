@@ -76,6 +76,14 @@ export function rebaseSiteContent(
   return normalizeSiteContent({ ...currentContent, ...fieldChanges, lat, lng, photoKeys });
 }
 
+/** The surviving site's content after a merge: `source` adds its photos and fills the fields that `target` lacks. */
+export function mergeSiteContent(source: SiteContent, target: SiteContent): SiteContent {
+  const knownFields = Object.fromEntries(Object.entries(target).filter(([, value]) => value !== null && value !== ''));
+  const { minDepthM, maxDepthM } = target.minDepthM === null && target.maxDepthM === null ? source : target;
+  const photoKeys = [...target.photoKeys, ...source.photoKeys];
+  return normalizeSiteContent({ ...source, ...knownFields, minDepthM, maxDepthM, photoKeys });
+}
+
 /** The creator and moderators edit, revert and delete a site, and review its suggestions. */
 export function canEditSite(member: { id: string; role: MemberRole }, site: Pick<SiteSummary, 'creator'>): boolean {
   return member.role === 'moderator' || site.creator?.id === member.id;

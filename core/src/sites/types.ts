@@ -1,3 +1,4 @@
+import type { PlaceCluster } from '../geo/clusters.ts';
 import type { Coordinates } from '../geo/types.ts';
 import type { Photo } from '../media/photos.ts';
 import type { Member } from '../members/types.ts';
@@ -65,7 +66,7 @@ export interface Site extends SiteSummary, SiteFields {
 }
 
 /** `site` is present when `siteCount` is 1. */
-export interface SiteCluster extends Coordinates {
+export interface SiteCluster extends Omit<PlaceCluster<SiteSummary>, 'placeCount' | 'place'> {
   siteCount: number;
   site?: SiteSummary;
 }

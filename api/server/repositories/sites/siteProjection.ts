@@ -1,0 +1,23 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { buildMemberSubquery } from '../members.ts';
+import { buildCoverSubquery } from '../photos.ts';
+
+// Every fragment here refers to a row named `sites`. Aliases are camelCase because they also become JSON keys.
+
+const SHORT_FIELD_COLUMNS = sql`sites.name, sites.type, sites.lat, sites.lng, sites.country_code AS "countryCode",
+  sites.min_depth_m AS "minDepthM", sites.max_depth_m AS "maxDepthM", sites.level, sites.entry_type AS "entryType",
+  sites.vessel_name AS "vesselName", sites.year_sunk AS "yearSunk", sites.length_m AS "lengthM"`;
+
+/** The columns of a `SiteSummary`. */
+export const SITE_SUMMARY_COLUMNS = sql`sites.id, ${SHORT_FIELD_COLUMNS}, sites.aliases, sites.attribution,
+  ${buildCoverSubquery('site', sql`sites.id`)} AS cover, ${buildMemberSubquery(sql`sites.creator_id`)} AS creator`;
+
+function buildJsonSubquery(columns: Sql): Sql {
+  return sql`(SELECT to_json(fields) FROM (SELECT ${columns}) fields)`;
+}
+
+export const SITE_SUMMARY_JSON = buildJsonSubquery(SITE_SUMMARY_COLUMNS);
+
+/** A `SiteContent` JSON value. */
+export const SITE_CONTENT_JSON = buildJsonSubquery(sql`${SHORT_FIELD_COLUMNS}, sites.description, sites.hazards,
+  ARRAY(SELECT storage_key FROM photos WHERE parent_id = sites.id AND parent_type = 'site' ORDER BY photos.position) AS "photoKeys"`);
