@@ -1,3 +1,5 @@
+import type { DiveTotals } from '../dives/types.ts';
+
 export type MemberRole = 'member' | 'moderator';
 
 export const PRO_ROLES = ['instructor', 'divemaster', 'other'] as const;
@@ -29,6 +31,8 @@ export interface MemberProfile extends MemberSummary {
   ratingAvg: number | null;
   ratingCount: number;
   priorDiveCount: number;
+  /** Totals of the dives that the caller may see. */
+  diveTotals: DiveTotals;
   /** Dives that the caller and this member made together. */
   sharedDiveCount: number;
   followerCount: number;

@@ -2,6 +2,7 @@ import type { AccountUpdate } from '@shotline/core/members/schemas';
 import type { MemberProfile } from '@shotline/core/members/types';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildDiveTotalsSubquery, buildSharedDiveCountSubquery } from '../dives/diveCounts.ts';
 import { MEMBER_SUMMARY_COLUMNS } from '../members.ts';
 import { buildNotBlockedCondition } from '../visibility.ts';
 import { buildFollowListQuery } from './relationships.ts';
@@ -12,6 +13,8 @@ export function findProfile(database: Queryable, viewerId: string, userId: strin
     SELECT ${MEMBER_SUMMARY_COLUMNS}, users.pro_role, users.reviews_enabled, users.prior_dive_count, users.created_at,
       CASE WHEN ${showsRating} THEN users.rating_avg END AS rating_avg,
       CASE WHEN ${showsRating} THEN users.rating_count ELSE 0 END AS rating_count,
+      ${buildDiveTotalsSubquery(viewerId, sql`users.id`)} AS dive_totals,
+      ${buildSharedDiveCountSubquery(viewerId, sql`users.id`)} AS shared_dive_count,
       (SELECT count(*) FROM (${buildFollowListQuery(viewerId, userId, 'followers')}) entry) AS follower_count,
       (SELECT count(*) FROM (${buildFollowListQuery(viewerId, userId, 'following')}) entry) AS following_count,
       EXISTS (SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = ${userId}) AS is_following,

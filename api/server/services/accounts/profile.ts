@@ -3,6 +3,7 @@ import type { Account } from '@shotline/core/members/types';
 import { createForbiddenError } from '../../lib/apiError.ts';
 import type { ServerContext } from '../../lib/context.ts';
 import { updateProfile } from '../../repositories/accounts/profiles.ts';
+import { publishMemberChange } from '../dives/diveMaintenance.ts';
 import { attachPhotos } from '../media.ts';
 import { runAccountChange } from './accountChange.ts';
 
@@ -20,5 +21,7 @@ export function saveProfile(context: ServerContext, userId: string, update: Acco
         'avatarKey',
       );
     await updateProfile(transaction, userId, { ...update, displayName });
+    if (isAvatarChanged || displayName !== account.displayName)
+      await publishMemberChange(transaction, context.realtime, userId);
   });
 }

@@ -4,6 +4,7 @@ import type { Transaction } from '../../lib/database.ts';
 import { deleteBlock, deleteFollow, insertBlock, insertFollow } from '../../repositories/accounts/relationships.ts';
 import { lockUsers } from '../../repositories/members.ts';
 import { isBlockedPair } from '../../repositories/visibility.ts';
+import { separateBuddies } from '../dives/diveMaintenance.ts';
 import { clearNotification, sendNotification } from '../notifications.ts';
 import { emitAccountChange } from './accountChange.ts';
 
@@ -66,6 +67,7 @@ export function blockMember({ database, realtime }: ServerContext, viewerId: str
     await insertBlock(transaction, viewerId, userId);
     await removeFollow(transaction, realtime, viewerId, userId);
     await removeFollow(transaction, realtime, userId, viewerId);
+    await separateBuddies(transaction, realtime, viewerId, userId);
     transaction.afterCommit(() => emitBlockChange(realtime, [viewerId, userId]));
   });
 }
