@@ -21,13 +21,30 @@ CREATE TABLE reports (
     'user', 'dive', 'post', 'comment', 'listing', 'message', 'site', 'business', 'review', 'species'
   )),
   target_id uuid NOT NULL,
+  -- The reported member, or the author of the reported content.
+  author_id uuid REFERENCES users ON DELETE SET NULL,
+  -- The target as the reporter saw it. Both columns are cleared when the report closes.
+  content jsonb,
+  photo_keys uuid[] NOT NULL DEFAULT '{}',
   reason text NOT NULL,
   state text NOT NULL DEFAULT 'open' CHECK (state IN ('open', 'closed')),
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE UNIQUE INDEX reports_open_key ON reports (target_id, target_type, reporter_id, md5(reason)) WHERE state = 'open';
 CREATE INDEX reports_queue_idx ON reports (created_at, id) WHERE state = 'open';
+CREATE INDEX reports_photo_keys_idx ON reports USING gin (photo_keys) WHERE state = 'open';
 CREATE INDEX reports_reporter_idx ON reports (reporter_id);
+CREATE INDEX reports_author_idx ON reports (author_id);
+
+-- Account deletion removes the snapshots of the member's content. Reviews and sites outlive their author.
+CREATE FUNCTION delete_author_reports() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM reports WHERE author_id = OLD.id AND target_type NOT IN ('review', 'site');
+  RETURN OLD;
+END $$;
+
+CREATE TRIGGER users_delete_reports BEFORE DELETE ON users
+FOR EACH ROW EXECUTE FUNCTION delete_author_reports();
 
 CREATE TABLE moderation_decisions (
   queue text NOT NULL CHECK (queue IN ('pro-requests', 'business-claims', 'reports', 'site-suggestions')),

@@ -10,6 +10,7 @@ import type { Request, Router } from 'express';
 import type { ServerContext } from '../lib/context.ts';
 import { parseBody, parseIdParameter, parseQuery } from '../lib/input.ts';
 import { listComments } from '../repositories/feed/comments.ts';
+import { listFeedItems } from '../repositories/feed/feed.ts';
 import { getReactions } from '../repositories/feed/reactions.ts';
 import { getPost, removePost, savePost } from '../services/feed/posts.ts';
 import { addComment, getReactionTarget, removeComment, setLike } from '../services/feed/reactions.ts';
@@ -48,6 +49,10 @@ function registerReactionRoutes(router: Router, context: ServerContext, targetTy
 
 export function registerFeedRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
+
+  router.get('/feed', async (request, response) => {
+    response.json(await listFeedItems(database, request.viewer.id, parseQuery(pageQuerySchema, request.query)));
+  });
 
   router.get('/posts/:id', async (request, response) => {
     response.json(await getPost(database, request.viewer.id, parseIdParameter(request)));

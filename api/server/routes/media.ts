@@ -5,6 +5,7 @@ import type { ServerContext } from '../lib/context.ts';
 import { parseBody, parseIdParameter, parseQuery } from '../lib/input.ts';
 import { readPhotoUpload } from '../middleware/photoUpload.ts';
 import { canReadMedia } from '../repositories/mediaAccess.ts';
+import { isReportedPhoto } from '../repositories/moderation/reports.ts';
 import { storeMedia } from '../services/media.ts';
 
 export function registerMediaRoutes(router: Router, context: ServerContext): void {
@@ -17,8 +18,10 @@ export function registerMediaRoutes(router: Router, context: ServerContext): voi
   router.get('/media/:storageKey', async (request, response) => {
     const storageKey = parseIdParameter(request, 'storageKey');
     const { size } = parseQuery(mediaQuerySchema, request.query);
-    if (!(await canReadMedia(context.database, request.viewer, storageKey)))
-      throw createNotFoundError('Media', storageKey);
+    const isReadable =
+      (await canReadMedia(context.database, request.viewer, storageKey)) ||
+      (request.viewer.role === 'moderator' && (await isReportedPhoto(context.database, storageKey)));
+    if (!isReadable) throw createNotFoundError('Media', storageKey);
     response.vary('Authorization').sendFile(context.mediaStore.getFilePath(storageKey, size), {
       dotfiles: 'allow',
       headers: { 'Cache-Control': 'private, max-age=86400' },

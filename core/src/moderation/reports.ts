@@ -1,5 +1,7 @@
 import { object, string, type InferType } from 'yup';
 import { createRequiredTextSchema, uuidSchema } from '../common/schemas.ts';
+import type { Photo } from '../media/photos.ts';
+import type { Member } from '../members/types.ts';
 
 export const REPORT_TARGET_TYPES = [
   'user',
@@ -25,3 +27,27 @@ export const reportInputSchema = object({
 
 export type ReportInput = InferType<typeof reportInputSchema>;
 export type ReportTarget = Pick<ReportInput, 'targetType' | 'targetId'>;
+
+/** The target's text as the reporter saw it. */
+export interface ReportedContent {
+  title: string | null;
+  text: string | null;
+  /** Review only. */
+  stars?: number;
+  /** Review only: the business owner's reply. */
+  reply?: string | null;
+}
+
+/** An open report. `content` and `photos` are a snapshot from the time of the report. */
+export interface Report extends ReportInput {
+  id: string;
+  reporterId: string | null;
+  reporter: Member | null;
+  /** The reported member, or the author of the reported content. */
+  author: Member | null;
+  content: ReportedContent;
+  photos: Photo[];
+  isTargetDeleted: boolean;
+  state: 'open' | 'closed';
+  createdAt: string;
+}

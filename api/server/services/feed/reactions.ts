@@ -30,7 +30,7 @@ function createExcerpt(text: string): string {
 }
 
 function assertNotBlocked({ ownerId, isBlocked }: ReactionTargetRow): void {
-  if (isBlocked) throw new ApiError(403, 'blocked', `A block separates the caller and member ${ownerId}`);
+  if (isBlocked) throw new ApiError(403, 'reaction_blocked', `A block separates the caller and member ${ownerId}`);
 }
 
 /** Throws 404 unless the viewer may see the target. */

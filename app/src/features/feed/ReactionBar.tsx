@@ -29,6 +29,7 @@ export function ReactionBar({ target, reactions, onOpenComments }: ReactionBarPr
     <ChipRow>
       <Chip
         icon={Heart}
+        isIconFilled={isLiked}
         tone={isLiked ? 'error' : undefined}
         label={String(likeCount)}
         accessibilityLabel={t(isLiked ? 'reactions.unlike' : 'reactions.like', { count: likeCount })}

@@ -8,7 +8,7 @@ import { hasStatus } from '@/lib/errors';
 import { CommentComposer } from './CommentComposer';
 import { CommentList } from './CommentList';
 import { ReactionBar } from './ReactionBar';
-import { getReactionsKey } from './reactionCache';
+import { getReactionsKey } from './feedCache';
 import { useReactions } from './useReactions';
 
 /** A card with the like toggle, comments and composer. Renders nothing for a target that the server does not have. */

@@ -9,7 +9,7 @@ import {
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { addComment, deleteComment, fetchComments } from '@/services/feed';
-import { getReactionsKey, updatePageItems } from './reactionCache';
+import { getReactionsKey, updatePageItems } from './feedCache';
 
 function getCommentsKey(target: ReactionTarget): QueryKey {
   return [...getReactionsKey(target), 'comments'];

@@ -9,7 +9,7 @@ import {
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { fetchReactions, setLike } from '@/services/feed';
 import { showErrorToast } from '@/stores/feedbackStore';
-import { getReactionsKey, updateFeedReactions } from './reactionCache';
+import { getReactionsKey, updateFeedReactions } from './feedCache';
 
 interface LikeChange {
   target: ReactionTarget;

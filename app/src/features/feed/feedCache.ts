@@ -22,15 +22,24 @@ export function updatePageItems<Item>(
   );
 }
 
+function matchesTarget(item: FeedItem, { targetType, targetId }: ReactionTarget): boolean {
+  return item.kind === targetType && getFeedItemTarget(item).targetId === targetId;
+}
+
+export function findCachedFeedItem(queryClient: QueryClient, target: ReactionTarget): FeedItem | undefined {
+  return queryClient
+    .getQueryData<InfiniteData<Page<FeedItem>>>(FEED_LIST_KEY)
+    ?.pages.flatMap((page) => page.items)
+    .find((item) => matchesTarget(item, target));
+}
+
 /** Applies `update` to the target's item in the cached feed. */
 export function updateFeedReactions(
   queryClient: QueryClient,
-  { targetType, targetId }: ReactionTarget,
+  target: ReactionTarget,
   update: (reactions: Reactions) => Reactions,
 ): void {
   updatePageItems<FeedItem>(queryClient, FEED_LIST_KEY, (items) =>
-    items.map((item) =>
-      item.kind === targetType && getFeedItemTarget(item).targetId === targetId ? { ...item, ...update(item) } : item,
-    ),
+    items.map((item) => (matchesTarget(item, target) ? { ...item, ...update(item) } : item)),
   );
 }

@@ -1,0 +1,72 @@
+import type { Page, PageQuery } from '@shotline/core/common/paging';
+import type { Report, ReportedContent, ReportInput, ReportTarget } from '@shotline/core/moderation/reports';
+import sql from 'sql-template-tag';
+import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
+import type { Queryable } from '../../lib/database.ts';
+import { buildMemberSubquery } from '../members.ts';
+import { TARGET_DELETED_CONDITION } from './reportTargets.ts';
+
+interface ReportDraft extends ReportInput {
+  reporterId: string;
+  authorId: string | null;
+  content: ReportedContent;
+  photoKeys: string[];
+}
+
+const REPORT_COLUMNS = sql`
+  id, reporter_id, ${buildMemberSubquery(sql`reporter_id`)} AS reporter, target_type, target_id, reason,
+  ${buildMemberSubquery(sql`author_id`)} AS author, content,
+  ARRAY(
+    SELECT json_build_object('storageKey', storage_key, 'width', width, 'height', height) FROM media
+    WHERE storage_key = ANY(photo_keys) ORDER BY array_position(photo_keys, storage_key)) AS photos,
+  ${TARGET_DELETED_CONDITION} AS is_target_deleted, state, created_at`;
+
+/** Repeating an open report with the same reason returns it unchanged. */
+export function insertReport(database: Queryable, draft: ReportDraft): Promise<Report> {
+  return database.queryRow(sql`
+    INSERT INTO reports (reporter_id, target_type, target_id, author_id, content, photo_keys, reason)
+    VALUES (${draft.reporterId}, ${draft.targetType}, ${draft.targetId}, ${draft.authorId},
+      ${JSON.stringify(draft.content)}, ${draft.photoKeys}, ${draft.reason})
+    ON CONFLICT (target_id, target_type, reporter_id, md5(reason)) WHERE state = 'open'
+    DO UPDATE SET reason = excluded.reason
+    RETURNING ${REPORT_COLUMNS}`);
+}
+
+/** Oldest first. */
+export async function listOpenReports(database: Queryable, { cursor, limit }: PageQuery): Promise<Page<Report>> {
+  const rows = await database.queryRows<Report>(sql`
+    SELECT ${REPORT_COLUMNS} FROM reports
+    WHERE state = 'open' AND ${buildTimeCursorCondition(cursor, sql`created_at`, sql`id`, 'ASC')}
+    ORDER BY created_at, id LIMIT ${limit + 1}`);
+  return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+}
+
+export function lockReport(
+  transaction: Queryable,
+  reportId: string,
+): Promise<(ReportTarget & { authorId: string | null; state: Report['state'] }) | undefined> {
+  return transaction.queryOptionalRow(sql`
+    SELECT target_type, target_id, author_id, state FROM reports WHERE id = ${reportId} FOR UPDATE`);
+}
+
+/** Closes the report with the id `selector`, or every open report on the target `selector`. Returns their ids. */
+export async function closeReports(database: Queryable, selector: string | ReportTarget): Promise<string[]> {
+  const condition =
+    typeof selector === 'string'
+      ? sql`id = ${selector}`
+      : sql`target_id = ${selector.targetId} AND target_type = ${selector.targetType}`;
+  const rows = await database.queryRows<{ id: string }>(sql`
+    UPDATE reports SET state = 'closed', content = NULL, photo_keys = '{}' WHERE state = 'open' AND ${condition} RETURNING id`);
+  return rows.map((row) => row.id);
+}
+
+/** True when the photo is in the snapshot of an open report. */
+export async function isReportedPhoto(database: Queryable, storageKey: string): Promise<boolean> {
+  const row = await database.queryOptionalRow(sql`
+    SELECT FROM reports WHERE state = 'open' AND photo_keys @> ARRAY[${storageKey}::uuid] LIMIT 1`);
+  return row !== undefined;
+}
+
+export async function markMemberSuspended(database: Queryable, userId: string): Promise<void> {
+  await database.execute(sql`UPDATE users SET suspended_at = now() WHERE id = ${userId} AND suspended_at IS NULL`);
+}

@@ -1,0 +1,1 @@
+export { ProRequestScreen as default } from '@/screens/pro/ProRequestScreen';

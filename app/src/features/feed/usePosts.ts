@@ -1,0 +1,58 @@
+import type { Post, PostInput } from '@shotline/core/feed/posts';
+import type { FeedItem } from '@shotline/core/feed/types';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useHttpClient, useSyncEngine } from '@/hooks/useSyncEngine';
+import { deletePost, fetchPost, savePost } from '@/services/feed';
+import { buildPhotoAttachOperations, completePhotoUploads } from '@/sync/localPhotos';
+import { findCachedFeedItem, updatePageItems } from './feedCache';
+import { FEED_LIST_KEY } from './useFeed';
+
+/** Starts from the cached feed's copy, so that a post opens without a connection. */
+export function usePost(postId: string): UseQueryResult<Post> {
+  const http = useHttpClient();
+  const queryClient = useQueryClient();
+  const queryKey = ['posts', postId];
+  return useQuery({
+    queryKey,
+    queryFn: () => fetchPost(http, postId),
+    initialData() {
+      // After a 404 has cleared the query, the feed's copy is obsolete.
+      if (queryClient.getQueryState(queryKey)?.errorUpdateCount) return undefined;
+      const item = findCachedFeedItem(queryClient, { targetType: 'post', targetId: postId });
+      return item?.kind === 'post' ? item.post : undefined;
+    },
+  });
+}
+
+/** Returns a function that creates or replaces a post and rejects when the save fails. */
+export function useSavePost(): (postId: string, input: PostInput) => Promise<void> {
+  const engine = useSyncEngine();
+  const queryClient = useQueryClient();
+  return async (postId, input) => {
+    const photoKeys = input.photoKeys ?? [];
+    await completePhotoUploads(engine, photoKeys);
+    queryClient.setQueryData(['posts', postId], await savePost(engine.http, postId, input));
+    await engine.store.write((state) => buildPhotoAttachOperations(state, photoKeys));
+    void queryClient.invalidateQueries({ queryKey: FEED_LIST_KEY });
+  };
+}
+
+export function useDeletePostMutation(): UseMutationResult<void, Error, string> {
+  const http = useHttpClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (postId) => deletePost(http, postId),
+    onSuccess(_result, postId) {
+      queryClient.removeQueries({ queryKey: ['posts', postId] });
+      updatePageItems<FeedItem>(queryClient, FEED_LIST_KEY, (items) =>
+        items.filter((item) => item.kind !== 'post' || item.post.id !== postId),
+      );
+    },
+  });
+}

@@ -1,0 +1,23 @@
+import { object } from 'yup';
+import { createTextSchema } from '../common/schemas.ts';
+import type { Member } from '../members/types.ts';
+import { MAX_REASON_LENGTH } from './reports.ts';
+
+export const MODERATION_QUEUES = ['pro-requests', 'business-claims', 'reports', 'site-suggestions'] as const;
+export type ModerationQueue = (typeof MODERATION_QUEUES)[number];
+
+export const decisionInputSchema = object({ reason: createTextSchema(MAX_REASON_LENGTH).nullable() });
+
+export interface Decision {
+  isApproved: boolean;
+  reason: string | null;
+}
+
+/** `id` and `state` are those of the decided item. */
+export interface DecisionRecord extends Decision {
+  id: string;
+  state: string;
+  queue: ModerationQueue;
+  moderator: Member;
+  decidedAt: string;
+}
