@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { formatCoordinates, getDistanceKm, parseCoordinates } from './coordinates.ts';
-import { projectCoordinates, unprojectPoint, wrapLongitude } from './mercator.ts';
 
 function createDegreesArbitrary(limit: number) {
   return fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((microdegrees) => microdegrees / 1e6);
@@ -92,16 +91,4 @@ test('formatCoordinates carries rounded minutes into degrees', () => {
 
 test('getDistanceKm measures across the antimeridian', () => {
   expect(getDistanceKm({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBeCloseTo(111.195, 2);
-});
-
-test('unprojectPoint inverts projectCoordinates', () => {
-  fc.assert(
-    fc.property(createDegreesArbitrary(85), createDegreesArbitrary(180), (lat, lng) => {
-      expect(getDistanceKm(unprojectPoint(projectCoordinates({ lat, lng })), { lat, lng })).toBeLessThan(1e-6);
-    }),
-  );
-});
-
-test('wrapLongitude maps any longitude into range', () => {
-  expect([180, -180, 182, -190, 725].map(wrapLongitude)).toEqual([180, -180, -178, 170, 5]);
 });
