@@ -43,8 +43,12 @@ CALL enable_text_search('sites');
 CREATE TRIGGER sites_delete_photos AFTER DELETE ON sites
 FOR EACH ROW EXECUTE FUNCTION delete_parent_photos('site');
 
--- Outlives the site, so that a repeated import does not restore a deleted one.
-CREATE TABLE imported_site_ids (site_id uuid PRIMARY KEY);
+-- Every row that an import has processed. It outlives the site, so a rerun adds nothing after an edit or a deletion.
+CREATE TABLE site_import_rows (
+  site_id uuid PRIMARY KEY,
+  -- The name of the existing site, when the row was skipped as its duplicate.
+  duplicate_name text
+);
 
 CREATE TABLE site_contributors (
   site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,

@@ -25,6 +25,11 @@ export const siteDepthSchema = number().min(0).max(MAX_SITE_DEPTH_M);
 export const siteRevisionSchema = number().integer().min(0).max(MAX_REVISION);
 const commentSchema = createTextSchema(MAX_REASON_LENGTH).nullable();
 
+const minDepthSchema = siteDepthSchema.test('site_depth_order', (minDepthM, { parent }) => {
+  const { maxDepthM } = parent as { maxDepthM: unknown };
+  return !(minDepthM != null && typeof maxDepthM === 'number' && minDepthM > maxDepthM);
+});
+
 /** The year in the time zone that reaches it first. */
 function getLatestYear(): number {
   return addHours(Date.now(), MAX_UTC_OFFSET_HOURS).getUTCFullYear();
@@ -36,10 +41,7 @@ export const siteContentSchema = object({
   lat: latitudeSchema.required(),
   lng: longitudeSchema.required(),
   countryCode: countryCodeSchema.nullable(),
-  minDepthM: siteDepthSchema.nullable().test('site_depth_order', (minDepthM, { parent }) => {
-    const { maxDepthM } = parent as { maxDepthM: unknown };
-    return !(minDepthM != null && typeof maxDepthM === 'number' && minDepthM > maxDepthM);
-  }),
+  minDepthM: minDepthSchema.nullable(),
   maxDepthM: siteDepthSchema.nullable(),
   level: string().oneOf(SITE_LEVELS).nullable(),
   entryType: string().oneOf(ENTRY_TYPES).nullable(),
@@ -62,14 +64,12 @@ const importedSiteInputSchema = siteContentSchema.shape({
   baseRevision: siteRevisionSchema.nullable(),
 });
 
-const memberSiteInputSchema = importedSiteInputSchema.concat(
-  object({
-    countryCode: string().required(),
-    minDepthM: number().required(),
-    maxDepthM: number().required(),
-    level: string().oneOf(SITE_LEVELS).required(),
-  }),
-);
+const memberSiteInputSchema = importedSiteInputSchema.shape({
+  countryCode: countryCodeSchema.required(),
+  minDepthM: minDepthSchema.required(),
+  maxDepthM: siteDepthSchema.required(),
+  level: string().oneOf(SITE_LEVELS).required(),
+});
 
 export type SiteInput = InferType<typeof importedSiteInputSchema>;
 

@@ -8,8 +8,10 @@ export interface ImportNeighbour extends SiteNames {
 }
 
 export interface ImportStatus {
-  /** True when an earlier import created this id, even if the site was deleted since. */
-  wasImported: boolean;
+  /** True when an earlier import created or skipped this id. */
+  wasProcessed: boolean;
+  /** The site that an earlier import found the row to duplicate. */
+  duplicateName: string | null;
   /** The sites within DUPLICATE_RADIUS_KM. */
   neighbours: ImportNeighbour[];
 }
@@ -20,7 +22,8 @@ export function listImportStatuses(
   sites: (Coordinates & { id: string })[],
 ): Promise<ImportStatus[]> {
   return database.queryRows(sql`
-    SELECT EXISTS (SELECT FROM imported_site_ids WHERE site_id = input.id UNION ALL SELECT FROM sites WHERE id = input.id) AS was_imported,
+    SELECT EXISTS (SELECT FROM site_import_rows WHERE site_id = input.id UNION ALL SELECT FROM sites WHERE id = input.id) AS was_processed,
+      (SELECT duplicate_name FROM site_import_rows WHERE site_id = input.id),
       (SELECT coalesce(json_agg(json_build_object(
           'name', name, 'vesselName', vessel_name, 'aliases', aliases, 'isImported', attribution IS NOT NULL)), '[]')
         FROM sites
@@ -33,8 +36,14 @@ export function listImportStatuses(
     ORDER BY row_index`);
 }
 
-export async function insertImportedIds(transaction: Transaction, siteIds: string[]): Promise<void> {
-  await transaction.execute(sql`INSERT INTO imported_site_ids SELECT unnest(${siteIds}::uuid[])`);
+export async function insertImportRows(
+  transaction: Transaction,
+  rows: { id: string; duplicateName: string | null }[],
+): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO site_import_rows (site_id, duplicate_name)
+    SELECT * FROM unnest(${rows.map((row) => row.id)}::uuid[], ${rows.map((row) => row.duplicateName)}::text[])
+    ON CONFLICT DO NOTHING`);
 }
 
 /** Refreshes the planner's statistics after a bulk load. */

@@ -1,22 +1,17 @@
-import { MAX_LONG_TEXT_LENGTH } from '@shotline/core/common/limits';
 import type { Page } from '@shotline/core/common/paging';
-import { createTextSchema, uuidSchema } from '@shotline/core/common/schemas';
 import { getOrigin } from '@shotline/core/geo/clusters';
 import type { Coordinates } from '@shotline/core/geo/types';
 import type { SiteClusterQuery, SiteFilters, SiteListQuery } from '@shotline/core/sites/queries';
 import type { SiteCluster, SiteSummary } from '@shotline/core/sites/types';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { tuple } from 'yup';
-import { buildPage, decodeCursor } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { listClusters } from '../clusters.ts';
-import { buildDistanceKm, buildRadiusCondition, listNearest } from '../geo.ts';
+import { buildDistanceKm, buildRadiusCondition } from '../geo.ts';
+import { listPlaces } from '../places.ts';
 import { buildTextSearchCondition } from '../textSearch.ts';
 import { SITE_SUMMARY_COLUMNS, SITE_SUMMARY_JSON } from './siteProjection.ts';
 
 const MAX_NEIGHBOUR_COUNT = 500;
-
-const nameCursorSchema = tuple([createTextSchema(MAX_LONG_TEXT_LENGTH).defined(), uuidSchema.required()]).required();
 
 async function buildFilterConditions(database: Queryable, filters: SiteFilters): Promise<Sql[]> {
   const { q: searchText = '', type, maxDepthM, countryCode, creatorId, excludedId } = filters;
@@ -31,24 +26,15 @@ async function buildFilterConditions(database: Queryable, filters: SiteFilters):
 }
 
 export async function listSites(database: Queryable, query: SiteListQuery): Promise<Page<SiteSummary>> {
-  const { cursor, limit, radiusKm } = query;
+  const { radiusKm } = query;
   const origin = getOrigin(query);
   const conditions = [sql`sites.merged_into_id IS NULL`, ...(await buildFilterConditions(database, query))];
   if (origin && radiusKm !== undefined) conditions.push(buildRadiusCondition('sites', origin, radiusKm));
-  const condition = join(conditions, ' AND ');
-  const columns = sql`${SITE_SUMMARY_COLUMNS}, ${buildDistanceKm('sites', origin)} AS distance_km`;
-  if (origin && query.sort === 'distance')
-    return listNearest(database, { table: 'sites', columns, condition, origin, cursor, limit });
-
-  const after = cursor === undefined ? null : decodeCursor(cursor, nameCursorSchema);
-  const rows = await database.queryRows<SiteSummary & { sortName: string }>(sql`
-    SELECT ${columns}, sort_name FROM (
-      SELECT * FROM sites
-      WHERE ${condition} AND ${after ? sql`(sort_name, id) > (${after[0]}, ${after[1]}::uuid)` : sql`TRUE`}
-      ORDER BY sort_name, id LIMIT ${limit + 1}
-    ) sites ORDER BY sort_name, id`);
-  const { items, nextCursor } = buildPage(rows, limit, (row) => [row.sortName, row.id]);
-  return { items: items.map(({ sortName, ...site }) => site), nextCursor };
+  return listPlaces(
+    database,
+    { table: 'sites', columns: SITE_SUMMARY_COLUMNS, condition: join(conditions, ' AND ') },
+    query,
+  );
 }
 
 export async function listSiteClusters(database: Queryable, query: SiteClusterQuery): Promise<SiteCluster[]> {

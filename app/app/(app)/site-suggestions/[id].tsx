@@ -1,0 +1,1 @@
+export { SiteSuggestionScreen as default } from '@/screens/sites/SiteSuggestionScreen';

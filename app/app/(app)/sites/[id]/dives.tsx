@@ -1,0 +1,1 @@
+export { SiteDivesScreen as default } from '@/screens/sites/SiteDivesScreen';

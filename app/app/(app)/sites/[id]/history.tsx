@@ -1,0 +1,1 @@
+export { SiteHistoryScreen as default } from '@/screens/sites/SiteHistoryScreen';

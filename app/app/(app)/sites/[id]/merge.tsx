@@ -1,0 +1,1 @@
+export { MergeSitesScreen as default } from '@/screens/sites/MergeSitesScreen';

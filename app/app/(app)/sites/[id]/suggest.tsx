@@ -1,0 +1,1 @@
+export { SuggestEditScreen as default } from '@/screens/sites/SuggestEditScreen';
