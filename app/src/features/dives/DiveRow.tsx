@@ -15,7 +15,7 @@ import { useUnitSystem } from '@/stores/preferenceStore';
 import { formatDuration, getDiveTitle } from './diveText';
 
 interface DiveRowProps {
-  dive: Omit<Dive, 'owner'> & Partial<Pick<Dive, 'owner'>>;
+  dive: Omit<Dive, 'owner' | 'ownerId'> & Partial<Pick<Dive, 'owner'>>;
   /** Shows the diver in place of the site, for a list of one site's dives. */
   showsOwner?: boolean;
   /** The logbook number of an own dive. */

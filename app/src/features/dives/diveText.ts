@@ -1,3 +1,4 @@
+import type { ErrorPayload } from '@shotline/core/common/errors';
 import { TANK_PRESETS } from '@shotline/core/dives/airConsumption';
 import { formatDiveDateTime, formatUtcOffset } from '@shotline/core/dives/diveTime';
 import type { DiveValues, SharedFacts } from '@shotline/core/dives/types';
@@ -5,6 +6,7 @@ import { roundDecimal } from '@shotline/core/units/decimal';
 import { formatQuantity, type Quantity, type UnitSystem } from '@shotline/core/units/units';
 import { minutesInHour } from 'date-fns/constants';
 import { t } from 'i18next';
+import { getErrorText, getFieldErrorText } from '@/lib/errorText';
 
 const LITRES_PER_CUBIC_FOOT = 28.316846592;
 
@@ -91,4 +93,14 @@ export function formatDiveFacts(
     visibility: t(`dive.visibilities.${dive.visibility}`),
     sharedToFeed: t(dive.sharedToFeed ? 'dive.yes' : 'dive.no'),
   };
+}
+
+/** Names the refused fields, because no form is open to highlight them. */
+export function describeSyncError(error: ErrorPayload | undefined): string {
+  if (!error?.fields) return getErrorText(error);
+  return Object.entries(error.fields)
+    .map(([name, fieldError]) =>
+      [t(`dive.fields.${name}`, { defaultValue: '' }), getFieldErrorText(fieldError)].filter(Boolean).join(': '),
+    )
+    .join(' ');
 }

@@ -1,0 +1,1 @@
+export { SharedDivesScreen as default } from '@/screens/buddies/SharedDivesScreen';

@@ -1,0 +1,1 @@
+export { TagInboxScreen as default } from '@/screens/buddies/TagInboxScreen';

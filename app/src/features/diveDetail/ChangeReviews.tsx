@@ -1,0 +1,117 @@
+import { getSourceDifference } from '@shotline/core/dives/sourceDifference';
+import type { DiveValues } from '@shotline/core/dives/types';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { DIVE_FACT_NAMES, formatDiveFacts } from '@/features/dives/diveText';
+import { SpeciesChips } from '@/features/species/SpeciesChips';
+import { useSyncEngine } from '@/hooks/useSyncEngine';
+import { showErrorToast } from '@/stores/feedbackStore';
+import { useUnitSystem } from '@/stores/preferenceStore';
+import { applySourceUpdate, dismissConflict, dismissSourceUpdate, restoreConflict } from '@/sync/dives/diveReviews';
+import type { LocalDive } from '@/sync/dives/types';
+
+const REVIEW_ACTIONS = {
+  conflict: { apply: restoreConflict, dismiss: dismissConflict },
+  source: { apply: applySourceUpdate, dismiss: dismissSourceUpdate },
+};
+
+interface ComparisonProps {
+  dive: LocalDive;
+  proposedValues: DiveValues;
+}
+
+function SpeciesChange({ label, speciesIds }: { label: string; speciesIds: string[] }): ReactNode {
+  if (speciesIds.length === 0) return null;
+  return (
+    <View>
+      <Text variant="caption">{label}</Text>
+      <SpeciesChips speciesIds={speciesIds} />
+    </View>
+  );
+}
+
+function ChangeList({ dive, proposedValues }: ComparisonProps): ReactNode {
+  const { t } = useTranslation();
+  const unitSystem = useUnitSystem();
+  const currentFacts = formatDiveFacts(dive, unitSystem);
+  const proposedFacts = formatDiveFacts(proposedValues, unitSystem);
+  const changes = DIVE_FACT_NAMES.filter(
+    (name) => name !== 'species' && currentFacts[name] !== proposedFacts[name],
+  ).map((name) => ({
+    label: t(`dive.fields.${name}`),
+    currentValue: currentFacts[name] ?? t('dive.none'),
+    proposedValue: proposedFacts[name] ?? t('dive.none'),
+  }));
+  return (
+    <>
+      {changes.map((change) => (
+        <View key={change.label} accessible role="group" aria-label={t('diveDetail.change', change)}>
+          <Text variant="caption">{change.label}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text color="textMuted" className="shrink line-through">
+              {change.currentValue}
+            </Text>
+            <Icon icon={ArrowRight} color="textMuted" size={15} />
+            <Text variant="strong" className="shrink">
+              {change.proposedValue}
+            </Text>
+          </View>
+        </View>
+      ))}
+      <SpeciesChange
+        label={t('diveDetail.speciesAdded')}
+        speciesIds={proposedValues.speciesIds.filter((id) => !dive.speciesIds.includes(id))}
+      />
+      <SpeciesChange
+        label={t('diveDetail.speciesRemoved')}
+        speciesIds={dive.speciesIds.filter((id) => !proposedValues.speciesIds.includes(id))}
+      />
+    </>
+  );
+}
+
+function ReviewCard({ kind, ...props }: ComparisonProps & { kind: keyof typeof REVIEW_ACTIONS }): ReactNode {
+  const { t } = useTranslation();
+  const engine = useSyncEngine();
+  const { id, sourceUpdate } = props.dive;
+  return (
+    <Card title={t(`diveDetail.${kind}.title`, { name: sourceUpdate?.owner.displayName })} className="border-chart">
+      <Text variant="caption" className="-mt-2">
+        {t(`diveDetail.${kind}.message`)}
+      </Text>
+      <ChangeList {...props} />
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          label={t(`diveDetail.${kind}.dismiss`)}
+          onPress={() => void REVIEW_ACTIONS[kind].dismiss(engine, id).catch(showErrorToast)}
+        />
+        <Button
+          size="small"
+          className="flex-1"
+          label={t(`diveDetail.${kind}.apply`)}
+          onPress={() => void REVIEW_ACTIONS[kind].apply(engine, id).catch(showErrorToast)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+/** Offers the edit that lost a conflict, and the source dive's later changes. */
+export function ChangeReviews({ dive }: { dive: LocalDive }): ReactNode {
+  const difference = getSourceDifference(dive);
+  return (
+    <>
+      {dive.conflict && <ReviewCard kind="conflict" dive={dive} proposedValues={dive.conflict} />}
+      {difference && <ReviewCard kind="source" dive={dive} proposedValues={{ ...dive, ...difference.changes }} />}
+    </>
+  );
+}

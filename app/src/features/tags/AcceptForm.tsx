@@ -1,0 +1,64 @@
+import { buildCopyFields } from '@shotline/core/dives/diveCopy';
+import { diveFieldsSchema } from '@shotline/core/dives/schemas';
+import type { Dive, DiveFields } from '@shotline/core/dives/types';
+import { useFormikContext } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Form } from '@/components/form/Form';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { SectionHeading } from '@/components/SectionHeading';
+import { SwitchRow } from '@/components/SwitchRow';
+import { FigureRow } from '@/features/diveEditor/FigureRow';
+import { convertErrorLimits } from '@/features/diveEditor/figureValues';
+import { GasChips } from '@/features/diveEditor/GasCard';
+import { useSyncEngine } from '@/hooks/useSyncEngine';
+import { useUnitSystem } from '@/stores/preferenceStore';
+import { acceptTag } from '@/sync/dives/tagResponses';
+import {
+  createAcceptValues,
+  PERSONAL_FIGURE_NAMES,
+  toCopyOptions,
+  togglePersonalFields,
+  type AcceptFormValues,
+} from './acceptFormValues';
+
+function OwnFigureFields({ source }: { source: Dive }): ReactNode {
+  const { t } = useTranslation();
+  const { values, setValues } = useFormikContext<AcceptFormValues>();
+  const hasPersonalFields = source.suit !== null || PERSONAL_FIGURE_NAMES.some((name) => source[name] !== null);
+  return (
+    <View className="gap-2">
+      <SectionHeading title={t('tags.ownFigures')} accessory={<GasChips />} />
+      {values.gas !== 'air' && <FigureRow names={['o2Pct']} />}
+      <FigureRow names={['maxDepthM', 'durationMin', 'tankL']} />
+      <FigureRow names={PERSONAL_FIGURE_NAMES} />
+      {hasPersonalFields && (
+        <SwitchRow
+          label={t('tags.copyPersonalFields', { name: source.owner.displayName })}
+          value={values.includePersonalFields}
+          onChange={() => void setValues(togglePersonalFields(values, source))}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Copies `source` into the logbook with the member's own figures. */
+export function AcceptForm({ source, onAccepted }: { source: Dive; onAccepted(diveId: string): void }): ReactNode {
+  const { t } = useTranslation();
+  const engine = useSyncEngine();
+  return (
+    <Form<AcceptFormValues, DiveFields>
+      initialValues={createAcceptValues(source, useUnitSystem())}
+      toPayload={(values) => buildCopyFields(source, toCopyOptions(values, source))}
+      schema={diveFieldsSchema}
+      refineErrors={convertErrorLimits}
+      onSubmit={(_fields, values) => acceptTag(engine, source, toCopyOptions(values, source)).then(onAccepted)}
+      draftKey={`tag/${source.id}`}
+    >
+      <OwnFigureFields source={source} />
+      <SubmitButton label={t('tags.acceptAndAdd')} />
+    </Form>
+  );
+}
