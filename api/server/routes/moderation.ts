@@ -1,4 +1,44 @@
+import { pageQuerySchema } from '@shotline/core/common/paging';
+import { decisionInputSchema, MODERATION_QUEUES, type ModerationQueue } from '@shotline/core/moderation/decisions';
+import { proRequestInputSchema } from '@shotline/core/moderation/proRequests';
+import { reportInputSchema } from '@shotline/core/moderation/reports';
 import type { Router } from 'express';
 import type { ServerContext } from '../lib/context.ts';
+import { parseBody, parseIdParameter, parseQuery } from '../lib/input.ts';
+import { requireModerator } from '../middleware/authentication.ts';
+import { listMemberProRequests } from '../repositories/moderation/proRequests.ts';
+import { submitProRequest } from '../services/moderation/proRequests.ts';
+import { decideQueueItem, QUEUE_HANDLERS } from '../services/moderation/queues.ts';
+import { submitReport } from '../services/moderation/reports.ts';
 
-export const registerModerationRoutes: (router: Router, context: ServerContext) => void = () => undefined;
+function registerQueueRoutes(router: Router, context: ServerContext, queue: ModerationQueue): void {
+  router.get(`/moderation/${queue}`, requireModerator, async (request, response) => {
+    response.json(await QUEUE_HANDLERS[queue].listItems(context.database, parseQuery(pageQuerySchema, request.query)));
+  });
+
+  for (const action of ['approve', 'reject']) {
+    router.post(`/moderation/${queue}/:id/${action}`, requireModerator, async (request, response) => {
+      const { reason } = parseBody(decisionInputSchema, request.body);
+      const decision = { isApproved: action === 'approve', reason: reason?.trim() || null };
+      response.json(await decideQueueItem(context, request.viewer, queue, parseIdParameter(request), decision));
+    });
+  }
+}
+
+export function registerModerationRoutes(router: Router, context: ServerContext): void {
+  const { database } = context;
+
+  router.get('/pro-requests', async (request, response) => {
+    response.json(await listMemberProRequests(database, request.viewer.id, parseQuery(pageQuerySchema, request.query)));
+  });
+
+  router.post('/pro-requests', async (request, response) => {
+    response.json(await submitProRequest(database, request.viewer.id, parseBody(proRequestInputSchema, request.body)));
+  });
+
+  router.post('/reports', async (request, response) => {
+    response.json(await submitReport(database, request.viewer, parseBody(reportInputSchema, request.body)));
+  });
+
+  for (const queue of MODERATION_QUEUES) registerQueueRoutes(router, context, queue);
+}

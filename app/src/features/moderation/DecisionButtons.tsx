@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import type { DecisionPrompt } from './DecisionSheet';
+
+export interface QueueCardProps<Item> {
+  item: Item;
+  onPrompt(prompt: DecisionPrompt): void;
+}
+
+interface DecisionText {
+  /** The confirmation question. */
+  title: string;
+  /** Defaults to Approve or Reject. */
+  label?: string;
+}
+
+export function DecisionButtons({
+  item,
+  onPrompt,
+  approval,
+  rejection,
+}: QueueCardProps<{ id: string }> & { approval: DecisionText; rejection: DecisionText }): ReactNode {
+  const { t } = useTranslation();
+  const options = [
+    { label: t('moderation.reject'), ...rejection, isApproved: false },
+    { label: t('moderation.approve'), ...approval, isApproved: true },
+  ];
+  return (
+    <View className="flex-row gap-2">
+      {options.map(({ label, title, isApproved }) => (
+        <Button
+          key={label}
+          label={label}
+          size="small"
+          variant={isApproved ? 'primary' : 'secondary'}
+          className="flex-auto"
+          onPress={() => onPrompt({ itemId: item.id, isApproved, title, confirmLabel: label })}
+        />
+      ))}
+    </View>
+  );
+}

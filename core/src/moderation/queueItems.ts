@@ -1,0 +1,12 @@
+import type { BusinessClaim } from '../businesses/types.ts';
+import type { SiteSuggestion } from '../sites/types.ts';
+import type { ProRequest } from './proRequests.ts';
+import type { Report } from './reports.ts';
+
+/** The item type of each moderation queue. */
+export interface QueueItems {
+  'pro-requests': ProRequest;
+  'business-claims': BusinessClaim;
+  reports: Report;
+  'site-suggestions': SiteSuggestion;
+}
