@@ -42,6 +42,11 @@ export async function deleteSession(database: Queryable, sessionId: string): Pro
   await database.execute(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
 }
 
+export async function listSessionIds(database: Queryable, userId: string): Promise<string[]> {
+  const rows = await database.queryRows<{ id: string }>(sql`SELECT id FROM sessions WHERE user_id = ${userId}`);
+  return rows.map((row) => row.id);
+}
+
 /** Returns the ids of the deleted sessions. */
 export async function deleteUserSessions(
   database: Queryable,

@@ -1,10 +1,17 @@
-import { passwordChangeSchema, phoneConfirmationSchema, phoneUpdateSchema } from '@shotline/core/members/authSchemas';
+import {
+  accountResetSchema,
+  passwordChangeSchema,
+  phoneConfirmationSchema,
+  phoneUpdateSchema,
+} from '@shotline/core/members/authSchemas';
 import { accountUpdateSchema } from '@shotline/core/members/schemas';
 import type { Router } from 'express';
 import type { ServerContext } from '../lib/context.ts';
 import { parseBody } from '../lib/input.ts';
+import { exportAccount } from '../repositories/accounts/accountExport.ts';
 import { getAccount } from '../repositories/members.ts';
 import { deleteSession } from '../repositories/sessions.ts';
+import { deleteAccount, resetAccount } from '../services/accounts/deletion.ts';
 import { changePassword } from '../services/accounts/passwords.ts';
 import { confirmPhone, savePhone } from '../services/accounts/phone.ts';
 import { saveProfile } from '../services/accounts/profile.ts';
@@ -18,6 +25,19 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
 
   router.patch('/me', async (request, response) => {
     response.json(await saveProfile(context, request.viewer.id, parseBody(accountUpdateSchema, request.body)));
+  });
+
+  router.delete('/me', async (request, response) => {
+    await deleteAccount(context, request.viewer.id);
+    response.status(204).end();
+  });
+
+  router.post('/me/reset', async (request, response) => {
+    response.json(await resetAccount(context, request.viewer, parseBody(accountResetSchema, request.body).newPassword));
+  });
+
+  router.get('/me/export', async (request, response) => {
+    response.json(await exportAccount(database, request.viewer.id));
   });
 
   router.put('/me/password', async (request, response) => {

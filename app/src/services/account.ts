@@ -26,3 +26,7 @@ export function confirmPhone(http: HttpClient, code: string): Promise<Account> {
 export function deleteAccount(http: HttpClient): Promise<void> {
   return http.delete('/me');
 }
+
+export function fetchAccountExport(http: HttpClient): Promise<object> {
+  return http.get('/me/export');
+}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { countUnsyncedChanges } from '@/features/settings/unsyncedChanges';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { createTokenClient, revokeSession } from '@/services/auth';
 import { confirmAction, showErrorToast } from '@/stores/feedbackStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { getCollection } from '@/sync/localStore';
 
 /** Returns a function that asks for confirmation, with a warning about unsynced entries, and signs out. */
 export function useSignOut(): () => void {
@@ -13,8 +13,7 @@ export function useSignOut(): () => void {
   const { store, http } = useSyncEngine();
 
   async function confirmSignOut(): Promise<void> {
-    const entries = [...getCollection(store.getState(), 'outbox').values()];
-    const unsyncedCount = entries.filter((entry) => entry.kind !== 'photo').length;
+    const unsyncedCount = countUnsyncedChanges(store);
     const isConfirmed = await confirmAction({
       title: t('settings.signOutTitle'),
       message:
