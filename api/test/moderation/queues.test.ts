@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { MODERATION_QUEUES } from '@shotline/core/moderation/decisions';
+import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { expect, test } from 'vitest';
+import { createBusiness } from '../businesses/support.ts';
+import { getStatus } from '../dives/diveRequests.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { createBusiness, createSite, getStatus } from './moderationFixtures.ts';
 
 const server = await setUpServer();
 const moderator = await server.createMember({ role: 'moderator' });
 const member = await server.createMember();
 
 test.each(MODERATION_QUEUES)('%s needs the moderator role and answers 404 for an absent item', async (queue) => {
-  expect(await getStatus(member, `/moderation/${queue}`)).toBe(403);
-  expect(await getStatus(moderator, `/moderation/${queue}`)).toBe(200);
+  expect(await getStatus(member, 'GET', `/moderation/${queue}`)).toBe(403);
+  expect(await getStatus(moderator, 'GET', `/moderation/${queue}`)).toBe(200);
   for (const action of ['approve', 'reject']) {
     const path = `/moderation/${queue}/${randomUUID()}/${action}`;
     expect((await member.request('POST', path)).status).toBe(403);
@@ -37,7 +39,7 @@ test('lists, approves and records a business claim', async () => {
 
 test('lists, approves and records a suggestion for a site without a creator', async () => {
   const creator = await server.createMember();
-  const site = await createSite(creator);
+  const site = await putSite(creator);
   await creator.delete('/me');
   const suggestion = await member.post(`/sites/${site.id}/suggestions`, { fieldChanges: { maxDepthM: 30 } });
   expect((await moderator.get('/moderation/site-suggestions')).items).toMatchObject([{ id: suggestion.id }]);

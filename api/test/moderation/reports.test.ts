@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { REPORT_TARGET_TYPES } from '@shotline/core/moderation/reports';
 import { fetchThread, sendMessage } from '@shotline/dev/server/chatClient';
+import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { waitForEvent, type TestMember } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createBusiness } from '../businesses/support.ts';
+import { getStatus } from '../dives/diveRequests.ts';
 import { createPost, saveSharedDive } from '../feed/feedFixtures.ts';
 import { createListing } from '../listings/listingFixtures.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { createBusiness, createSite, getStatus } from './moderationFixtures.ts';
 
 const server = await setUpServer();
 const moderator = await server.createMember({ role: 'moderator' });
@@ -86,7 +88,7 @@ describe('the snapshot', () => {
       photoKeys: [reportedPhoto.storageKey],
     });
     const photoPath = `/media/${reportedPhoto.storageKey}`;
-    expect(await getStatus(moderator, photoPath)).toBe(404);
+    expect(await getStatus(moderator, 'GET', photoPath)).toBe(404);
 
     const report = await submitReport('post', post.id);
     await author.put(`/posts/${post.id}`, {
@@ -101,12 +103,12 @@ describe('the snapshot', () => {
       photos: [reportedPhoto],
       isTargetDeleted: false,
     });
-    expect(await getStatus(moderator, photoPath)).toBe(200);
-    expect(await getStatus(stranger, photoPath)).toBe(404);
-    expect(await getStatus(moderator, `/media/${laterPhoto.storageKey}`)).toBe(404);
+    expect(await getStatus(moderator, 'GET', photoPath)).toBe(200);
+    expect(await getStatus(stranger, 'GET', photoPath)).toBe(404);
+    expect(await getStatus(moderator, 'GET', `/media/${laterPhoto.storageKey}`)).toBe(404);
 
     await decideReport(report, 'reject');
-    expect(await getStatus(moderator, photoPath)).toBe(404);
+    expect(await getStatus(moderator, 'GET', photoPath)).toBe(404);
   });
 
   test('omits the notes of a private dive that a tagged buddy reports', async () => {
@@ -129,7 +131,7 @@ describe('the snapshot', () => {
     });
     expect(copy.photos).toHaveLength(1);
     expect((await submitReport('dive', copy.id)).photos).toEqual([]);
-    expect(await getStatus(moderator, `/media/${storageKey}`)).toBe(404);
+    expect(await getStatus(moderator, 'GET', `/media/${storageKey}`)).toBe(404);
   });
 
   test("outlives the reporter's account and is deleted with the author's", async () => {
@@ -149,7 +151,7 @@ describe('approval', () => {
     const { id } = await saveTarget(randomUUID());
     await decideReport(await submitReport(targetType, id));
     await saveTarget(id);
-    expect(await getStatus(reporter, `/${targetType}s/${id}`)).toBe(404);
+    expect(await getStatus(reporter, 'GET', `/${targetType}s/${id}`)).toBe(404);
     expect((await reporter.get('/feed')).items).toEqual([]);
     expect(await author.get(`/${targetType}s/${id}`)).toMatchObject({ isHidden: true });
   });
@@ -168,7 +170,7 @@ describe('approval', () => {
     const report = await submitReport('listing', listing.id);
     expect(report).toMatchObject({ content: { title: listing.title }, photos: listing.photos });
     await decideReport(report);
-    expect(await getStatus(reporter, listing.path)).toBe(404);
+    expect(await getStatus(reporter, 'GET', listing.path)).toBe(404);
   });
 
   test('hides a message and its photo', async () => {
@@ -176,10 +178,10 @@ describe('approval', () => {
     const message = await sendAuthorMessage(storageKey);
     const report = await submitReport('message', message.id);
     expect(report.content.text).toBe(message.text);
-    expect(await getStatus(moderator, `/media/${storageKey}`)).toBe(200);
+    expect(await getStatus(moderator, 'GET', `/media/${storageKey}`)).toBe(200);
     await decideReport(report);
     expect(await fetchThread(reporter, message.conversationId)).toMatchObject([{ text: null }]);
-    expect(await getStatus(reporter, `/media/${storageKey}`)).toBe(404);
+    expect(await getStatus(reporter, 'GET', `/media/${storageKey}`)).toBe(404);
   });
 
   test('hides a review and recomputes the average', async () => {
@@ -196,7 +198,7 @@ describe('approval', () => {
     const disconnectPromise = waitForEvent(await author.connectSocket(), 'disconnect');
     await decideReport(reports[0]);
     await disconnectPromise;
-    expect(await getStatus(author, '/me')).toBe(401);
+    expect(await getStatus(author, 'GET', '/me')).toBe(401);
     expect(await findQueuedReport(reports[1])).toBeUndefined();
     expect(
       await server.database.queryRows(
@@ -206,7 +208,7 @@ describe('approval', () => {
   });
 
   test.each([
-    ['site', 'sites', () => createSite(author)],
+    ['site', 'sites', () => putSite(author)],
     ['business', 'businesses', () => createBusiness(author)],
     ['species', 'species', async () => (await author.get('/species')).items[0]],
   ])('closes one report on a %s and changes nothing else', async (targetType, resourceName, getTarget) => {

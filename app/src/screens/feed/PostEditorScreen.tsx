@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundState } from '@/components/ErrorState';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { EditorGuard } from '@/components/form/EditorGuard';
 import { PostEditor } from '@/features/feed/PostEditor';
 import { usePost } from '@/features/feed/usePosts';
 import { useAccount } from '@/hooks/useAccount';
@@ -17,10 +15,13 @@ export function EditPostScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const account = useAccount();
   const query = usePost(id);
-  if (query.data?.ownerId === account.id) return <PostEditor post={query.data} />;
   return (
-    <Screen title={t('posts.edit')}>
-      <QueryView query={query}>{() => <NotFoundState />}</QueryView>
-    </Screen>
+    <EditorGuard
+      query={query}
+      refusalTitle={t('posts.notOwnTitle')}
+      getRefusalText={({ ownerId }) => (ownerId === account.id ? null : t('posts.notOwnMessage'))}
+    >
+      {(post) => <PostEditor post={post} />}
+    </EditorGuard>
   );
 }
