@@ -26,6 +26,8 @@ CREATE TABLE listings (
 CREATE INDEX listings_newest_idx ON listings (created_at, id);
 CREATE INDEX listings_category_idx ON listings (category, created_at, id);
 CREATE INDEX listings_country_idx ON listings (country_code, created_at, id);
+CREATE INDEX listings_size_idx ON listings ((gear_attributes ->> 'size'), created_at, id)
+  WHERE gear_attributes ->> 'size' IS NOT NULL;
 CREATE INDEX listings_price_idx ON listings (currency, price_cents, id);
 CREATE INDEX listings_position_idx ON listings USING gist (position);
 CREATE INDEX listings_seller_idx ON listings (seller_id, created_at, id);

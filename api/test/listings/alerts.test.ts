@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createListing } from '@shotline/dev/testing/listingFixtures';
 import type { TestMember } from '@shotline/dev/testing/testServer';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
-import { createListing, listTitles, waitForJobs } from './listingFixtures.ts';
+import { listTitles, waitForJobs } from './listingQueries.ts';
 
 const server = await setUpServer();
 const seller = await server.createMember();

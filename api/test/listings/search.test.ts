@@ -1,8 +1,9 @@
+import { createListing } from '@shotline/dev/testing/listingFixtures';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
-import { createListing, listTitles } from './listingFixtures.ts';
+import { listTitles } from './listingQueries.ts';
 
 const server = await setUpServer();
 const [seller, buyer] = await Promise.all([server.createMember(), server.createMember()]);

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { createListing, createListingInput } from '@shotline/dev/testing/listingFixtures';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { enqueueJob } from '../../server/repositories/jobQueue.ts';
 import { insertListing } from '../../server/repositories/listings/listingWrites.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { createListing, createListingInput, listTitles, waitForJobs } from './listingFixtures.ts';
+import { listTitles, waitForJobs } from './listingQueries.ts';
 
 const server = await setUpServer();
 const seller = await server.createMember();

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PRICE_CENTS } from '@shotline/core/money/money';
+import { createListing, createListingInput } from '@shotline/dev/testing/listingFixtures';
 import { waitForEvent } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
-import { createListing, createListingInput, listTitles } from './listingFixtures.ts';
+import { listTitles } from './listingQueries.ts';
 
 const server = await setUpServer();
 const [seller, buyer, stranger] = await Promise.all([

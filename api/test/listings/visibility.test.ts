@@ -1,9 +1,9 @@
+import { createListing } from '@shotline/dev/testing/listingFixtures';
 import type { TestMember } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { hideListing, releaseMemberListings } from '../../server/services/listings/listingMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { createListing } from './listingFixtures.ts';
 
 const server = await setUpServer();
 const { database, realtime } = server.context;

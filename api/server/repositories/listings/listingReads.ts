@@ -5,6 +5,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { buildListingChatCountSubquery, buildListingUnreadCountSubquery } from '../chat/listingThreads.ts';
+import { buildDiveTotalsSubquery, buildSharedDiveCountSubquery } from '../dives/diveCounts.ts';
 import { buildMemberSubquery } from '../members.ts';
 import { buildListingAccessCondition } from './listingAccess.ts';
 import { buildListingColumns, buildVisibleBuyerId } from './listingProjection.ts';
@@ -38,8 +39,9 @@ export function findListingDetail(
     ${buildListingColumns(viewerId)}, ${buildChatCountColumns(viewerId)},
     ${buildMemberSubquery(buildVisibleBuyerId(viewerId))} AS buyer,
     json_build_object(
-      'memberSince', (SELECT format_timestamp(created_at) FROM users WHERE users.id = ${sellerId})
-      ) AS seller_profile`;
+      'memberSince', (SELECT format_timestamp(created_at) FROM users WHERE users.id = ${sellerId}),
+      'diveCount', ${buildDiveTotalsSubquery(viewerId, sellerId)} -> 'diveCount',
+      'sharedDiveCount', ${buildSharedDiveCountSubquery(viewerId, sellerId)}) AS seller_profile`;
   return database.queryOptionalRow(buildListingStatement(columns, viewerId, listingId));
 }
 

@@ -5,7 +5,7 @@ import { getOrigin } from '@shotline/core/geo/clusters';
 import type { ListingQuery } from '@shotline/core/listings/schemas';
 import type { Listing } from '@shotline/core/listings/types';
 import { priceCentsSchema } from '@shotline/core/money/money';
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { tuple } from 'yup';
 import { buildPage, buildTimeCursorCondition, decodeCursor } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
@@ -15,8 +15,12 @@ import { buildListingAccessCondition } from './listingAccess.ts';
 import { buildColumnFilterCondition } from './listingFilters.ts';
 import { buildListingColumns } from './listingProjection.ts';
 
-/** Rows read in sort order before a text or radius search switches to its own index. */
-const PROBE_ROW_COUNT = 1500;
+/** A condition is frequent when it holds for FREQUENT_MATCH_COUNT of the newest SAMPLE_ROW_COUNT listings. */
+const SAMPLE_ROW_COUNT = raw('1000');
+const FREQUENT_MATCH_COUNT = 4;
+
+/** With this constant as an inner LIMIT, PostgreSQL keeps one generic plan instead of planning each request. */
+const MAX_ROW_COUNT = raw(String(MAX_PAGE_SIZE + 1));
 
 const priceCursorSchema = tuple([priceCentsSchema.required(), uuidSchema.required()]).required();
 
@@ -45,48 +49,65 @@ function getKeysetOrder({ sort, cursor }: ListingQuery): KeysetOrder {
   };
 }
 
+async function isFrequentMatch(database: Queryable, condition: Sql): Promise<boolean> {
+  const rows = await database.queryRows(sql`
+    SELECT FROM (SELECT * FROM listings ORDER BY created_at DESC LIMIT ${SAMPLE_ROW_COUNT}) listings
+    WHERE ${condition} LIMIT ${FREQUENT_MATCH_COUNT}`);
+  return rows.length === FREQUENT_MATCH_COUNT;
+}
+
+/**
+ * A generic plan cannot estimate how many rows a text, radius or price range matches, so those are sampled first.
+ * A frequent match fills a page early in sort order; a rare one is cheaper to read from its own index and sort.
+ */
+async function buildSearchCondition(
+  database: Queryable,
+  query: ListingQuery,
+): Promise<{ condition: Sql; isRare: boolean }> {
+  const { q, radiusKm, minPriceCents, maxPriceCents, sort = 'newest', ...otherFilters } = query;
+  const origin = getOrigin(query);
+  const conditions = [buildColumnFilterCondition(otherFilters)];
+  const sampledConditions = q?.trim() ? [await buildTextSearchCondition(database, 'listings', q)] : [];
+  if (origin && radiusKm !== undefined) {
+    (sort === 'distance' ? conditions : sampledConditions).push(buildRadiusCondition('listings', origin, radiusKm));
+  }
+  if ((minPriceCents ?? maxPriceCents) !== undefined) {
+    const priceCondition = buildColumnFilterCondition({ currency: query.currency, minPriceCents, maxPriceCents });
+    (sort.startsWith('price') ? conditions : sampledConditions).push(priceCondition);
+  }
+  if (sampledConditions.length === 0) return { condition: join(conditions, ' AND '), isRare: false };
+
+  const sampledCondition = join(sampledConditions, ' AND ');
+  const isRare = !(await isFrequentMatch(database, sampledCondition));
+  // coalesce hides the condition's index and row estimate from the planner.
+  conditions.push(isRare ? sampledCondition : sql`coalesce(${sampledCondition}, FALSE)`);
+  return { condition: join(conditions, ' AND '), isRare };
+}
+
 export async function searchListings(
   database: Queryable,
   viewerId: string,
   query: ListingQuery,
 ): Promise<Page<Listing>> {
-  const { q, radiusKm, sort, cursor, limit } = query;
+  const { sort, cursor, limit } = query;
   const origin = getOrigin(query);
   const columns = origin
     ? sql`${buildListingColumns(viewerId)}, ${buildDistanceKm('listings', origin)} AS distance_km`
     : buildListingColumns(viewerId);
   const accessCondition = buildListingAccessCondition(viewerId, 'listings');
-  const filterCondition = buildColumnFilterCondition(query);
-  const matchCondition = sql`${await buildTextSearchCondition(database, 'listings', q)}
-    AND ${origin && radiusKm != null ? buildRadiusCondition('listings', origin, radiusKm) : sql`TRUE`}`;
+  const { condition, isRare } = await buildSearchCondition(database, query);
 
   if (origin && sort === 'distance') {
-    const condition = sql`${filterCondition} AND ${matchCondition} AND ${accessCondition}`;
-    return listNearest(database, { table: 'listings', columns, condition, origin, cursor, limit });
+    const visibleCondition = sql`${condition} AND ${accessCondition}`;
+    return listNearest(database, { table: 'listings', columns, condition: visibleCondition, origin, cursor, limit });
   }
 
   const { orderBy, cursorCondition, getCursorValues } = getKeysetOrder(query);
-  const filteredRows = sql`SELECT * FROM listings WHERE ${filterCondition} AND ${cursorCondition}`;
-
-  // The constant inner LIMIT lets PostgreSQL keep one generic plan instead of planning each request.
-  async function readPage(source: Sql, condition: Sql): Promise<Page<Listing>> {
-    const rows = await database.queryRows<Listing>(sql`
-      SELECT ${columns} FROM (
-        SELECT * FROM (${source}) listings WHERE ${condition}
-        ORDER BY ${orderBy} LIMIT ${raw(String(MAX_PAGE_SIZE + 1))}
-      ) listings
-      ORDER BY ${orderBy} LIMIT ${limit + 1}`);
-    return buildPage(rows, limit, getCursorValues);
-  }
-
-  if (!q?.trim() && radiusKm == null) return readPage(filteredRows, accessCondition);
-
-  // A generic plan cannot tell a frequent match from a rare one. A frequent match fills the page from the first rows
-  // in sort order; a rare match is cheap to read in full and sort, which OFFSET 0 enforces.
-  const probedPage = await readPage(
-    sql`${filteredRows} ORDER BY ${orderBy} LIMIT ${raw(String(PROBE_ROW_COUNT))}`,
-    sql`${matchCondition} AND ${accessCondition}`,
-  );
-  if (probedPage.nextCursor !== null) return probedPage;
-  return readPage(sql`${filteredRows} AND ${matchCondition} OFFSET 0`, accessCondition);
+  // OFFSET 0 keeps the planner from scanning the sort's index for a rare match.
+  const matches = sql`SELECT * FROM listings WHERE ${condition} AND ${cursorCondition} ${isRare ? sql`OFFSET 0` : empty}`;
+  const rows = await database.queryRows<Listing>(sql`
+    SELECT ${columns}
+    FROM (SELECT * FROM (${matches}) listings WHERE ${accessCondition} ORDER BY ${orderBy} LIMIT ${MAX_ROW_COUNT}) listings
+    ORDER BY ${orderBy} LIMIT ${limit + 1}`);
+  return buildPage(rows, limit, getCursorValues);
 }

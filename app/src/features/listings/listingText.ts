@@ -2,14 +2,28 @@ import { getCountryName } from '@shotline/core/geo/countries';
 import type { GearFact } from '@shotline/core/listings/gearFacts';
 import type { ListingFilters } from '@shotline/core/listings/schemas';
 import { formatStatedDate } from '@shotline/core/listings/statedDate';
-import type { GearAttributes, Listing } from '@shotline/core/listings/types';
+import {
+  LISTING_CATEGORIES,
+  LISTING_CONDITIONS,
+  type GearAttributes,
+  type Listing,
+} from '@shotline/core/listings/types';
 import { formatPrice } from '@shotline/core/money/money';
 import { formatQuantity, type UnitSystem } from '@shotline/core/units/units';
 import { t } from 'i18next';
+import type { Choice } from '@/components/ChoiceChips';
 
 /** The formatted price, or "Free" for 0. */
 export function formatListingPrice({ priceCents, currency }: Pick<Listing, 'priceCents' | 'currency'>): string {
   return priceCents === 0 ? t('listing.free') : formatPrice(priceCents, currency);
+}
+
+export function getCategoryChoices(): Choice<string>[] {
+  return LISTING_CATEGORIES.map((value) => ({ value, label: t(`listing.categories.${value}`) }));
+}
+
+export function getConditionChoices(): Choice<string>[] {
+  return LISTING_CONDITIONS.map((value) => ({ value, label: t(`listing.conditions.${value}`) }));
 }
 
 /** A size is its own label. */

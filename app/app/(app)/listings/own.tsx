@@ -1,0 +1,1 @@
+export { OwnListingsScreen as default } from '@/screens/market/OwnListingsScreen';

@@ -1,0 +1,1 @@
+export { SavedGearScreen as default } from '@/screens/market/SavedGearScreen';

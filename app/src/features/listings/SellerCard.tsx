@@ -1,0 +1,24 @@
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { MemberRow } from '@/features/members/MemberRow';
+import { joinDetails } from '@/lib/textFormat';
+import type { ListingView } from './useListingView';
+
+export function SellerCard({ listing: { seller, sellerProfile } }: { listing: ListingView }): ReactNode {
+  const { t } = useTranslation();
+  const { memberSince, diveCount = 0, sharedDiveCount = 0 } = sellerProfile ?? {};
+  const subtitleLines = [
+    joinDetails([
+      diveCount > 0 && t('listing.diveCount', { count: diveCount }),
+      sharedDiveCount > 0 && t('listing.sharedDiveCount', { count: sharedDiveCount }),
+    ]),
+    memberSince && t('listing.memberSince', { month: format(memberSince, 'MMM yyyy') }),
+  ];
+  return (
+    <Card className="py-3">
+      <MemberRow member={seller} subtitle={subtitleLines.filter(Boolean).join('\n')} />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Listing, ListingDetail } from '@shotline/core/listings/types';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useAccount } from '@/hooks/useAccount';
+import { useHttpClient } from '@/hooks/useSyncEngine';
+import { hasStatus } from '@/lib/errors';
+import { fetchListing } from '@/services/listings';
+import { findCachedListing, getListingDetailKey } from './listingCache';
+import { applyListingDraft, useDraftEntry, type DraftEntry } from './useListingDrafts';
+
+/** The detail fields are absent while the listing comes from a cached list or a draft. */
+export type ListingView = Listing & Partial<ListingDetail>;
+
+interface ListingViewQuery extends Pick<
+  UseQueryResult<ListingView>,
+  'data' | 'error' | 'refetch' | 'isFetchedAfterMount'
+> {
+  draftEntry: DraftEntry | undefined;
+}
+
+/** One listing, with the member's unsent save applied. Falls back to a cached list, so it also opens offline. */
+export function useListingView(listingId: string): ListingViewQuery {
+  const account = useAccount();
+  const http = useHttpClient();
+  const queryClient = useQueryClient();
+  const draftEntry = useDraftEntry(listingId);
+  const { data, error, refetch, isFetching, isFetchedAfterMount } = useQuery<ListingView>({
+    queryKey: getListingDetailKey(listingId),
+    queryFn: () => fetchListing(http, listingId),
+    enabled: !draftEntry?.payload.isNew,
+  });
+
+  // An acknowledged draft stays applied until the refetch ends, so the earlier version does not reappear.
+  const [retainedDraft, setRetainedDraft] = useState(draftEntry?.payload);
+  const draft = draftEntry?.payload ?? (isFetching ? retainedDraft : undefined);
+  if (draft !== retainedDraft) setRetainedDraft(draft);
+
+  const storedListing = data ?? (hasStatus(error, 404) ? undefined : findCachedListing(queryClient, listingId));
+  return {
+    data: draft ? applyListingDraft(draft, account, storedListing) : storedListing,
+    error,
+    refetch,
+    isFetchedAfterMount,
+    draftEntry,
+  };
+}
