@@ -9,7 +9,7 @@ function getEndTime(dive: DiveInterval): number {
 }
 
 /** The time that both dives were under water; 0 when one ends before or as the other starts. */
-export function getOverlapMs(first: DiveInterval, second: DiveInterval): number {
+function getOverlapMs(first: DiveInterval, second: DiveInterval): number {
   const startTime = Math.max(Date.parse(first.startAt), Date.parse(second.startAt));
   return Math.max(0, Math.min(getEndTime(first), getEndTime(second)) - startTime);
 }

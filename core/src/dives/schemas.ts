@@ -88,6 +88,8 @@ export const diveInputSchema = diveFieldsSchema.shape({
   updatedAt: instantSchema.required(),
   /** `updatedAt` of the version that was edited. */
   baseUpdatedAt: instantSchema.nullable(),
+  /** `mutationId` of that version. It distinguishes two versions with equal `updatedAt`. */
+  baseMutationId: mutationIdSchema.nullable(),
   mutationId: mutationIdSchema.nullable(),
   /** The device's unacknowledged earlier writes, which this write includes and so cannot conflict with. */
   supersededMutationIds: array(mutationIdSchema.required()).max(MAX_SUPERSEDED_MUTATIONS).nullable(),

@@ -94,6 +94,8 @@ export interface OwnDive extends Dive {
   buddyNames: string[];
   /** The logbook revision of the last change, including changes made by the server. */
   revision: number;
+  /** The write that produced this version. */
+  mutationId: string | null;
   /** True when a moderator has hidden the dive from other members. */
   isHidden: boolean;
   conflict: DiveConflict | null;

@@ -96,7 +96,7 @@ export function buildDiveVersionJson(diveNumber?: Sql): Sql {
       ${diveNumber ? sql`'number', ${diveNumber},` : empty}
       'sourceDiveId', dive.source_dive_id, 'notes', dive.notes, 'photos', ${buildDivePhotosSubquery('dive', dive)},
       'buddies', ${buildBuddiesSubquery(dive, sql`TRUE`)}, 'buddyNames', dive.buddy_names, 'revision', dive.revision,
-      'isHidden', dive.hidden_at IS NOT NULL,
+      'mutationId', nullif(dive.mutation_ids[1], ''), 'isHidden', dive.hidden_at IS NOT NULL,
       'conflict', CASE WHEN dive.conflict_version IS NOT NULL
         THEN dive.conflict_version || jsonb_build_object('photos', ${buildDivePhotosSubquery('dive_conflict', dive)}) END,
       'sourceUpdate', CASE WHEN dive.source_dive_id IS NOT NULL THEN ${SOURCE_UPDATE_SUBQUERY} END)

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 
-interface SiteRow {
+export interface SiteRow {
   id: string;
   name: string;
   mergedIntoId: string | null;
@@ -13,6 +13,12 @@ export async function lockSurvivingSite(transaction: Queryable, siteId: string):
     sql`SELECT id, name, merged_into_id FROM sites WHERE id = ${siteId} FOR SHARE`,
   );
   return site?.mergedIntoId ? lockSurvivingSite(transaction, site.mergedIntoId) : site;
+}
+
+/** The site of the dive `diveId`, locked as in lockSurvivingSite. */
+export function lockDiveSite(transaction: Queryable, diveId: string): Promise<SiteRow | undefined> {
+  return transaction.queryOptionalRow(sql`
+    SELECT id, name, merged_into_id FROM sites WHERE id = (SELECT site_id FROM dives WHERE id = ${diveId}) FOR SHARE`);
 }
 
 /** The sorted, distinct ids of the cards that `speciesIds` redirect to. Unknown ids are dropped. */

@@ -17,6 +17,7 @@ export interface DiveRecord {
   fields: DiveFields;
   conflictUpdatedAt: string | null;
   conflictPhotoKeys: string[];
+  isHidden: boolean;
   hasTags: boolean;
   pendingUserIds: string[];
 }
@@ -65,7 +66,7 @@ function buildPhotoKeysSubquery(parentType: 'dive' | 'dive_conflict'): Sql {
 
 function findRecord(database: Queryable, condition: Sql): Promise<DiveRecord | undefined> {
   return database.queryOptionalRow(sql`
-    SELECT id, owner_id, group_id, source_dive_id, updated_at, deleted_at, mutation_ids,
+    SELECT id, owner_id, group_id, source_dive_id, updated_at, deleted_at, mutation_ids, hidden_at IS NOT NULL AS is_hidden,
       json_build_object(${buildOpenFields(sql`dive`)},
         'notes', notes, 'buddyNames', buddy_names, 'photoKeys', ${buildPhotoKeysSubquery('dive')}) AS fields,
       conflict_version ->> 'updatedAt' AS conflict_updated_at,

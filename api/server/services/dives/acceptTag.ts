@@ -12,6 +12,7 @@ import {
 } from '../../repositories/dives/buddyTags.ts';
 import { insertDiveAlias } from '../../repositories/dives/diveAliases.ts';
 import { findVisibleDive, getDiveVersion } from '../../repositories/dives/diveReads.ts';
+import { lockDiveSite, type SiteRow } from '../../repositories/dives/diveReferences.ts';
 import { moveGroupDives } from '../../repositories/dives/diveRevisions.ts';
 import { getAcceptGroupKey } from '../../repositories/dives/tagNotifications.ts';
 import { sendNotification } from '../notifications.ts';
@@ -20,6 +21,13 @@ import { acquireRevision, type LogbookWrite } from './logbookWrite.ts';
 import { storeDive } from './saveDive.ts';
 import { publishTagResponse } from './tagEvents.ts';
 import { clampUpdatedAt } from './writeOrder.ts';
+
+interface CopyRequest {
+  copyId: string;
+  revision: number;
+  input: AcceptInput;
+  sourceSite: SiteRow | undefined;
+}
 
 /**
  * The caller's dive that the accept resolves to instead of a new copy. It is a tombstone when the accept
@@ -40,7 +48,7 @@ function findExistingDive(tag: ReceivedTag, input: AcceptInput): DiveReference |
 async function createCopy(
   write: LogbookWrite,
   tag: ReceivedTag,
-  { copyId, revision, input }: { copyId: string; revision: number; input: AcceptInput },
+  { copyId, revision, input, sourceSite }: CopyRequest,
 ): Promise<DiveReference> {
   const source = tag.isOpen ? await findVisibleDive(write.transaction, write.userId, tag.diveId) : undefined;
   if (!source) throw createNotFoundError('Tag on dive', tag.diveId);
@@ -52,7 +60,7 @@ async function createCopy(
   const row = {
     id: copyId,
     ownerId: write.userId,
-    fields: await resolvePhotos(write, copyId, await resolveSiteAndSpecies(write, copyFields), sourceKeys),
+    fields: await resolvePhotos(write, copyId, await resolveSiteAndSpecies(write, copyFields, sourceSite), sourceKeys),
     revision,
     updatedAt: clampUpdatedAt(input.updatedAt),
     mutationIds: [],
@@ -93,6 +101,7 @@ export async function acceptTag(write: LogbookWrite, sourceDiveId: string, input
   const { transaction, userId } = write;
   // acceptInputSchema requires one of the two.
   const requestedId = (input.existingDiveId ?? input.copyId) as string;
+  const sourceSite = await lockDiveSite(transaction, sourceDiveId);
   const revision = await acquireRevision(write, [sourceDiveId, requestedId]);
   const tag = await findReceivedTag(transaction, { diveId: sourceDiveId, userId }, requestedId);
   if (!tag) throw createNotFoundError('Tag on dive', sourceDiveId);
@@ -102,7 +111,7 @@ export async function acceptTag(write: LogbookWrite, sourceDiveId: string, input
   if (input.existingDiveId && !tag.isOpen && !tag.acceptedDive) throw createNotFoundError('Tag on dive', sourceDiveId);
   if (existingDive && !tag.requestedDive) await insertDiveAlias(transaction, userId, requestedId, existingDive.id);
 
-  const dive = existingDive ?? (await createCopy(write, tag, { copyId: requestedId, revision, input }));
+  const dive = existingDive ?? (await createCopy(write, tag, { copyId: requestedId, revision, input, sourceSite }));
   const isRepeat = tag.state === 'accepted' && tag.acceptedDive?.id === dive.id;
   if (tag.isOpen && dive.deletedAt === null && !isRepeat) await completeAccept(write, tag, dive);
   return getDiveVersion(transaction, userId, dive.id);

@@ -33,6 +33,7 @@ export async function tagBuddy(write: LogbookWrite, diveId: string, buddyId: str
   const record = await getOwnLiveRecord(write, diveId);
   if (buddyId === userId)
     throw new ApiError(422, 'tag_self', 'userId is the owner of the dive', { fields: { userId: { code: 'invalid' } } });
+  if (record.isHidden) throw new ApiError(403, 'tag_not_allowed', `Dive ${diveId} was hidden by a moderator`);
   const tagKey = { diveId: record.id, userId: buddyId };
   const target = await findTagTarget(transaction, userId, tagKey);
   assertTaggable(target, tagKey);

@@ -1,13 +1,14 @@
 import type { DiveFields } from '@shotline/core/dives/types';
-import { lockSurvivingSite, lockSurvivingSpecies } from '../../repositories/dives/diveReferences.ts';
+import { lockSurvivingSite, lockSurvivingSpecies, type SiteRow } from '../../repositories/dives/diveReferences.ts';
 import { filterAttachableKeys } from '../../repositories/photos.ts';
 import type { LogbookWrite } from './logbookWrite.ts';
 
 // A write can arrive weeks after it was made, so a stale reference is redirected or dropped and never refused.
 
-/** A dive whose site is unknown keeps `siteName` as typed text. */
-export async function resolveSiteAndSpecies({ transaction }: LogbookWrite, fields: DiveFields): Promise<DiveFields> {
-  const site = fields.siteId === null ? undefined : await lockSurvivingSite(transaction, fields.siteId);
+/** A dive whose site is unknown keeps `siteName` as typed text. `lockedSite` saves a query when it is the dive's site. */
+export async function resolveSiteAndSpecies({ transaction }: LogbookWrite, fields: DiveFields, lockedSite?: SiteRow): Promise<DiveFields> {
+  let site = lockedSite?.id === fields.siteId && lockedSite.mergedIntoId === null ? lockedSite : undefined;
+  if (fields.siteId !== null) site ??= await lockSurvivingSite(transaction, fields.siteId);
   return {
     ...fields,
     siteId: site?.id ?? null,

@@ -2,7 +2,7 @@ import { MAX_SUPERSEDED_MUTATIONS } from '@shotline/core/dives/limits';
 import type { DiveInput } from '@shotline/core/dives/schemas';
 import type { DiveRecord } from '../../repositories/dives/diveWrites.ts';
 
-export type Mutation = Pick<DiveInput, 'baseUpdatedAt' | 'mutationId' | 'supersededMutationIds'>;
+type Mutation = Pick<DiveInput, 'baseUpdatedAt' | 'baseMutationId' | 'mutationId' | 'supersededMutationIds'>;
 
 /** A client's estimate of the server's time is accurate to about two seconds. */
 const CLOCK_TOLERANCE_MS = 5000;
@@ -28,8 +28,11 @@ export function isWinningSave(record: DiveRecord, updatedAt: string, { mutationI
 }
 
 /** True when `mutation` states what it was based on, and that does not include the version in `record`. */
-export function isConcurrent(record: DiveRecord, { baseUpdatedAt, supersededMutationIds }: Mutation): boolean {
-  if (supersededMutationIds?.includes(record.mutationIds[0] ?? '')) return false;
+export function isConcurrent(record: DiveRecord, mutation: Mutation): boolean {
+  const { baseUpdatedAt, baseMutationId, supersededMutationIds } = mutation;
+  const [storedMutationId = ''] = record.mutationIds;
+  if (supersededMutationIds?.includes(storedMutationId)) return false;
+  if (baseMutationId) return baseMutationId !== storedMutationId;
   return baseUpdatedAt ? Date.parse(baseUpdatedAt) !== Date.parse(record.updatedAt) : !!supersededMutationIds?.length;
 }
 

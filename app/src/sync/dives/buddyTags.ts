@@ -1,7 +1,7 @@
 import { normalizeText } from '@shotline/core/common/text';
 import type { Member } from '@shotline/core/members/types';
 import type { SyncContext } from '../types';
-import { buildRequestOperations, buildTagRequest, buildWriteRequest } from './diveRequests';
+import { buildRequestOperations, buildTagRequest } from './diveRequests';
 import { changeDive } from './diveWrites';
 import { getLogbook } from './logbook';
 
@@ -9,33 +9,23 @@ import { getLogbook } from './logbook';
 export function withdrawTag(context: SyncContext, diveId: string, userId: string): Promise<void> {
   return changeDive(context, diveId, (dive, state) => {
     const tag = [...dive.buddies, ...(dive.refusedTags ?? [])].find(({ user }) => user.id === userId);
-    return tag ? [buildTagRequest(state, dive.id, tag.user, false)] : [];
+    return tag ? [buildTagRequest(state, { diveId: dive.id, user: tag.user, isTagged: false })] : [];
   });
 }
 
 /**
  * Replaces the typed `buddyName`, in any case or accents, with a tag of `member` on every dive that has it.
- * Resolves to the number of changed dives.
+ * A dive whose tag is refused keeps the name. Resolves to the number of changed dives.
  */
 export async function linkBuddyName(context: SyncContext, buddyName: string, member: Member): Promise<number> {
   const normalizedName = normalizeText(buddyName);
-  const isLinkedName = (name: string): boolean => normalizeText(name) === normalizedName;
   let diveCount = 0;
   await context.store.write((state) => {
-    // A tag that the member removed cannot be sent again, so that dive keeps the typed name.
-    const dives = getLogbook(context.store).dives.filter(
-      ({ buddyNames, buddies }) =>
-        buddyNames.some(isLinkedName) && !buddies.some(({ user, state }) => user.id === member.id && state === 'removed'),
-    );
-    diveCount = dives.length;
-    const requests = dives.flatMap((dive) => {
-      const buddyNames = dive.buddyNames.filter((name) => !isLinkedName(name));
-      const isBuddy = dive.buddies.some((buddy) => buddy.user.id === member.id);
-      return [
-        buildWriteRequest(context, dive.id, { ...dive, buddyNames }),
-        ...(isBuddy ? [] : [buildTagRequest(state, dive.id, member, true)]),
-      ];
+    const requests = getLogbook(context.store).dives.flatMap(({ id, buddyNames }) => {
+      const replacedName = buddyNames.find((name) => normalizeText(name) === normalizedName);
+      return replacedName ? buildTagRequest(state, { diveId: id, user: member, isTagged: true, replacedName }) : [];
     });
+    diveCount = requests.length;
     return buildRequestOperations(state, requests);
   });
   return diveCount;

@@ -39,6 +39,11 @@ export function listDiveEntries(state: LocalState, diveId?: string): DiveEntry[]
     .sort((first, second) => first.position - second.position);
 }
 
+/** The queued save or deletion of `diveId`. */
+export function findQueuedWrite(state: LocalState, diveId: string): OutboxEntry<'dive'> | undefined {
+  return listDiveEntries(state, diveId).findLast((entry) => entry.kind === 'dive');
+}
+
 export function isCopyEntry(entry: DiveEntry): boolean {
   return entry.kind === 'tagAccept' && entry.payload.copy !== null;
 }

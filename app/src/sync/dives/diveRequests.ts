@@ -1,11 +1,11 @@
 import { toDiveFields, toDiveValues } from '@shotline/core/dives/diveFields';
 import { MAX_SUPERSEDED_MUTATIONS } from '@shotline/core/dives/limits';
 import type { DiveValues } from '@shotline/core/dives/types';
-import type { Member } from '@shotline/core/members/types';
 import { getCollection } from '../localStore';
 import { buildDequeueOperation, buildEnqueueOperations } from '../outbox';
 import type { LocalOperation, LocalState, SyncContext } from '../types';
 import {
+  findQueuedWrite,
   getDiveDependencies,
   getDiveEntryId,
   isCopyEntry,
@@ -14,7 +14,7 @@ import {
   type DiveRequest,
 } from './diveEntries';
 import { getLogbook } from './logbook';
-import type { DiveWrite } from './types';
+import type { DivePayloads, DiveWrite, LocalDive } from './types';
 
 export function getSiteEntryId(siteId: string): string {
   return `site:${siteId}`;
@@ -24,7 +24,7 @@ export function getSiteEntryId(siteId: string): string {
 export function toWriteRequest(state: LocalState, write: DiveWrite): DiveRequest {
   const entries = listDiveEntries(state, write.diveId);
   return {
-    id: entries.findLast((entry) => entry.kind === 'dive')?.id ?? getDiveEntryId(write.diveId),
+    id: findQueuedWrite(state, write.diveId)?.id ?? getDiveEntryId(write.diveId),
     kind: 'dive',
     payload: write,
     requires: entries.filter(isCopyEntry).map((entry) => entry.id),
@@ -35,25 +35,26 @@ export function toWriteRequest(state: LocalState, write: DiveWrite): DiveRequest
 
 /**
  * Stamps a save of `values`, or a deletion when that is null. Call it inside a store write.
- * `editedUpdatedAt` is the version that the member edited, when a pull may have replaced it since.
+ * `editedDive` is the version that the member edited, when a pull may have replaced it since.
  */
 export function buildWriteRequest(
   context: SyncContext,
   diveId: string,
   values: DiveValues | null,
-  editedUpdatedAt?: string,
+  editedDive?: LocalDive,
 ): DiveRequest {
   const state = context.store.getState();
-  const queuedWrite = listDiveEntries(state, diveId).findLast((entry) => entry.kind === 'dive')?.payload;
-  const latestVersion =
-    queuedWrite ?? getLogbook(context.store).findDive(diveId) ?? getCollection(state, 'dives').get(diveId);
+  const queuedWrite = findQueuedWrite(state, diveId)?.payload;
+  const currentDive = getLogbook(context.store).findDive(diveId);
+  const latestVersion = queuedWrite ?? currentDive ?? getCollection(state, 'dives').get(diveId);
   const earliestTime = latestVersion ? Date.parse(latestVersion.updatedAt) + 1 : 0;
-  const [baseUpdatedAt = null] = [editedUpdatedAt, latestVersion?.updatedAt].sort();
+  const baseDive = editedDive ?? currentDive;
   return toWriteRequest(state, {
     diveId,
     values: values && toDiveValues(toDiveFields(values), values.photos),
     updatedAt: new Date(Math.max(context.getServerTime(), earliestTime)).toISOString(),
-    baseUpdatedAt: queuedWrite ? queuedWrite.baseUpdatedAt : baseUpdatedAt,
+    baseUpdatedAt: queuedWrite ? queuedWrite.baseUpdatedAt : (baseDive?.updatedAt ?? null),
+    baseMutationId: queuedWrite ? queuedWrite.baseMutationId : (baseDive?.mutationId ?? null),
     mutationId: context.createId(),
     supersededMutationIds: queuedWrite
       ? [...queuedWrite.supersededMutationIds, queuedWrite.mutationId].slice(-MAX_SUPERSEDED_MUTATIONS)
@@ -62,14 +63,15 @@ export function buildWriteRequest(
 }
 
 /** The request that tags `user` on `diveId` or withdraws the tag. It replaces the queued one for that pair. */
-export function buildTagRequest(state: LocalState, diveId: string, user: Member, isTagged: boolean): DiveRequest {
+export function buildTagRequest(state: LocalState, payload: DivePayloads['buddyTag']): DiveRequest {
+  const { diveId, user } = payload;
   const queuedEntry = listDiveEntries(state, diveId).find(
     (entry) => entry.kind === 'buddyTag' && entry.payload.user.id === user.id,
   );
   return {
     id: queuedEntry?.id ?? `buddyTag:${diveId}:${user.id}`,
     kind: 'buddyTag',
-    payload: { diveId, user, isTagged },
+    payload,
     ...getDiveDependencies(state, diveId),
   };
 }

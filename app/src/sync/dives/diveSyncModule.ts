@@ -1,8 +1,9 @@
-import { deleteBuddyTag, deleteDiveConflict, deleteOwnTag, putBuddyTag, putSourceBaseline } from '@/services/dives';
+import { deleteDiveConflict, deleteOwnTag, putSourceBaseline } from '@/services/dives';
 import type { OutboxCommit, SyncContext, SyncModule } from '../types';
 import { pullLogbook } from './divePull';
 import { buildRequestOperations, buildWriteRequest } from './diveRequests';
 import { getLogbook } from './logbook';
+import { sendBuddyTag } from './sendBuddyTag';
 import { commitResponse, ignoreNotFound, sendDiveWrite } from './sendDiveWrite';
 import { sendTagAccept } from './sendTagAccept';
 
@@ -19,8 +20,7 @@ export const diveSyncModule: SyncModule = {
     dive: sendDiveWrite,
     deferredDivePhoto: saveDeferredReference,
     deferredDiveSite: saveDeferredReference,
-    buddyTag: ({ http }, { diveId, user, isTagged }) =>
-      commitResponse(diveId, (isTagged ? putBuddyTag : deleteBuddyTag)(http, diveId, user.id)),
+    buddyTag: sendBuddyTag,
     tagAccept: sendTagAccept,
     async tagRemoval({ http }, { sourceDiveId }) {
       await deleteOwnTag(http, sourceDiveId).catch(ignoreNotFound);

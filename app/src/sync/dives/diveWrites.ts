@@ -36,9 +36,9 @@ export function saveDive(context: SyncContext, { diveId, values, taggedMembers, 
     const previousMembers = editedDive ? getTaggedMembers(editedDive) : [];
     const nextMembers = taggedMembers ?? previousMembers;
     const operations = buildRequestOperations(state, [
-      ...(isUnchanged ? [] : [buildWriteRequest(context, id, values, baseDive?.updatedAt)]),
-      ...subtractMembers(previousMembers, nextMembers).map((user) => buildTagRequest(state, id, user, false)),
-      ...subtractMembers(nextMembers, previousMembers).map((user) => buildTagRequest(state, id, user, true)),
+      ...(isUnchanged ? [] : [buildWriteRequest(context, id, values, baseDive)]),
+      ...subtractMembers(previousMembers, nextMembers).map((user) => buildTagRequest(state, { diveId: id, user, isTagged: false })),
+      ...subtractMembers(nextMembers, previousMembers).map((user) => buildTagRequest(state, { diveId: id, user, isTagged: true })),
     ]);
     if (getCollection(state, 'diveDrafts').has(diveId))
       operations.push({ collection: 'diveDrafts', key: diveId, value: null });

@@ -12,6 +12,7 @@ function createLocalDive(id: string, values: DiveValues, updatedAt: string): Loc
     sharedAt: null,
     updatedAt,
     deletedAt: null,
+    mutationId: null,
     isHidden: false,
     conflict: null,
     sourceUpdate: null,
@@ -28,23 +29,24 @@ function joinSource(dive: LocalDive, source: Dive): LocalDive {
 }
 
 function applyBuddyTag(dive: LocalDive, { payload, error }: DiveEntry & { kind: 'buddyTag' }): LocalDive {
-  const { user, isTagged } = payload;
+  const { user, isTagged, replacedName } = payload;
   if (error) return { ...dive, refusedTags: [...(dive.refusedTags ?? []), { user, error }] };
   if (!isTagged) {
     const isKept = (buddy: DiveBuddy): boolean =>
       buddy.user.id !== user.id || buddy.isInherited || buddy.state === 'removed';
     return { ...dive, buddies: dive.buddies.filter(isKept) };
   }
-  if (dive.buddies.some((buddy) => buddy.user.id === user.id)) return dive;
-  return { ...dive, buddies: [...dive.buddies, { user, state: 'pending', isInherited: false }] };
+  const buddyNames = dive.buddyNames.filter((name) => name !== replacedName);
+  if (dive.buddies.some((buddy) => buddy.user.id === user.id)) return { ...dive, buddyNames };
+  return { ...dive, buddyNames, buddies: [...dive.buddies, { user, state: 'pending', isInherited: false }] };
 }
 
 function applyPayload(dive: LocalDive | undefined, diveId: string, entry: DiveEntry): LocalDive | undefined {
   switch (entry.kind) {
     case 'dive': {
-      const { values, updatedAt } = entry.payload;
+      const { values, updatedAt, mutationId } = entry.payload;
       if (!values) return undefined;
-      return dive ? { ...dive, ...values, updatedAt } : createLocalDive(diveId, values, updatedAt);
+      return { ...(dive ?? createLocalDive(diveId, values, updatedAt)), ...values, updatedAt, mutationId };
     }
     case 'tagAccept': {
       const { copy, source } = entry.payload;

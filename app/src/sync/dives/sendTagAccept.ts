@@ -2,7 +2,7 @@ import { areDiveFieldsEqual, getSharedFacts, toDiveFields, toDiveValues } from '
 import type { Dive, DiveVersion } from '@shotline/core/dives/types';
 import { postTagAccept, putDive } from '@/services/dives';
 import type { LocalOperation, LocalState, OutboxCommit, SyncContext } from '../types';
-import { listDiveEntries } from './diveEntries';
+import { findQueuedWrite } from './diveEntries';
 import { buildRequestOperations, toWriteRequest } from './diveRequests';
 import { buildResponseOperations } from './replica';
 import { ignoreNotFound } from './sendDiveWrite';
@@ -29,13 +29,14 @@ function buildChangedFieldOperations(
 ): LocalOperation[] {
   if (!copy || version.id === diveId || version.deletedAt !== null) return [];
   const fields = { ...toDiveFields(version), ...copy.changedFields };
-  const hasLaterWrite = [diveId, version.id].some((id) => listDiveEntries(state, id).some(({ kind }) => kind === 'dive'));
+  const hasLaterWrite = [diveId, version.id].some((id) => findQueuedWrite(state, id));
   if (hasLaterWrite || areDiveFieldsEqual(fields, toDiveFields(version))) return [];
   const request = toWriteRequest(state, {
     diveId: version.id,
     values: toDiveValues(fields, version.photos),
     updatedAt: copy.updatedAt,
     baseUpdatedAt: copy.updatedAt,
+    baseMutationId: null,
     mutationId: context.createId(),
     supersededMutationIds: [],
   });

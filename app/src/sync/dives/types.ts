@@ -57,6 +57,7 @@ export interface DiveWrite {
   values: DiveValues | null;
   updatedAt: string;
   baseUpdatedAt: string | null;
+  baseMutationId: string | null;
   mutationId: string;
   supersededMutationIds: string[];
 }
@@ -71,7 +72,8 @@ export interface DiveCopy {
 /** In each payload, `diveId` is the member's own dive. */
 export interface DivePayloads {
   dive: DiveWrite;
-  buddyTag: { diveId: string; user: Member; isTagged: boolean };
+  /** `replacedName` is a typed name that is removed from the dive once the server has accepted the tag. */
+  buddyTag: { diveId: string; user: Member; isTagged: boolean; replacedName?: string };
   /** A null `copy` links the tag to the existing dive `diveId`. */
   tagAccept: { diveId: string; source: Dive; copy: DiveCopy | null };
   conflictDismissal: { diveId: string; updatedAt: string };
