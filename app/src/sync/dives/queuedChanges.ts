@@ -12,7 +12,6 @@ function createLocalDive(id: string, values: DiveValues, updatedAt: string): Loc
     sharedAt: null,
     updatedAt,
     deletedAt: null,
-    mutationId: null,
     isHidden: false,
     conflict: null,
     sourceUpdate: null,
