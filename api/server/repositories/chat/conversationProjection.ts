@@ -21,10 +21,10 @@ export function buildOtherUserId(userId: string | Sql): Sql {
 
 const OTHER_USER_ID = buildOtherUserId(sql`membership.user_id`);
 
-/** The snapshot with the live status. A listing that is absent, hidden or behind a block reads as removed. */
+/** The live listing. One that is absent, hidden or behind a block reads as its snapshot with the status removed. */
 const LISTING_JSON = sql`conversations.listing_snapshot || coalesce((
   SELECT jsonb_build_object(
-    'status', listings.status,
+    'title', listings.title, 'priceCents', listings.price_cents, 'currency', listings.currency, 'status', listings.status,
     'isForBuyer', (listings.buyer_id = conversations.first_user_id) IS TRUE,
     'isVisible', ${buildListingAccessCondition(sql`membership.user_id`, 'listings')})
   FROM listings

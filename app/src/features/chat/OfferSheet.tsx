@@ -8,6 +8,7 @@ import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Sheet } from '@/components/Sheet';
 import { formatListingPrice } from '@/features/listings/listingText';
+import { refinePriceErrors } from '@/features/listings/priceForm';
 import { ListingCover } from './ListingCover';
 import { useMakeOffer } from './useOffers';
 
@@ -32,6 +33,7 @@ export function OfferSheet({ conversationId, listing, onClose }: OfferSheetProps
         initialValues={{ priceCents: '' }}
         schema={offerInputSchema}
         toPayload={({ priceCents }) => ({ priceCents: parsePrice(priceCents, currency), currency })}
+        refineErrors={(fieldErrors) => refinePriceErrors(fieldErrors, listing)}
         onSubmit={(input) => makeOffer(input as OfferInput).then(onClose)}
         draftKey={`offer/${conversationId}`}
       >
