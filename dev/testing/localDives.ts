@@ -35,6 +35,7 @@ export function buildDive(overrides: Partial<OwnDive> = {}): OwnDive {
     updatedAt: '2026-08-09T10:00:00.000Z',
     deletedAt: null,
     revision: 1,
+    mutationId: null,
     isHidden: false,
     conflict: null,
     sourceUpdate: null,

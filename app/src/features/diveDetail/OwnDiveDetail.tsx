@@ -15,7 +15,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { confirmAndDeleteDive, openNextDive, returnToLogbook } from '@/features/dives/diveActions';
-import { DiveSyncBadge, DiveSyncNotices } from '@/features/dives/DiveSyncStatus';
+import { DiveSyncBadge, DiveSyncNotices, SyncNowChip } from '@/features/dives/DiveSyncStatus';
 import { useDiveNumber } from '@/features/dives/useLogbook';
 import { VISIBILITY_ICONS } from '@/features/dives/visibilityIcons';
 import { ReactionSection } from '@/features/feed/Reactions';
@@ -108,6 +108,7 @@ export function OwnDiveDetail({ dive }: { dive: LocalDive }): ReactNode {
           <>
             <Chip icon={VISIBILITY_ICONS[dive.visibility]} label={t(`dive.visibilities.${dive.visibility}`)} />
             {dive.sharedToFeed && <Chip icon={Share} label={t('diveDetail.onFeed')} />}
+            <SyncNowChip dive={dive} />
           </>
         }
         notices={

@@ -1,6 +1,8 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
+import { Chip } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { getErrorText } from '@/lib/errorText';
@@ -8,12 +10,23 @@ import { showErrorToast } from '@/stores/feedbackStore';
 import { withdrawTag } from '@/sync/dives/buddyTags';
 import { retryDive } from '@/sync/dives/diveWrites';
 import type { LocalDive } from '@/sync/dives/types';
+import { syncLogbook } from './diveActions';
 import { describeSyncError } from './diveText';
 
 export function DiveSyncBadge({ dive: { sync } }: { dive: LocalDive }): ReactNode {
   const { t } = useTranslation();
   return (
     sync && <Badge tone={sync.state === 'failed' ? 'error' : 'warning'} label={t(`dive.syncStates.${sync.state}`)} />
+  );
+}
+
+/** Sends a pending dive without waiting for its retry delay. Renders nothing for any other dive. */
+export function SyncNowChip({ dive }: { dive: LocalDive }): ReactNode {
+  const { t } = useTranslation();
+  const engine = useSyncEngine();
+  if (dive.sync?.state !== 'pending') return null;
+  return (
+    <Chip icon={RotateCw} label={t('logbook.syncNow')} onPress={() => void syncLogbook(engine).catch(showErrorToast)} />
   );
 }
 

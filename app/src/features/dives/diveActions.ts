@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import { confirmAction, showToast } from '@/stores/feedbackStore';
 import { deleteDive } from '@/sync/dives/diveWrites';
+import type { SyncEngine } from '@/sync/syncEngine';
 import type { SyncContext } from '@/sync/types';
 
 export function returnToLogbook(): void {
@@ -14,6 +15,11 @@ export function openNewDive(): void {
 
 export function openNextDive(previousDiveId: string): void {
   router.push({ pathname: '/dives/new', params: { previousDiveId } });
+}
+
+/** Rejects when the server is unreachable. */
+export async function syncLogbook(engine: SyncEngine): Promise<void> {
+  await Promise.all([engine.flushOutbox(), engine.pullChanges()]);
 }
 
 /** Resolves to whether the dive was deleted. */

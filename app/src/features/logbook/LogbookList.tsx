@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { List, type ListProps } from '@/components/List';
 import { SectionHeading } from '@/components/SectionHeading';
+import { syncLogbook } from '@/features/dives/diveActions';
 import { DiveRow } from '@/features/dives/DiveRow';
 import { DiveSyncBadge, DiveSyncNotices } from '@/features/dives/DiveSyncStatus';
 import { useDiveNumber } from '@/features/dives/useLogbook';
@@ -45,7 +46,7 @@ export function LogbookList({ dives, header, headingAccessory, ...listProps }: L
       {...listProps}
       data={dives}
       keyExtractor={(dive) => dive.id}
-      onRefresh={() => Promise.all([engine.flushOutbox(), engine.pullChanges()])}
+      onRefresh={() => syncLogbook(engine)}
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
       renderItem={({ item, index }) => (
         <View className="gap-2">
