@@ -14,7 +14,9 @@ let guide: TestMember, buddy: TestMember, guidePhone: SyncDevice, phone: SyncDev
 
 beforeEach(async () => {
   [guide, buddy] = await Promise.all([server.createMember(), server.createMember()]);
-  [guidePhone, phone, tablet] = await Promise.all([guide, buddy, buddy].map((member) => openSyncDevice(server.url, member)));
+  [guidePhone, phone, tablet] = await Promise.all(
+    [guide, buddy, buddy].map((member) => openSyncDevice(server.url, member)),
+  );
 });
 
 /** Resolves to the guide's dive as both of the buddy's devices have it in their inbox. */
@@ -68,6 +70,14 @@ test('a double tap and a second device give one dive, and a queued edit follows 
   expect(readLogbook(tablet).findDive(copyId).id).toBe(diveId);
 });
 
+test('an edit of a copy that was accepted with the clock an hour ahead is not a conflict', async () => {
+  const source = await deliverTag();
+  phone.clockErrorMs = 3_600_000;
+  await updateDive(phone.engine, await acceptTag(phone.engine, source), { notes: 'Edited' });
+  await phone.syncChanges();
+  expect(readLogbook(phone).dives).toMatchObject([{ notes: 'Edited', conflict: null }]);
+});
+
 test('figures typed in the accept sheet are kept when another device had accepted first', async () => {
   const source = await deliverTag();
   await acceptTag(phone.engine, source);
@@ -106,7 +116,10 @@ test('a refused tag is shown on its synced dive until it is dismissed', async ()
   const diveId = await logDive(guidePhone, buildDiveValues(0), [buddy.account]);
   await guidePhone.syncChanges();
   const dive = readLogbook(guidePhone).findDive(diveId);
-  expect(dive).toMatchObject({ buddies: [], refusedTags: [{ user: { id: buddy.id }, error: { code: 'tag_not_allowed' } }] });
+  expect(dive).toMatchObject({
+    buddies: [],
+    refusedTags: [{ user: { id: buddy.id }, error: { code: 'tag_not_allowed' } }],
+  });
   expect(dive.sync).toBeUndefined();
   await withdrawTag(guidePhone.engine, diveId, buddy.id);
   expect(readLogbook(guidePhone).findDive(diveId).refusedTags).toBeUndefined();

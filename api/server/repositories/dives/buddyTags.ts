@@ -1,8 +1,9 @@
-import type { BuddyTagState } from '@shotline/core/dives/types';
+import type { BuddyTagState, Dive } from '@shotline/core/dives/types';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { buildNotBlockedCondition, buildTagAccessCondition } from '../visibility.ts';
 import { buildResolvedDiveId } from './diveAliases.ts';
+import { buildDiveJson } from './diveProjection.ts';
 import { buildPendingTagCount } from './tagInbox.ts';
 import { buildUnreadAcceptCount } from './tagNotifications.ts';
 
@@ -31,8 +32,8 @@ export interface DiveReference {
 export interface ReceivedTag extends TagKey {
   taggerId: string;
   state: BuddyTagState;
-  /** True when the tag still lets the recipient open the dive. */
-  isOpen: boolean;
+  /** Null when the tag no longer lets the recipient open the dive. */
+  source: Dive | null;
   groupId: string;
   /** The recipient's pending tags from this tagger. */
   pendingTagCount: number;
@@ -72,7 +73,7 @@ export function findReceivedTag(
   const isRequestedDive = requestedDiveId ? sql`id = ${buildResolvedDiveId(userId, requestedDiveId)}` : sql`FALSE`;
   return database.queryOptionalRow(sql`
     SELECT tag.dive_id, tag.tagged_user_id AS user_id, tag.tagger_id, tag.state, source_dive.group_id,
-      ${buildTagAccessCondition(userId, 'source_dive')} AS is_open,
+      CASE WHEN ${buildTagAccessCondition(userId, 'source_dive')} THEN ${buildDiveJson(userId, 'source_dive')} END AS source,
       ${buildPendingTagCount(sql`tag.tagger_id`, sql`tag.tagged_user_id`)} AS pending_tag_count,
       ${buildUnreadAcceptCount(sql`tag.tagger_id`, userId)} AS unread_accept_count,
       ${buildRecipientDiveSubquery(sql`id = tag.accepted_dive_id`)} AS accepted_dive,
@@ -84,7 +85,11 @@ export function findReceivedTag(
 }
 
 /** Creates the tag, or makes a withdrawn one pending again. */
-export async function upsertPendingTag(database: Queryable, taggerId: string, { diveId, userId }: TagKey): Promise<void> {
+export async function upsertPendingTag(
+  database: Queryable,
+  taggerId: string,
+  { diveId, userId }: TagKey,
+): Promise<void> {
   await database.execute(sql`
     INSERT INTO buddy_tags (dive_id, tagger_id, tagged_user_id) VALUES (${diveId}, ${taggerId}, ${userId})
     ON CONFLICT (dive_id, tagged_user_id) DO UPDATE

@@ -11,7 +11,7 @@ import {
   type ReceivedTag,
 } from '../../repositories/dives/buddyTags.ts';
 import { insertDiveAlias } from '../../repositories/dives/diveAliases.ts';
-import { findVisibleDive, getDiveVersion } from '../../repositories/dives/diveReads.ts';
+import { getDiveVersion } from '../../repositories/dives/diveReads.ts';
 import { lockDiveSite, type SiteRow } from '../../repositories/dives/diveReferences.ts';
 import { moveGroupDives } from '../../repositories/dives/diveRevisions.ts';
 import { getAcceptGroupKey } from '../../repositories/dives/tagNotifications.ts';
@@ -50,7 +50,7 @@ async function createCopy(
   tag: ReceivedTag,
   { copyId, revision, input, sourceSite }: CopyRequest,
 ): Promise<DiveReference> {
-  const source = tag.isOpen ? await findVisibleDive(write.transaction, write.userId, tag.diveId) : undefined;
+  const { source } = tag;
   if (!source) throw createNotFoundError('Tag on dive', tag.diveId);
   const copyFields = buildCopyFields(source, input);
   const fieldErrors = input.overrides && findFieldErrors(diveFieldsSchema, copyFields);
@@ -63,7 +63,7 @@ async function createCopy(
     fields: await resolvePhotos(write, copyId, await resolveSiteAndSpecies(write, copyFields, sourceSite), sourceKeys),
     revision,
     updatedAt: clampUpdatedAt(input.updatedAt),
-    mutationIds: [],
+    mutationIds: [copyId],
     groupId: source.groupId,
     sourceDiveId: source.id,
     originDiveId: source.id,
@@ -108,11 +108,11 @@ export async function acceptTag(write: LogbookWrite, sourceDiveId: string, input
 
   const existingDive = findExistingDive(tag, input);
   if (input.existingDiveId && !(existingDive && tag.requestedDive)) throw createNotFoundError('Dive', requestedId);
-  if (input.existingDiveId && !tag.isOpen && !tag.acceptedDive) throw createNotFoundError('Tag on dive', sourceDiveId);
+  if (input.existingDiveId && !tag.source && !tag.acceptedDive) throw createNotFoundError('Tag on dive', sourceDiveId);
   if (existingDive && !tag.requestedDive) await insertDiveAlias(transaction, userId, requestedId, existingDive.id);
 
   const dive = existingDive ?? (await createCopy(write, tag, { copyId: requestedId, revision, input, sourceSite }));
   const isRepeat = tag.state === 'accepted' && tag.acceptedDive?.id === dive.id;
-  if (tag.isOpen && dive.deletedAt === null && !isRepeat) await completeAccept(write, tag, dive);
+  if (tag.source && dive.deletedAt === null && !isRepeat) await completeAccept(write, tag, dive);
   return getDiveVersion(transaction, userId, dive.id);
 }

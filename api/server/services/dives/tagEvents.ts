@@ -31,7 +31,7 @@ export async function publishSourceChange(write: LogbookWrite, record: DiveRecor
 export async function publishTagResponse(write: LogbookWrite, tag: ReceivedTag): Promise<void> {
   const { transaction, realtime, userId } = write;
   write.addChangedUsers([userId, ...(await reviseTaggedDive(transaction, tag.diveId))]);
-  const isLastPendingTag = tag.state === 'pending' && tag.isOpen && tag.pendingTagCount === 1;
+  const isLastPendingTag = tag.state === 'pending' && tag.source !== null && tag.pendingTagCount === 1;
   if (isLastPendingTag && (await markTagNotificationRead(transaction, tag.taggerId, userId)))
     transaction.afterCommit(() => realtime.emitToUser(userId, 'notification:changed', {}));
 }

@@ -2,6 +2,7 @@ import type { Dive, DiveBuddy, DiveValues } from '@shotline/core/dives/types';
 import type { DiveEntry } from './diveEntries';
 import type { LocalDive } from './types';
 
+/** As on the server, the first version of a copy has its `copyId` as `mutationId`. */
 function createLocalDive(id: string, values: DiveValues, updatedAt: string): LocalDive {
   return {
     ...values,
@@ -12,6 +13,7 @@ function createLocalDive(id: string, values: DiveValues, updatedAt: string): Loc
     sharedAt: null,
     updatedAt,
     deletedAt: null,
+    mutationId: id,
     isHidden: false,
     conflict: null,
     sourceUpdate: null,

@@ -14,7 +14,7 @@ async function createCopy({ http }: SyncContext, copyId: string, source: Dive, c
   const fields = toDiveFields(copy.values);
   const input = { copyId, updatedAt, overrides: fields, sourceBaseline: getSharedFacts(source) };
   const version = await postTagAccept(http, source.id, input).catch(ignoreNotFound);
-  return version ?? putDive(http, copyId, { ...fields, updatedAt, originDiveId: source.id });
+  return version ?? putDive(http, copyId, { ...fields, updatedAt, mutationId: copyId, originDiveId: source.id });
 }
 
 /**

@@ -21,9 +21,7 @@ export interface RefusedTag {
 }
 
 /** One of the member's dives with its queued changes applied. */
-export interface LocalDive extends Omit<ReplicaDive, 'revision' | 'mutationId'> {
-  /** Absent on a copy whose accept is queued. */
-  mutationId?: string | null;
+export interface LocalDive extends Omit<ReplicaDive, 'revision'> {
   /** Absent when the server has acknowledged every change. */
   sync?: { state: 'pending' | 'failed'; error?: ErrorPayload };
   /** Tags that the server refused. They are not in `buddies`. */
