@@ -14,9 +14,9 @@ export function rethrowDatabaseError(error: Error): never {
   throw error instanceof pg.DatabaseError ? error : new DatabaseConnectionError(error.message, { cause: error });
 }
 
-/** True for a deadlock or a serialization failure. */
+/** True for a deadlock, a serialization failure, or a reference to a row that was deleted concurrently. */
 export function isTransactionConflict(error: unknown): boolean {
-  return ['40P01', '40001'].includes(getSqlState(error));
+  return ['40P01', '40001', '23503'].includes(getSqlState(error));
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {
