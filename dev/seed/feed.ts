@@ -118,7 +118,9 @@ async function backdateReactions({ database }: SeedContext): Promise<void> {
 export async function seedFeed(context: SeedContext): Promise<void> {
   const { members } = context;
   const { items }: { items: FeedItem[] } = await members.diver.get('/feed');
-  const diveIds = items.flatMap((item) => (item.kind === 'dive' ? [item.dive.id] : []));
+  const diveIds = items.flatMap((item) =>
+    item.kind === 'dive' && item.dive.visibility === 'public' ? [item.dive.id] : [],
+  );
   await Promise.all([
     ...diveIds.map((diveId, index) =>
       seedReactions(members, `/dives/${diveId}`, DIVE_COMMENTS[index % DIVE_COMMENTS.length] ?? [], index),

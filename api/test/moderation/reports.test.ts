@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { REPORT_TARGET_TYPES } from '@shotline/core/moderation/reports';
 import { fetchThread, sendMessage } from '@shotline/dev/server/chatClient';
+import { createListing } from '@shotline/dev/testing/listingFixtures';
 import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { waitForEvent, type TestMember } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
@@ -8,7 +9,6 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createBusiness } from '../businesses/support.ts';
 import { getStatus } from '../dives/diveRequests.ts';
 import { createPost, saveSharedDive } from '../feed/feedFixtures.ts';
-import { createListing } from '../listings/listingFixtures.ts';
 import { setUpServer } from '../setUpServer.ts';
 
 const server = await setUpServer();
