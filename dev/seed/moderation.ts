@@ -40,9 +40,9 @@ async function seedReports({ chloe, kenji, owner, tom, wayan }: SampleMembers): 
     reason: 'Asks for help taking an antiquity from a protected site.',
   });
   await kenji.post('/reports', {
-    targetType: 'business',
-    targetId: getSampleId('business', 'The Second Stage'),
-    reason: 'The hours are out of date. They now close on Wednesdays.',
+    targetType: 'site',
+    targetId: getSampleId('site', 'Um El Faroud'),
+    reason: 'The exit ladder was lost in a storm. The page should say so.',
   });
   const comment = await tom.post(`/posts/${post.id}/comments`, {
     text: 'Spare me the lectures, you lot are such bores.',
