@@ -1,0 +1,1 @@
+export { EditCentreScreen as default } from '@/screens/centres/EditCentreScreen';

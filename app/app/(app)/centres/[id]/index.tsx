@@ -1,0 +1,1 @@
+export { CentreDetailScreen as default } from '@/screens/centres/CentreDetailScreen';

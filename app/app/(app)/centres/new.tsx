@@ -1,0 +1,1 @@
+export { NewCentreScreen as default } from '@/screens/centres/NewCentreScreen';

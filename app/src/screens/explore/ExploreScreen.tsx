@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { CentresPanel } from '@/features/businesses/CentresPanel';
+import { TabScreen } from '@/features/shell/TabScreen';
+import { SitesPanel } from '@/features/sites/SitesPanel';
+import { SpeciesPanel } from '@/features/species/SpeciesPanel';
+
+const SECTIONS = [
+  { name: 'sites', Panel: SitesPanel },
+  { name: 'centres', Panel: CentresPanel },
+  { name: 'species', Panel: SpeciesPanel },
+] as const;
+
+export function ExploreScreen(): ReactNode {
+  const { t } = useTranslation();
+  // The first is shown. The others stay mounted, and so keep their search and map position.
+  const [visitedNames, setVisitedNames] = useState<[string, ...string[]]>([SECTIONS[0].name]);
+  return (
+    <TabScreen title={t('tabs.explore')}>
+      <View className="bg-surface px-4 pt-3">
+        <SegmentedControl
+          label={t('explore.sections')}
+          choices={SECTIONS.map(({ name }) => ({ value: name, label: t(`explore.${name}`) }))}
+          value={visitedNames[0]}
+          onChange={(name) => setVisitedNames([name, ...visitedNames.filter((visitedName) => visitedName !== name)])}
+        />
+      </View>
+      {SECTIONS.filter(({ name }) => visitedNames.includes(name)).map(({ name, Panel }) => (
+        <View key={name} className="flex-1" style={{ display: name === visitedNames[0] ? 'flex' : 'none' }}>
+          <Panel />
+        </View>
+      ))}
+    </TabScreen>
+  );
+}
