@@ -2,12 +2,22 @@ import { fetchThread, sendMessage } from '@shotline/dev/server/chatClient';
 import { createListing } from '@shotline/dev/testing/listingFixtures';
 import type { TestServer } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
-import { addPhotos, confirmDialog, createPhotoFile, getButton, getTextbox, getVisibleText, openTab } from './support/actions.ts';
+import {
+  addPhotos,
+  confirmDialog,
+  createPhotoFile,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  openTab,
+} from './support/actions.ts';
 import { getMessageRows, getPinnedListing, pressAndConfirm, sendOffer, sendText } from './support/chatActions.ts';
 import { expect, test } from './support/fixtures.ts';
 
 function createMembers(server: TestServer) {
-  return Promise.all(['Kenji Mori', 'Maya Ellis', 'Tom Reed'].map((displayName) => server.createMember({ displayName })));
+  return Promise.all(
+    ['Kenji Mori', 'Maya Ellis', 'Tom Reed'].map((displayName) => server.createMember({ displayName })),
+  );
 }
 
 test('acceptance 7: the seller receives a message live, with the listing pinned', async ({ server, openDevice }) => {
@@ -154,7 +164,10 @@ test('a thread of 10,000 messages pages backwards with a bounded number of rows'
     expect(await getMessageRows(page, /Entry 9[0-6]\d\d\./).count()).toBeGreaterThan(0);
   }).toPass({ intervals: [100] });
   expect(await getMessageRows(page).count()).toBeLessThan(60);
+  await expect(getButton(page, 'Go to the latest message')).toBeVisible();
 
   await sendText(page, 'Back to the present');
-  await expect(getMessageRows(page, 'Back to the present')).toBeInViewport();
+  await expect(getMessageRows(page, 'Back to the present')).toContainText('Sent');
+  await getTextbox(page, 'Message').fill('Five\nlines\nenlarge\nthe\ncomposer');
+  await expect(getMessageRows(page, 'Back to the present')).toBeInViewport({ ratio: 0.9 });
 });

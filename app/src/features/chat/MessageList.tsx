@@ -1,12 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { Conversation, Message } from '@shotline/core/chat/types';
 import type { Photo } from '@shotline/core/media/photos';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { ScrollBody } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { PhotoViewer } from '@/features/photos/PhotoViewer';
@@ -15,6 +17,7 @@ import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import type { ThreadMessage, ThreadRow } from './threadRows';
 import { useThread } from './useThread';
+import { useThreadScroll } from './useThreadScroll';
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
@@ -45,14 +48,9 @@ function OlderMessagesButton({ query }: { query: PagedQuery<Message> }): ReactNo
 export function MessageList({ conversation, onCounter }: { conversation: Conversation; onCounter(): void }): ReactNode {
   const { t } = useTranslation();
   const { query, rows } = useThread(conversation);
-  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const { listRef, isNearEnd, handleScroll, scrollToEnd } = useThreadScroll(rows);
   const [openPhoto, setOpenPhoto] = useState<Photo | null>(null);
   const [menuMessage, setMenuMessage] = useState<ThreadMessage | null>(null);
-
-  const lastEntryId = rows.at(-1)?.entry?.id;
-  useEffect(() => {
-    if (lastEntryId) listRef.current?.scrollToEnd({ animated: false });
-  }, [lastEntryId]);
 
   if (rows.length === 0) {
     return (
@@ -67,7 +65,8 @@ export function MessageList({ conversation, onCounter }: { conversation: Convers
   }
   if (!query.data && !query.isFetched) return <Skeleton className="p-4" />;
   return (
-    <View role="log" aria-label={t('chat.messages')} className="flex-1">
+    // The keyboard and a growing composer shrink the list, which would cover its newest message.
+    <View role="log" aria-label={t('chat.messages')} className="flex-1" onLayout={() => isNearEnd && scrollToEnd()}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -89,9 +88,18 @@ export function MessageList({ conversation, onCounter }: { conversation: Convers
           if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
         }}
         onStartReachedThreshold={1}
+        onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       />
+      {!isNearEnd && (
+        <IconButton
+          icon={ArrowDown}
+          label={t('chat.showLatest')}
+          onPress={scrollToEnd}
+          className="absolute bottom-3 right-4"
+        />
+      )}
       {openPhoto && <PhotoViewer photos={[openPhoto]} onClose={() => setOpenPhoto(null)} />}
       {menuMessage && <MessageMenu message={menuMessage} onClose={() => setMenuMessage(null)} />}
     </View>
