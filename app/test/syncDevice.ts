@@ -7,7 +7,7 @@ import { getCollection } from '@/sync/localStore';
 import { openSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 
 /** With `responses_lost`, the server processes each request and the device sees a network error. */
-export type NetworkState = 'online' | 'offline' | 'responses_lost';
+type NetworkState = 'online' | 'offline' | 'responses_lost';
 
 export type SyncDevice = Awaited<ReturnType<typeof openSyncDevice>>;
 

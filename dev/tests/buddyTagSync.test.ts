@@ -1,6 +1,7 @@
 import { getSourceDifference } from '@shotline/core/dives/sourceDifference';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { linkBuddyName, withdrawTag } from '@/sync/dives/buddyTags';
+import { hasPulledLogbook } from '@/sync/dives/divePull';
 import { applySourceUpdate, dismissSourceUpdate } from '@/sync/dives/diveReviews';
 import { updateDive } from '@/sync/dives/diveWrites';
 import { acceptAllTags, acceptTag, linkTag, removeTag } from '@/sync/dives/tagResponses';
@@ -44,6 +45,20 @@ test('accept all on 24 tags gives 24 dives in order when the buddy had logged tw
   expect(listGroupIds(tablet)).toEqual(listGroupIds(guidePhone));
   expect(readLogbook(tablet).dives.flatMap((dive) => dive.notes || [])).toEqual(['Unsynced', 'Synced']);
   expect((await buddy.get('/notifications')).items).toMatchObject([{ details: { count: 24 } }]);
+});
+
+test('active devices send a tag, fill the inbox and show the accept without an explicit sync', async () => {
+  for (const { engine } of [guidePhone, phone]) {
+    engine.setActive(true);
+    onTestFinished(engine.close);
+    await expect.poll(() => hasPulledLogbook(engine.store.getState())).toBe(true);
+  }
+  await logDive(guidePhone, buildDiveValues(0, { visibility: 'followers', notes: 'Turtle' }), [buddy.account]);
+  await expect.poll(() => listInboxDives(phone)).toMatchObject([{ notes: '' }]);
+  await buddy.put(`/follows/${guide.id}`);
+  await expect.poll(() => listInboxDives(phone)).toMatchObject([{ notes: 'Turtle' }]);
+  await acceptAllTags(phone.engine, listInboxDives(phone));
+  await expect.poll(() => readLogbook(guidePhone).dives).toMatchObject([{ buddies: [{ state: 'accepted' }] }]);
 });
 
 test('accept all gives one dive for two taggers who logged the same dive separately', async () => {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { putSite } from '@shotline/dev/testing/siteFixtures';
 import sql from 'sql-template-tag';
 import { beforeEach, expect, test } from 'vitest';
 import { buildDiveTotalsSubquery } from '../../server/repositories/dives/diveCounts.ts';
@@ -23,23 +23,8 @@ beforeEach(async () => {
   [owner, buddy] = await Promise.all([server.createMember(), server.createMember()]);
 });
 
-function putSite(name: string, siteId: string = randomUUID()) {
-  return owner.put(`/sites/${siteId}`, {
-    name,
-    type: 'reef',
-    lat: 27.7,
-    lng: 34.2,
-    countryCode: 'EG',
-    minDepthM: 5,
-    maxDepthM: 30,
-    level: 'beginner',
-    description: 'Reef',
-    confirmDuplicate: true,
-  });
-}
-
 test('a site merge reaches the change feed without a new updatedAt, and redirects a late write', async () => {
-  const [oldSite, newSite] = [await putSite('Old Reef'), await putSite('New Reef')];
+  const [oldSite, newSite] = [await putSite(owner, { name: 'Old Reef' }), await putSite(owner, { name: 'New Reef' })];
   const { id, updatedAt } = await putDive(buddy, { siteId: oldSite.id, visibility: 'public' });
   const expectedSite = { siteId: newSite.id, siteName: 'New Reef' };
   expect(
@@ -51,7 +36,7 @@ test('a site merge reaches the change feed without a new updatedAt, and redirect
 });
 
 test('no dive or copy made during a site merge stays at the merged site', async () => {
-  const [oldSite, newSite] = [await putSite('North Wall'), await putSite('South Wall')];
+  const [oldSite, newSite] = [await putSite(owner, { name: 'North Wall' }), await putSite(owner, { name: 'South Wall' })];
   const sources = await Promise.all([1, 2, 3].map(() => putTaggedDive(owner, [buddy], { siteId: oldSite.id })));
   await Promise.all([
     ...sources.flatMap((source) => [acceptTag(buddy, source.id), putDive(buddy, { siteId: oldSite.id })]),
@@ -61,9 +46,9 @@ test('no dive or copy made during a site merge stays at the merged site', async 
 });
 
 test("a dive follows its site's new name, and keeps it as typed text when the site is deleted", async () => {
-  const site = await putSite('Typo Reef');
+  const site = await putSite(owner, { name: 'Typo Reef' });
   await putDive(owner, { siteId: site.id });
-  expect(await captureChanges(owner, () => putSite('Turtle Reef', site.id))).toMatchObject([{ siteName: 'Turtle Reef' }]);
+  expect(await captureChanges(owner, () => putSite(owner, { name: 'Turtle Reef' }, site.id))).toMatchObject([{ siteName: 'Turtle Reef' }]);
   expect(await captureChanges(owner, () => owner.delete(`/sites/${site.id}`))).toMatchObject([
     { siteId: null, siteName: 'Turtle Reef' },
   ]);

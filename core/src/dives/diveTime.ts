@@ -4,7 +4,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import type { SharedFacts } from './types.ts';
 
-export type DiveTime = Pick<SharedFacts, 'startAt' | 'utcOffsetMin'>;
+type DiveTime = Pick<SharedFacts, 'startAt' | 'utcOffsetMin'>;
 
 /** Local time at the site: YYYY-MM-DD and HH:mm. */
 export interface WallClock {

@@ -1,3 +1,5 @@
+import { MAX_SITE_NAME_LENGTH } from '../sites/schemas.ts';
+
 /** Inclusive bounds of each numeric field, in stored units. */
 export const DIVE_RANGES = {
   utcOffsetMin: { min: -840, max: 840 },
@@ -20,7 +22,7 @@ export const MAX_DIVE_SPECIES = 100;
 /** Applies to tags and to typed names separately. */
 export const MAX_DIVE_BUDDIES = 50;
 export const MAX_BUDDY_NAME_LENGTH = 100;
-export const MAX_DIVE_SITE_NAME_LENGTH = 200;
+export const MAX_DIVE_SITE_NAME_LENGTH = MAX_SITE_NAME_LENGTH;
 export const MAX_SUIT_LENGTH = 100;
 
 export const MAX_SUPERSEDED_MUTATIONS = 20;

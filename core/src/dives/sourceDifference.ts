@@ -14,9 +14,9 @@ const FACT_FIELDS = {
   species: ['speciesIds'],
 } as const satisfies Record<string, (keyof SharedFacts)[]>;
 
-export type FactName = keyof typeof FACT_FIELDS;
+type FactName = keyof typeof FACT_FIELDS;
 
-export interface SourceDifference {
+interface SourceDifference {
   factNames: FactName[];
   /** The values that applying the difference gives the copy. */
   changes: Partial<SharedFacts>;

@@ -78,7 +78,7 @@ export interface Dive extends Omit<DiveValues, 'buddyNames'> {
 }
 
 /** The version that lost a conflict between two devices. */
-export interface DiveConflict extends DiveValues {
+interface DiveConflict extends DiveValues {
   updatedAt: string;
 }
 

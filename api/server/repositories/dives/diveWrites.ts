@@ -22,7 +22,7 @@ export interface DiveRecord {
   pendingUserIds: string[];
 }
 
-export interface VersionStamp {
+interface VersionStamp {
   revision: number;
   updatedAt: string;
   mutationIds: string[];

@@ -31,5 +31,12 @@ export const diveSyncModule: SyncModule = {
     sourceReview: ({ http }, { diveId, baseline }) => commitResponse(diveId, putSourceBaseline(http, diveId, baseline)),
   },
   pullChanges: pullLogbook,
-  subscribe: ({ socketClient }, requestPull) => socketClient.subscribeToEvent('logbook:changed', requestPull),
+  subscribe({ socketClient }, requestPull) {
+    const unsubscribeFunctions = [
+      socketClient.subscribeToEvent('logbook:changed', requestPull),
+      // Following or unfollowing a tagger changes which notes the inbox shows and an accept copies.
+      socketClient.subscribeToEvent('account:changed', requestPull),
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  },
 };

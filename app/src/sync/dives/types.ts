@@ -15,7 +15,7 @@ import type { Member } from '@shotline/core/members/types';
 /** A dive as the server last reported it. Local changes live in the outbox until they are acknowledged. */
 export type ReplicaDive = Omit<OwnDive, 'owner' | 'ownerId' | 'number'>;
 
-export interface RefusedTag {
+interface RefusedTag {
   user: Member;
   error: ErrorPayload;
 }
@@ -39,7 +39,7 @@ export interface Logbook {
 }
 
 /** Editor values as typed. A draft stays on the device and can be incomplete. */
-export interface DiveDraft {
+interface DiveDraft {
   id: string;
   savedAt: string;
   formValues: object;
