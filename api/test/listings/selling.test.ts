@@ -183,5 +183,5 @@ test('the detail counts the dives that the viewer and the seller did together', 
     seller: { isPro: true },
     sellerProfile: { memberSince: owner.account.createdAt, sharedDiveCount: 1 },
   });
-  expect((await stranger.get(path)).sellerProfile).toMatchObject({ diveCount: 0, sharedDiveCount: 0 });
+  expect((await stranger.get(path)).sellerProfile).toMatchObject({ sharedDiveCount: 0 });
 });

@@ -65,5 +65,5 @@ export interface ListingWithChatCounts extends Listing {
 
 export interface ListingDetail extends ListingWithChatCounts {
   buyer: Member | null;
-  sellerProfile: { memberSince: string; diveCount: number; sharedDiveCount: number };
+  sellerProfile: { memberSince: string; sharedDiveCount: number };
 }

@@ -5,7 +5,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { buildListingChatCountSubquery, buildListingUnreadCountSubquery } from '../chat/listingThreads.ts';
-import { buildDiveTotalsSubquery, buildSharedDiveCountSubquery } from '../dives/diveCounts.ts';
+import { buildSharedDiveCountSubquery } from '../dives/diveCounts.ts';
 import { buildMemberSubquery } from '../members.ts';
 import { buildListingAccessCondition } from './listingAccess.ts';
 import { buildListingColumns, buildVisibleBuyerId } from './listingProjection.ts';
@@ -40,7 +40,6 @@ export function findListingDetail(
     ${buildMemberSubquery(buildVisibleBuyerId(viewerId))} AS buyer,
     json_build_object(
       'memberSince', (SELECT format_timestamp(created_at) FROM users WHERE users.id = ${sellerId}),
-      'diveCount', ${buildDiveTotalsSubquery(viewerId, sellerId)} -> 'diveCount',
       'sharedDiveCount', ${buildSharedDiveCountSubquery(viewerId, sellerId)}) AS seller_profile`;
   return database.queryOptionalRow(buildListingStatement(columns, viewerId, listingId));
 }

@@ -8,9 +8,9 @@ import { getOwnListing, isListingVisible } from '../../repositories/listings/lis
 import { lockListing, updateListingStatus, type ListingState } from '../../repositories/listings/listingStatus.ts';
 import { insertListing, updateListing } from '../../repositories/listings/listingWrites.ts';
 import { lockUsers } from '../../repositories/members.ts';
-import { filterAttachableKeys, replacePhotos, type PhotoParent } from '../../repositories/photos.ts';
 import { isBlockedPair } from '../../repositories/visibility.ts';
 import { announceListingChange } from '../chat/listingEvents.ts';
+import { attachPhotos } from '../media.ts';
 import { removeListing } from './listingMaintenance.ts';
 
 /** Locks a listing of `sellerId`, removed or not. Another member's listing is 403 when visible, otherwise 404. */
@@ -22,20 +22,6 @@ async function lockOwnListing(transaction: Transaction, sellerId: string, listin
     : createNotFoundError('Listing', listingId);
 }
 
-async function attachPhotos(
-  transaction: Transaction,
-  sellerId: string,
-  listingId: string,
-  photoKeys: string[],
-): Promise<void> {
-  const parent: PhotoParent = { type: 'listing', id: listingId };
-  const attachableKeys = await filterAttachableKeys(transaction, sellerId, parent, photoKeys);
-  if (attachableKeys.length < new Set(photoKeys).size) {
-    throw createValidationError({ photoKeys: { code: 'photo_unavailable' } });
-  }
-  await replacePhotos(transaction, parent, attachableKeys);
-}
-
 async function editListing(
   transaction: Transaction,
   realtime: Realtime,
@@ -45,7 +31,7 @@ async function editListing(
   const listingId = previous.id;
   const { priceCents, currency } = input;
   if (previous.status === 'removed') throw new ApiError(409, 'listing_removed', `Listing ${listingId} was deleted`);
-  await attachPhotos(transaction, previous.sellerId, listingId, input.photoKeys);
+  await attachPhotos(transaction, previous.sellerId, { type: 'listing', id: listingId }, input.photoKeys);
   await updateListing(transaction, listingId, input);
   await announceListingChange(transaction, realtime, listingId, previous);
 
@@ -64,7 +50,7 @@ export function saveListing(
 ): Promise<Listing> {
   return database.runTransaction(async (transaction) => {
     if (await insertListing(transaction, sellerId, listingId, input)) {
-      await attachPhotos(transaction, sellerId, listingId, input.photoKeys);
+      await attachPhotos(transaction, sellerId, { type: 'listing', id: listingId }, input.photoKeys);
       await enqueueJob(transaction, 'notify_search_matches', { listingId });
     } else {
       await editListing(transaction, realtime, await lockOwnListing(transaction, sellerId, listingId), input);

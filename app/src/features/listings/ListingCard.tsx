@@ -24,7 +24,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
         <ListingCover listing={listing} className="aspect-[6/5] w-full" />
         <View className="px-3 pb-3 pt-2">
           <Text variant="heading">{formatListingPrice(listing)}</Text>
-          <Text numberOfLines={1}>{listing.title}</Text>
+          <Text numberOfLines={2}>{listing.title}</Text>
           <Text variant="caption" numberOfLines={1}>
             {joinDetails([t(`listing.conditions.${listing.condition}`), locationText])}
           </Text>

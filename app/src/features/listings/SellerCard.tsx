@@ -3,17 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { MemberRow } from '@/features/members/MemberRow';
-import { joinDetails } from '@/lib/textFormat';
 import type { ListingView } from './useListingView';
 
 export function SellerCard({ listing: { seller, sellerProfile } }: { listing: ListingView }): ReactNode {
   const { t } = useTranslation();
-  const { memberSince, diveCount = 0, sharedDiveCount = 0 } = sellerProfile ?? {};
+  const { memberSince, sharedDiveCount = 0 } = sellerProfile ?? {};
   const subtitleLines = [
-    joinDetails([
-      diveCount > 0 && t('listing.diveCount', { count: diveCount }),
-      sharedDiveCount > 0 && t('listing.sharedDiveCount', { count: sharedDiveCount }),
-    ]),
+    sharedDiveCount > 0 && t('listing.sharedDiveCount', { count: sharedDiveCount }),
     memberSince && t('listing.memberSince', { month: format(memberSince, 'MMM yyyy') }),
   ];
   return (

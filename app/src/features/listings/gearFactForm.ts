@@ -22,6 +22,8 @@ export interface GearFactValues extends Record<GearFactName, FactInput> {
   category: ListingCategory | null;
   /** The units that the values were typed in, so that a restored draft keeps its meaning. */
   unitSystem: UnitSystem;
+  /** An untouched input keeps its value from here, which a unit conversion would otherwise shift. */
+  storedAttributes: GearAttributes;
 }
 
 function formatFactInput(fact: GearFact, value: GearAttributes[string] | undefined, unitSystem: UnitSystem): FactInput {
@@ -57,15 +59,23 @@ export function toGearFactValues(
     fact.name,
     formatFactInput(fact, attributes[fact.name], unitSystem),
   ]);
-  return { ...(Object.fromEntries(entries) as Record<GearFactName, FactInput>), category, unitSystem };
+  return {
+    ...(Object.fromEntries(entries) as Record<GearFactName, FactInput>),
+    category,
+    unitSystem,
+    storedAttributes: attributes,
+  };
 }
 
 /** The set facts of the selected category. */
 export function toGearAttributes(values: GearFactValues): GearAttributes {
   return Object.fromEntries(
     getGearFacts(values.category).flatMap((fact) => {
-      const value = parseFactInput(fact, values[fact.name], values.unitSystem);
-      return value === null ? [] : [[fact.name, value]];
+      const storedValue = values.storedAttributes[fact.name];
+      const input = values[fact.name];
+      const isUntouched = fact.kind === 'quantity' && input === formatFactInput(fact, storedValue, values.unitSystem);
+      const value = isUntouched ? storedValue : parseFactInput(fact, input, values.unitSystem);
+      return value == null ? [] : [[fact.name, value]];
     }),
   );
 }

@@ -40,7 +40,7 @@ export function useListingView(listingId: string): ListingViewQuery {
     data: draft ? applyListingDraft(draft, account, storedListing) : storedListing,
     error,
     refetch,
-    isFetchedAfterMount,
+    isFetchedAfterMount: isFetchedAfterMount || draft !== undefined,
     draftEntry,
   };
 }
