@@ -29,7 +29,7 @@ export async function resolveCodeRequest(
   identifier: CodeRequest,
 ): Promise<void> {
   for (const { id: userId } of await listIdentifiedUsers(database, identifier)) {
-    if (await tryConsumePoint(rateLimits.codeRequests, userId))
+    if (await tryConsumePoint(rateLimits.codeRequests, buildLimitKey(userId)))
       await enqueueCodeDelivery(database, { userId, purpose: 'sign_in', prefersSms: Boolean(identifier.phone) });
   }
 }

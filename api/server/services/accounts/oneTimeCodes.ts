@@ -13,7 +13,7 @@ import {
   type StoredCode,
 } from '../../repositories/accounts/oneTimeCodes.ts';
 import { enqueueJob } from '../../repositories/jobQueue.ts';
-import { refundPoint, tryConsumePoint } from './attemptLimits.ts';
+import { buildLimitKey, refundPoint, tryConsumePoint } from './attemptLimits.ts';
 
 export interface CodeDelivery {
   userId: string;
@@ -74,7 +74,7 @@ export async function matchCode(
     const [isMatch, isAttemptAllowed] = await Promise.all([
       verifySecret(code, storedCode.codeHash),
       recordCodeAttempt(database, storedCode).then(
-        (isLive) => isLive && tryConsumePoint(rateLimits.codeFailures, storedCode.userId),
+        (isLive) => isLive && tryConsumePoint(rateLimits.codeFailures, buildLimitKey(storedCode.userId)),
       ),
     ]);
     return isMatch && isAttemptAllowed;
@@ -83,7 +83,7 @@ export async function matchCode(
   if (storedCodes.length === 0) await verifySecret(code, undefined);
   const matchedCode = storedCodes[(await Promise.all(storedCodes.map(checkCode))).indexOf(true)];
   if (!matchedCode) throw createWrongCodeError();
-  await refundPoint(rateLimits.codeFailures, matchedCode.userId);
+  await refundPoint(rateLimits.codeFailures, buildLimitKey(matchedCode.userId));
   return matchedCode;
 }
 

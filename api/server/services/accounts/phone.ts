@@ -4,6 +4,7 @@ import { consumeRateLimit } from '../../lib/rateLimits.ts';
 import { markPhoneConfirmed, setUnconfirmedPhone } from '../../repositories/accounts/credentials.ts';
 import { listPhoneConfirmationCodes } from '../../repositories/accounts/oneTimeCodes.ts';
 import { runAccountChange } from './accountChange.ts';
+import { buildLimitKey } from './attemptLimits.ts';
 import { enqueueCodeDelivery, matchCode, redeemCode } from './oneTimeCodes.ts';
 
 /** Sets or removes the member's number. An unconfirmed number is sent a code when an SMS channel is configured. */
@@ -17,7 +18,7 @@ export async function savePhone(
   });
   const isCodeSent = phone !== null && !user.isPhoneConfirmed && context.smsTransport !== undefined;
   if (isCodeSent) {
-    await consumeRateLimit(context.rateLimits.codeRequests, userId);
+    await consumeRateLimit(context.rateLimits.codeRequests, buildLimitKey(userId));
     await enqueueCodeDelivery(context.database, { userId, purpose: 'confirm_phone', prefersSms: true });
   }
   return { user, isCodeSent };

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { ScreenBannerContext } from '@/components/Screen';
 import { useLiveChats } from '@/features/chat/useLiveChats';
@@ -7,6 +8,7 @@ import { useLiveNotifications } from '@/features/notifications/useNotifications'
 import { ReportDialog } from '@/features/reports/ReportDialog';
 import { ConnectionBanner } from '@/features/shell/ConnectionBanner';
 import { useAccount } from '@/hooks/useAccount';
+import { cn } from '@/lib/classNames';
 import { AccountProvider } from '@/providers/AccountProvider';
 import { ProfileSetupScreen } from '@/screens/members/ProfileSetupScreen';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -14,11 +16,22 @@ import { useSessionStore } from '@/stores/sessionStore';
 const CONNECTION_BANNER = <ConnectionBanner />;
 
 function AccountNavigator(): ReactNode {
-  const { displayName } = useAccount();
+  const needsProfile = useAccount().displayName === '';
   useLiveNotifications();
   useLiveChats();
-  if (displayName === '') return <ProfileSetupScreen />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // The Stack stays mounted under Profile setup: without it the router loses the current path.
+  return (
+    <>
+      <View aria-hidden={needsProfile} className={cn('flex-1', needsProfile && 'web:invisible')}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </View>
+      {needsProfile && (
+        <View className="absolute inset-0">
+          <ProfileSetupScreen />
+        </View>
+      )}
+    </>
+  );
 }
 
 /** The layout of every screen that needs an account. */
