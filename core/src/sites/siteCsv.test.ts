@@ -30,6 +30,7 @@ test.each([
   ['entry_type', 'boat  or shore', { entryType: 'both' }],
   ['entry_type', 'ladder', { entryType: 'shore' }],
   ['entry_type', '', { entryType: null }],
+  ['max_depth_m', 'N/A', { maxDepthM: null }],
   ['difficulty', '1;2', { level: 'intermediate' }],
   ['level', 'Advanced', { level: 'advanced' }],
   ['country_code', 'na', { countryCode: 'NA' }],

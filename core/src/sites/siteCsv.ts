@@ -14,6 +14,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROWS = 20;
 const MAX_ALIAS_COUNT = 50;
 const MAX_QUOTED_VALUE_LENGTH = 40;
+const UNKNOWN_VALUE_PATTERN = /^(n\/a|unknown|null|[-–?])$/i;
 const SHORE_ENTRY_PATTERN = /\b(both|shore|beach|jetty|pier|ladder|stairs?|steps|stones?)\b/i;
 
 /** Accepted headers of each column, in lower case and with letters only, in order of preference. */
@@ -161,7 +162,12 @@ export function parseSiteCsv(text: string): SiteCsv {
     if (index <= headerIndex || cells.join('').trim() === '') return;
     const site = cells.slice(headers.length).join('').trim()
       ? `${cells.length} cells, but the header has ${headers.length}`
-      : parseSite((columnName) => cells[columnIndexes.get(columnName) ?? -1]?.trim() ?? '');
+      : parseSite(
+          (columnName) =>
+            cells[columnIndexes.get(columnName) ?? -1]
+              ?.trim()
+              .replace(UNKNOWN_VALUE_PATTERN, columnName === 'name' ? '$&' : '') ?? '',
+        );
     if (typeof site === 'string') result.skippedRows.push({ rowNumber: index + 1, reason: site });
     else result.rows.push({ rowNumber: index + 1, site });
   });
