@@ -46,7 +46,9 @@ async function seedDive({ members }: SeedContext, dive: SampleDive, index: numbe
   const path = `/dives/${getSampleId('dive', `${ownerName} ${index}`)}`;
   const conditions = buildConditions(dive, index);
   const photos = await Promise.all(
-    iconNames.map(async (iconName, offset) => owner.uploadImage(await createUnderwaterPicture(iconName, index + offset))),
+    iconNames.map(async (iconName, offset) =>
+      owner.uploadImage(await createUnderwaterPicture(iconName, index + offset)),
+    ),
   );
   await owner.put(path, {
     ...conditions,
@@ -81,5 +83,10 @@ export async function seedDives(context: SeedContext): Promise<void> {
       for (const [index, dive] of entries) await seedDive(context, dive, index);
     }),
   );
-  await context.database.execute(sql`UPDATE dives SET shared_at = start_at + interval '4 hours' WHERE shared_at IS NOT NULL`);
+  await context.database.execute(
+    sql`UPDATE dives SET shared_at = start_at + interval '4 hours' WHERE shared_at IS NOT NULL`,
+  );
+  await context.database.execute(sql`
+    UPDATE notifications SET created_at = dives.start_at + interval '5 hours', read_at = now()
+    FROM dives WHERE dives.id = target_id AND type = 'buddy_tag_accepted'`);
 }

@@ -19,9 +19,9 @@ interface SamplePost {
 const SAMPLE_POSTS: SamplePost[] = [
   {
     ownerName: 'wayan',
-    ageHours: 2,
-    text: 'Eleven mantas on the cleaning station this morning. The swell has dropped, so the next few days should be just as good.',
-    iconNames: ['manta-ray', 'scuba-mask'],
+    ageHours: 46,
+    text: 'Eleven turtles on one drift this morning. The swell has dropped, so the next few days should be just as good.',
+    iconNames: ['sea-turtle', 'clownfish'],
     comments: [
       ['chloe', 'Eleven! I saw two and thought I was lucky.'],
       ['diver', 'How cold is it there at the moment?'],
@@ -30,7 +30,7 @@ const SAMPLE_POSTS: SamplePost[] = [
   },
   {
     ownerName: 'owner',
-    ageHours: 29,
+    ageHours: 47,
     text: 'North-westerly all weekend, so we are moving Saturday to the Um El Faroud. The van leaves at 07:30, and there are two seats left.',
     comments: [
       ['kenji', 'I will take one. Twin 12s with 28%, please.'],

@@ -63,4 +63,5 @@ export async function seedModeration({ members, database }: SeedContext): Promis
     seedReports(members),
   ]);
   await database.execute(sql`UPDATE pro_requests SET created_at = created_at - interval '1 day'`);
+  await database.execute(sql`UPDATE reports SET created_at = created_at - interval '3 hours'`);
 }

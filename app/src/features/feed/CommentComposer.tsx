@@ -6,10 +6,10 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ComposerInput } from '@/components/ComposerInput';
 import { useFormDraft } from '@/components/form/useFormDraft';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { TextInput } from '@/components/TextInput';
 import { useAccount } from '@/hooks/useAccount';
 import { getErrorText, getFieldErrorText } from '@/lib/errorText';
 import { CommentRow } from './CommentRow';
@@ -55,18 +55,13 @@ export function CommentComposer({ target }: { target: ReactionTarget }): ReactNo
     <>
       {mutation.isPending && <CommentRow author={account} text={input.text.trim()} subtitle={t('reactions.sending')} />}
       <View className="flex-row items-end gap-2">
-        <View className="flex-1">
-          <TextInput
-            multiline
-            lineCount={1}
-            label={t('reactions.addComment')}
-            placeholder={t('reactions.addComment')}
-            value={mutation.isPending ? '' : input.text}
-            readOnly={mutation.isPending}
-            error={Boolean(errorText)}
-            onChangeText={changeText}
-          />
-        </View>
+        <ComposerInput
+          label={t('reactions.addComment')}
+          value={mutation.isPending ? '' : input.text}
+          readOnly={mutation.isPending}
+          hasError={Boolean(errorText)}
+          onChangeText={changeText}
+        />
         <IconButton
           icon={Send}
           variant="primary"

@@ -12,6 +12,7 @@ import { Form } from '@/components/form/Form';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhotosField } from '@/features/photos/PhotosField';
 import { navigateBack } from '@/lib/navigation';
+import { showToast } from '@/stores/feedbackStore';
 import { useSavePost } from './usePosts';
 
 /** Edits `post`, or creates one. The id is part of the draft, so a retry after a restart cannot post twice. */
@@ -35,6 +36,7 @@ export function PostEditor({ post }: { post?: Post }): ReactNode {
       onSubmit={async (input, { id }) => {
         await savePost(id, input);
         navigateBack();
+        if (!post) showToast(t('posts.published'));
       }}
       draftKey={`post/${post?.id ?? 'new'}`}
     >

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { MemberRow } from '@/features/members/MemberRow';
@@ -17,15 +18,21 @@ import { DecisionButtons, type QueueCardProps } from './DecisionButtons';
 import type { DecisionPrompt } from './DecisionSheet';
 
 /** The targets that approval corrects in their editor instead of hiding. */
-const EDITOR_ROUTES: Partial<Record<ReportTargetType, string>> = {
+const EDITABLE_TARGET_ROUTES: Partial<Record<ReportTargetType, string>> = {
   site: '/sites',
   business: '/centres',
   species: '/species',
 };
 
+function getEditableTargetPath({ targetType, targetId, isTargetDeleted }: Report): string | null {
+  const route = EDITABLE_TARGET_ROUTES[targetType];
+  return route && !isTargetDeleted ? `${route}/${targetId}` : null;
+}
+
 function ReportedContentView({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const { title, text, stars, reply } = report.content;
+  const targetPath = getEditableTargetPath(report);
   return (
     <View className="overflow-hidden rounded-input border border-border bg-background">
       <PhotoGallery key={report.id} photos={report.photos} />
@@ -35,7 +42,9 @@ function ReportedContentView({ report }: { report: Report }): ReactNode {
           {stars !== undefined && <Badge tone="warning" icon={Star} label={t('moderation.stars', { count: stars })} />}
           {report.isTargetDeleted && <Badge tone="warning" label={t('moderation.targetDeleted')} />}
         </View>
-        {title && title !== report.author?.displayName ? <Text variant="strong">{title}</Text> : null}
+        {title && report.targetType !== 'user' ? (
+          <ListRow title={title} onPress={targetPath ? () => router.push(targetPath) : undefined} />
+        ) : null}
         {text ? <Text selectable>{text}</Text> : null}
         {reply ? <Text color="textMuted">{t('moderation.reply', { text: reply })}</Text> : null}
         {report.author && <MemberRow member={report.author} />}
@@ -46,11 +55,11 @@ function ReportedContentView({ report }: { report: Report }): ReactNode {
 
 export function ReportCard({ item: report, onPrompt }: QueueCardProps<Report>): ReactNode {
   const { t } = useTranslation();
-  const editorRoute = report.isTargetDeleted ? undefined : EDITOR_ROUTES[report.targetType];
+  const editablePath = getEditableTargetPath(report);
 
   function getApprovalText(): { title: string; label: string } {
     if (report.isTargetDeleted) return { title: t('moderation.closeTitle'), label: t('moderation.closeReport') };
-    if (editorRoute) return { title: t('moderation.closeTitle'), label: t('moderation.editAndClose') };
+    if (editablePath) return { title: t('moderation.closeTitle'), label: t('moderation.editAndClose') };
     if (report.targetType !== 'user') return { title: t('moderation.hideTitle'), label: t('moderation.hide') };
     return {
       title: t('moderation.suspendTitle', { name: getMemberName(report.author) }),
@@ -59,8 +68,8 @@ export function ReportCard({ item: report, onPrompt }: QueueCardProps<Report>): 
   }
 
   function promptDecision(prompt: DecisionPrompt): void {
-    if (!prompt.isApproved || !editorRoute) return onPrompt(prompt);
-    router.push(`${editorRoute}/${report.targetId}/edit`);
+    if (!prompt.isApproved || !editablePath) return onPrompt(prompt);
+    router.push(`${editablePath}/edit`);
     onPrompt({ ...prompt, confirmLabel: t('moderation.closeReport') });
   }
 

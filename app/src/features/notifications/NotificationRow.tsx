@@ -24,7 +24,6 @@ import { IconCircle } from '@/components/IconCircle';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/components/tones';
 import { Avatar } from '@/features/members/Avatar';
-import { cn } from '@/lib/classNames';
 import { formatRelativeTime } from '@/lib/dateFormat';
 import { getNotificationPath, getNotificationText } from './notificationContent';
 
@@ -53,7 +52,7 @@ function NotificationIcon({ notification: { type, actor } }: { notification: Not
   return (
     <View>
       <Avatar member={actor} size={44} />
-      <View className="absolute -bottom-2 -right-2 rounded-full border-2 border-surface">
+      <View className="absolute -bottom-2 -right-3 rounded-full border-2 border-surface">
         <IconCircle {...TYPE_ICONS[type]} size={22} />
       </View>
     </View>
@@ -64,10 +63,7 @@ export function NotificationRow({ notification, isNew }: { notification: Notific
   const { t } = useTranslation();
   const quotedText = notification.details.excerpt ?? notification.details.reason;
   return (
-    <Card
-      onPress={() => router.push(getNotificationPath(notification))}
-      className={cn('flex-row items-start gap-4', isNew ? 'border-primary-text' : 'border-border')}
-    >
+    <Card onPress={() => router.push(getNotificationPath(notification))} className="flex-row items-start gap-5 py-3.5">
       <NotificationIcon notification={notification} />
       <View className="flex-1 gap-0.5">
         <Text variant={isNew ? 'strong' : 'body'}>{getNotificationText(notification)}</Text>
@@ -78,7 +74,7 @@ export function NotificationRow({ notification, isNew }: { notification: Notific
         ) : null}
         <View className="flex-row items-center gap-2">
           <Text variant="caption">{formatRelativeTime(notification.createdAt)}</Text>
-          {isNew && <Badge label={t('notifications.new')} />}
+          {isNew && <Badge tone="primary" label={t('notifications.new')} />}
         </View>
       </View>
     </Card>
