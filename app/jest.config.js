@@ -16,7 +16,11 @@ function createProject(platform) {
     ...projectOptions,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      '\\.zip$': '<rootDir>/test/support/archiveTransformer.js',
+      ...preset.transform,
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
     transformIgnorePatterns: [packagePattern.replace('.pnpm', ESM_PACKAGES.join('|')), ...otherPatterns],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyStylesheet.ts',

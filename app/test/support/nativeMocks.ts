@@ -26,3 +26,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+jest.mock('@/adapters/device/mapAssetStore', () => ({
+  mapAssetStore: {
+    ...jest.requireActual('@/adapters/device/mapAssetStore').mapAssetStore,
+    readAsset: async (filePath) => new Uint8Array(require('node:fs').readFileSync(filePath)),
+  },
+}));
+
+jest.mock('react-native-maps', () => {
+  const { View } = require('react-native');
+  return { __esModule: true, default: View, Marker: View, Polygon: View, Polyline: View, UrlTile: View };
+});

@@ -1,0 +1,44 @@
+import { expect, type Page } from '@playwright/test';
+import { loadSampleContent } from '@shotline/dev/seed/index';
+import { listScreens, type ScreenEntry } from '@shotline/dev/testing/screenCatalog';
+import type { TestServer } from '@shotline/dev/testing/testServer';
+import type { Device, DeviceOptions } from './device.ts';
+
+/** SCREEN_PATTERN limits a run to the screens whose name matches it. */
+const SCREEN_PATTERN = new RegExp(process.env.SCREEN_PATTERN ?? '');
+
+export const SHARD_INDEXES = [0, 1, 2, 3];
+
+export async function waitForContent(page: Page) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete || !image.offsetParent));
+}
+
+export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 2000 }))),
+  );
+}
+
+/** Loads the sample content, then opens each catalog screen of the shard and calls `visitScreen`. */
+export async function visitScreens(
+  { server, openDevice }: { server: TestServer; openDevice(options: DeviceOptions): Promise<Device> },
+  shardIndex: number,
+  visitScreen: (device: Device, screen: ScreenEntry) => Promise<void>,
+) {
+  const members = await loadSampleContent(server.database, server.url);
+  const screens = (await listScreens(members)).filter(
+    ({ name }, index) => index % SHARD_INDEXES.length === shardIndex && SCREEN_PATTERN.test(name),
+  );
+  const devices = new Map<string | null, Device>();
+  for (const screen of screens) {
+    const { memberName, path, expectedText } = screen;
+    if (devices.has(memberName)) await devices.get(memberName).page.goto(path);
+    else devices.set(memberName, await openDevice({ member: members[memberName], path }));
+    const device = devices.get(memberName);
+    await expect.soft(device.page.getByText(expectedText).filter({ visible: true }).first(), screen.name).toBeVisible();
+    await waitForContent(device.page);
+    await visitScreen(device, screen);
+  }
+}
