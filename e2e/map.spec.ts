@@ -18,7 +18,7 @@ test('clusters zoom in or open as a list, and search moves the map, without exte
   await createBusiness(member, { name: '<b>West</b> Divers', lat: -16.8, lng: 179.9, countryCode: 'FJ' });
   await createBusiness(member, { name: 'Jetty Shop', lat: -16.8, lng: 179.98, countryCode: 'FJ' });
   await createBusiness(member, { name: 'Jetty School', lat: -16.8, lng: 179.98, countryCode: 'FJ' });
-  await createBusiness(member, { name: 'East Divers', lat: -18.2, lng: -178.8, countryCode: 'FJ' });
+  await createBusiness(member, { name: 'East Divers', lat: -18.9, lng: -179.8, countryCode: 'FJ' });
   await createBusiness(member, { name: 'Reef Runners' });
   const { page } = await openDevice({ member });
   const requestHosts = new Set<string>();
@@ -41,6 +41,9 @@ test('clusters zoom in or open as a list, and search moves the map, without exte
   await expect(getButton(getMap(page, 'Malta'), 'Reef Runners')).toBeInViewport();
   await getButton(page, 'Show list').click();
   await expect(page.getByRole('link')).toHaveText([/Reef Runners/]);
+  await openTab(page, 'Feed');
+  await openTab(page, 'Explore');
+  await expect(getTextbox(page, 'Search centres')).toHaveValue('runners');
   expect([...requestHosts]).toEqual(['127.0.0.1']);
 });
 

@@ -11,6 +11,7 @@ import { ColorSchemeContext } from '@/hooks/useColors';
 import { cn } from '@/lib/classNames';
 import { MAP_COLORS } from '@/theme/mapColors';
 import {
+  areAnnotationsOverlapping,
   createLabelAnnotation,
   createMarkerAnnotation,
   createPinAnnotation,
@@ -52,6 +53,10 @@ export function MapCanvas({
   const content = useMemo(() => size && basemap?.getContent(camera, size), [basemap, camera, size]);
   const countryCode = useMemo(() => suggestCountryCode(camera), [camera]);
   const colors = MAP_COLORS[colorScheme];
+  const markerAnnotations = markers.map(createMarkerAnnotation);
+  const labelAnnotations = (content?.labels ?? [])
+    .map((label) => createLabelAnnotation(label, colors.land))
+    .filter((label) => !markerAnnotations.some((marker) => areAnnotationsOverlapping(label, marker, camera.zoom)));
 
   return (
     <View
@@ -76,9 +81,9 @@ export function MapCanvas({
             isInteractive={isInteractive}
             shapes={content.shapes}
             annotations={[
-              ...content.labels.map((label) => createLabelAnnotation(label, colors.land)),
+              ...labelAnnotations,
               ...(userPosition ? [createUserAnnotation(userPosition)] : []),
-              ...markers.map(createMarkerAnnotation),
+              ...markerAnnotations,
               ...(pinPosition ? [createPinAnnotation(pinPosition, onPress)] : []),
             ]}
             onCameraChange={controller.setCamera}
@@ -100,7 +105,7 @@ export function MapCanvas({
         </View>
       )}
       {basemap && isInteractive && <MapControls camera={camera} onMove={controller.moveCamera} />}
-      <View pointerEvents="none" className="absolute bottom-0.5 right-4">
+      <View pointerEvents="none" className="absolute bottom-0 right-0 rounded-tl-lg bg-surface pl-2 pr-4">
         <Text color="textMuted" allowFontScaling={false} className="text-[10px] leading-[14px]">
           {t('map.attribution')}
         </Text>

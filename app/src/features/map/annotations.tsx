@@ -1,4 +1,4 @@
-import { unprojectPoint } from '@shotline/core/geo/mercator';
+import { projectCoordinates, TILE_SIZE, unprojectPoint } from '@shotline/core/geo/mercator';
 import type { Coordinates } from '@shotline/core/geo/types';
 import { t } from 'i18next';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -11,6 +11,8 @@ import type { PlaceLabel } from './basemap/vectorTile';
 import type { MapMarker } from './types';
 
 const MARKER_SIZE = 44;
+/** The transparent margins of a marker and a label, in pixels. */
+const OVERLAP_TOLERANCE = 7;
 const Z_INDEXES = { label: 1, userPosition: 2, marker: 3, selectedMarker: 4, pin: 5 };
 
 function formatPlaceCount(placeCount: number): string {
@@ -105,4 +107,14 @@ export function createPinAnnotation({ lat, lng }: Coordinates, onDragEnd: MapAnn
       </View>
     ),
   };
+}
+
+export function areAnnotationsOverlapping(first: MapAnnotation, second: MapAnnotation, zoom: number): boolean {
+  const worldPixels = TILE_SIZE * 2 ** zoom;
+  const from = projectCoordinates(first);
+  const to = projectCoordinates(second);
+  return (
+    Math.abs(from.x - to.x) * worldPixels < (first.width + second.width) / 2 - OVERLAP_TOLERANCE &&
+    Math.abs(from.y - to.y) * worldPixels < (first.height + second.height) / 2 - OVERLAP_TOLERANCE
+  );
 }

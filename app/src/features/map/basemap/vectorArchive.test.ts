@@ -47,12 +47,21 @@ test.each([
   expect(getCenterColor({ lat, lng, zoom })).toBe(expectedColor);
 });
 
-test('draws land on both sides of the antimeridian', () => {
+test('draws land on both sides of the antimeridian, with no coastline along it', () => {
   const { shapes } = archive.getContent({ lat: -16.8, lng: 179.99, zoom: 10 }, MAP_SIZE);
   const longitudes = shapes
     .filter((shape) => shape.fillColor === 'land')
     .flatMap((shape) => shape.points.map(({ lng }) => lng));
   expect([Math.min(...longitudes), Math.max(...longitudes)]).toEqual([-180, 180]);
+  const meridianEdges = shapes
+    .filter((shape) => shape.strokeColor)
+    .flatMap(({ points }) =>
+      points.filter(
+        ({ lat, lng }, index) =>
+          Math.abs(lng) === 180 && points[index - 1]?.lng === lng && Math.abs(points[index - 1]!.lat - lat) > 0.02,
+      ),
+    );
+  expect(meridianEdges).toEqual([]);
 });
 
 test.each([

@@ -43,16 +43,20 @@ export function getTilePath({ zoom, x, y }: TileAddress): string {
   return `${zoom}/${x}/${y}`;
 }
 
-function isOnClipEdge(value: number): boolean {
-  return value <= -VECTOR_BUFFER || value >= VECTOR_EXTENT + VECTOR_BUFFER;
+/** Land is cut at a tile's buffer, and in the source data at the antimeridian. */
+function isOnClipEdge(address: TileAddress, value: number, axis: number): boolean {
+  const isOnAntimeridian = axis === 0 && (address.x + value / VECTOR_EXTENT) % 2 ** address.zoom === 0;
+  return isOnAntimeridian || value <= -VECTOR_BUFFER || value >= VECTOR_EXTENT + VECTOR_BUFFER;
 }
 
 /** The parts of a clipped ring that are coastline, without the edges that clipping added. */
-function getCoastlines(ring: TilePoint[]): TilePoint[][] {
+function getCoastlines(address: TileAddress, ring: TilePoint[]): TilePoint[][] {
   const coastlines: TilePoint[][] = [];
   ring.forEach((point, index) => {
     const previousPoint = ring[index - 1];
-    const followsClipEdge = point.some((value, axis) => isOnClipEdge(value) && value === previousPoint?.[axis]);
+    const followsClipEdge = point.some(
+      (value, axis) => isOnClipEdge(address, value, axis) && value === previousPoint?.[axis],
+    );
     if (!previousPoint || followsClipEdge) coastlines.push([]);
     coastlines.at(-1)?.push(point);
   });
@@ -64,8 +68,12 @@ export function decodeTile(address: TileAddress, tile: VectorTile, colors: MapCo
   let shapeCount = 0;
 
   function toMercatorPoint([x, y]: TilePoint): MercatorPoint {
-    const worldX = (address.x + x / VECTOR_EXTENT) / tileCount;
-    return { x: Math.max(0, Math.min(1, worldX)), y: (address.y + y / VECTOR_EXTENT) / tileCount };
+    return { x: (address.x + x / VECTOR_EXTENT) / tileCount, y: (address.y + y / VECTOR_EXTENT) / tileCount };
+  }
+
+  /** Native maps wrap a longitude beyond 180, so the buffer ends at the antimeridian. */
+  function clampToWorld([x, y]: TilePoint): TilePoint {
+    return [Math.max(-address.x * VECTOR_EXTENT, Math.min((tileCount - address.x) * VECTOR_EXTENT, x)), y];
   }
 
   function createShape(path: TilePoint[], fillColor?: string, strokeColor?: string): MapShape {
@@ -75,18 +83,16 @@ export function decodeTile(address: TileAddress, tile: VectorTile, colors: MapCo
 
   function createRingShapes(ring: TilePoint[]): MapShape[] {
     const fillColor = getSignedArea(ring) > 0 ? colors.land : colors.sea;
-    if (!ring.some((point) => point.some(isOnClipEdge))) return [createShape(ring, fillColor, colors.coast)];
-    return [
-      createShape(ring, fillColor),
-      ...getCoastlines(ring).map((path) => createShape(path, undefined, colors.coast)),
-    ];
+    const coastlines = getCoastlines(address, ring);
+    if (coastlines[0]?.length === ring.length) return [createShape(ring, fillColor, colors.coast)];
+    return [createShape(ring, fillColor), ...coastlines.map((path) => createShape(path, undefined, colors.coast))];
   }
 
   function createFeature(encodedPath: number[]): TileFeature {
     let shapes: MapShape[] | undefined;
     return {
       bounds: getPointBounds(decodePath(encodedPath).map(toMercatorPoint)),
-      getShapes: () => (shapes ??= createRingShapes(decodePath(encodedPath))),
+      getShapes: () => (shapes ??= createRingShapes(decodePath(encodedPath).map(clampToWorld))),
     };
   }
 
