@@ -29,7 +29,7 @@ test('acceptance 3: a tagged buddy is notified and accepts the dive', async ({ s
   await getButton(page, 'Notifications (1)').click();
   await getLink(page, 'Ana Ribeiro tagged you in a dive').click();
   await getButton(page, 'Accept').click();
-  await expect(getVisibleText(page, 'Ana Ribeiro tagged you · becomes dive #41')).toBeVisible();
+  await expect(getVisibleText(page, 'Ana tagged you · becomes dive #41')).toBeVisible();
   await getButton(page, 'Accept and add').click();
   await getButton(page, 'Open logbook').click();
   await expect(getLink(page, /^#41 Temple .* 18 m 45 min$/)).toBeVisible();
@@ -54,7 +54,7 @@ test("a copy accepted offline has the buddy's figures and offers the source's la
   await getLink(page, 'Temple').click();
   await expect(getFact(page, 'Suit: 5 mm')).toBeVisible();
   await getButton(page, 'Accept').click();
-  await page.getByRole('switch', { name: "Copy Ana Ribeiro's pressures" }).click();
+  await page.getByRole('switch', { name: "Copy Ana's pressures" }).click();
   await expect(getTextbox(page, 'Start pressure')).toHaveValue('200');
   await page.getByRole('radio', { name: 'Nitrox' }).click();
   await fillFields(page, { 'Max depth': '16,5', 'End pressure': '80' });
@@ -66,7 +66,7 @@ test("a copy accepted offline has the buddy's figures and offers the source's la
 
   await putDive(tagger, { siteName: 'Ras Katy' }, source.id);
   await expect(getFact(page, 'Site: from Temple to Ras Katy')).toBeVisible();
-  await getButton(page, 'Apply changes').click();
+  await getButton(page, 'Apply').click();
   await expect.poll(() => fetchLogbook(buddy)).toMatchObject([{ ...ownFigures, siteName: 'Ras Katy' }]);
 });
 

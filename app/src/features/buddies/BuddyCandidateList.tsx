@@ -47,7 +47,7 @@ function CandidateRow({ candidate, selection, onPress }: CandidateProps & { cand
         subtitle={joinDetails([
           summary && describeMember(summary),
           !buddy.member && t('buddies.typedName'),
-          history && describeBuddyHistory(history),
+          !summary && history && describeBuddyHistory(history),
         ])}
         onPress={undefined}
         trailing={

@@ -36,11 +36,17 @@ function SpeciesChange({ label, speciesIds }: { label: string; speciesIds: strin
   );
 }
 
+function joinPhotoKeys({ photos }: DiveValues): string {
+  return photos.map((photo) => photo.storageKey).join();
+}
+
 function ChangeList({ dive, proposedValues }: ComparisonProps): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useUnitSystem();
   const currentFacts = formatDiveFacts(dive, unitSystem);
   const proposedFacts = formatDiveFacts(proposedValues, unitSystem);
+  if (proposedFacts.photos === currentFacts.photos && joinPhotoKeys(dive) !== joinPhotoKeys(proposedValues))
+    proposedFacts.photos = t('diveDetail.otherPhotos');
   const changes = DIVE_FACT_NAMES.filter(
     (name) => name !== 'species' && currentFacts[name] !== proposedFacts[name],
   ).map((name) => ({

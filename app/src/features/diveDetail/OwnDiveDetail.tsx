@@ -2,7 +2,6 @@ import type { Visibility } from '@shotline/core/common/visibility';
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import { useDiveNumber } from '@/features/dives/useLogbook';
 import { VISIBILITY_ICONS } from '@/features/dives/visibilityIcons';
 import { ReactionSection } from '@/features/feed/Reactions';
 import { useLocalRecord, useSyncEngine } from '@/hooks/useSyncEngine';
+import { joinDetails } from '@/lib/textFormat';
 import { showErrorToast, showToast } from '@/stores/feedbackStore';
 import { updateDive } from '@/sync/dives/diveWrites';
 import type { LocalDive } from '@/sync/dives/types';
@@ -106,8 +106,13 @@ export function OwnDiveDetail({ dive }: { dive: LocalDive }): ReactNode {
         badge={<DiveSyncBadge dive={dive} />}
         chips={
           <>
-            <Chip icon={VISIBILITY_ICONS[dive.visibility]} label={t(`dive.visibilities.${dive.visibility}`)} />
-            {dive.sharedToFeed && <Chip icon={Share} label={t('diveDetail.onFeed')} />}
+            <Chip
+              icon={VISIBILITY_ICONS[dive.visibility]}
+              label={joinDetails([
+                t(`dive.visibilities.${dive.visibility}`),
+                dive.sharedToFeed && t('diveDetail.onFeed'),
+              ])}
+            />
             <SyncNowChip dive={dive} />
           </>
         }

@@ -23,7 +23,7 @@ import { FigureRow } from './FigureRow';
 import { GasCard } from './GasCard';
 import { SharingCard } from './SharingCard';
 import { SiteField } from './SiteField';
-import { TimeField } from './TimeField';
+import { UtcOffsetChip } from './UtcOffsetChip';
 
 export interface DiveFormProps {
   diveId: string;
@@ -65,10 +65,10 @@ export function DiveForm({ diveId, initialValues, draftKey, baseDive }: DiveForm
         submitLabel={t('diveEditor.save')}
         actions={!baseDive && <SaveDraftButton diveId={diveId} />}
       >
-        <Card title={t('diveEditor.whenAndWhere')}>
+        <Card title={t('diveEditor.whenAndWhere')} accessory={<UtcOffsetChip />} className="gap-2 pt-2">
           <View className="flex-row flex-wrap gap-2.5">
             <DateTimeField name="date" mode="date" label={t('dive.fields.date')} className="min-w-[140px] flex-1" />
-            <TimeField className="min-w-[158px] flex-[1.15]" />
+            <DateTimeField name="time" mode="time" label={t('dive.fields.time')} className="min-w-[140px] flex-1" />
           </View>
           <SiteField />
         </Card>

@@ -9,6 +9,7 @@ import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SwitchRow } from '@/components/SwitchRow';
+import { getShortName } from '@/features/buddies/buddyText';
 import { FigureRow } from '@/features/diveEditor/FigureRow';
 import { convertErrorLimits } from '@/features/diveEditor/figureValues';
 import { GasChips } from '@/features/diveEditor/GasCard';
@@ -35,7 +36,7 @@ function OwnFigureFields({ source }: { source: Dive }): ReactNode {
       <FigureRow names={PERSONAL_FIGURE_NAMES} />
       {hasPersonalFields && (
         <SwitchRow
-          label={t('tags.copyPersonalFields', { name: source.owner.displayName })}
+          label={t('tags.copyPersonalFields', { name: getShortName(source.owner) })}
           value={values.includePersonalFields}
           onChange={() => void setValues(togglePersonalFields(values, source))}
         />

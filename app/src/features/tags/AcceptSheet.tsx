@@ -11,6 +11,7 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { getShortName } from '@/features/buddies/buddyText';
 import { DiveSummary } from '@/features/dives/DiveRow';
 import { formatDiveFacts, getDiveTitle } from '@/features/dives/diveText';
 import { useDiveNumber, useLogbook } from '@/features/dives/useLogbook';
@@ -33,7 +34,8 @@ interface AcceptSheetProps {
   onRemoved?(): void;
 }
 
-function SourcePreview({ source }: { source: Dive }): ReactNode {
+/** `isCompared` adds the facts that tell it apart from the member's own dive. */
+function SourcePreview({ source, isCompared }: { source: Dive; isCompared: boolean }): ReactNode {
   const facts = formatDiveFacts(source, useUnitSystem());
   const [cover] = source.photos;
   return (
@@ -42,7 +44,13 @@ function SourcePreview({ source }: { source: Dive }): ReactNode {
       <View className="gap-2 px-4 py-3">
         <View>
           <Text variant="strong">{getDiveTitle(source)}</Text>
-          <Text variant="caption">{joinDetails([formatDiveDateTime(source), facts.photos, facts.species])}</Text>
+          <Text variant="caption">
+            {joinDetails(
+              isCompared
+                ? [facts.time, facts.maxDepthM, facts.durationMin]
+                : [formatDiveDateTime(source), facts.photos, facts.species],
+            )}
+          </Text>
         </View>
         <ChipRow>
           {facts.waterTempC !== null && <Chip icon={Thermometer} label={facts.waterTempC} />}
@@ -79,13 +87,13 @@ export function AcceptSheet({ source, onClose, onAccepted, onRemoved }: AcceptSh
     <Sheet
       title={t('tags.sheetTitle')}
       subtitle={joinDetails([
-        t('tags.taggedYou', { name: source.owner.displayName }),
+        t('tags.taggedYou', { name: getShortName(source.owner) }),
         !linkedDive && t('tags.becomesDive', { number }),
       ])}
       leading={<Avatar member={source.owner} size={44} />}
       onClose={onClose}
     >
-      <SourcePreview source={source} />
+      <SourcePreview source={source} isCompared={linkedDive !== undefined} />
       {matchingDive && !isInGroup && (
         <SegmentedControl
           label={t('tags.mode')}

@@ -1,16 +1,12 @@
 import { formatUtcOffset } from '@shotline/core/dives/diveTime';
 import { minutesInHour } from 'date-fns/constants';
 import { useFormikContext } from 'formik';
+import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Chip } from '@/components/Chip';
 import { ChoiceChips } from '@/components/ChoiceChips';
-import { Field } from '@/components/form/Field';
-import { getInputFrameClasses } from '@/components/SelectInput';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useAdapters } from '@/hooks/useAppServices';
-import { cn } from '@/lib/classNames';
 import { getFormUtcOffsetMin, type DiveFormValues } from './diveFormValues';
 
 /** The offsets in civil use, with daylight saving time. */
@@ -19,11 +15,10 @@ const UTC_OFFSET_CHOICES = [
   8, 8.75, 9, 9.5, 10, 10.5, 11, 12, 12.75, 13, 13.75, 14,
 ].map((hours) => ({ value: hours * minutesInHour, label: formatUtcOffset(hours * minutesInHour) }));
 
-/** The wall-clock time at the site, with its UTC offset. */
-export function TimeField({ className }: { className: string }): ReactNode {
+/** Shows and changes the UTC offset at the site. */
+export function UtcOffsetChip(): ReactNode {
   const { t } = useTranslation();
-  const { DateTimeInput } = useAdapters();
-  const { values, errors, setFieldValue } = useFormikContext<DiveFormValues>();
+  const { values, setFieldValue } = useFormikContext<DiveFormValues>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const utcOffsetMin = getFormUtcOffsetMin(values);
 
@@ -33,27 +28,14 @@ export function TimeField({ className }: { className: string }): ReactNode {
   }
 
   return (
-    <Field label={t('dive.fields.time')} errorText={errors.time} className={className}>
-      <View className={cn(getInputFrameClasses(errors.time !== undefined), 'flex-row items-center')}>
-        <View className="flex-1">
-          <DateTimeInput
-            mode="time"
-            value={values.time}
-            onChange={(time) => void setFieldValue('time', time)}
-            accessibilityLabel={t('dive.fields.time')}
-          />
-        </View>
-        <Pressable
-          role="button"
-          aria-label={t('diveEditor.timeZoneValue', { offset: formatUtcOffset(utcOffsetMin) })}
-          onPress={() => setIsSheetOpen(true)}
-          className="min-h-11 min-w-11 items-end justify-center pr-3 active:opacity-70"
-        >
-          <Text variant="label" color="primaryText">
-            {formatUtcOffset(utcOffsetMin)}
-          </Text>
-        </Pressable>
-      </View>
+    <>
+      <Chip
+        icon={Globe}
+        tone="info"
+        label={formatUtcOffset(utcOffsetMin)}
+        accessibilityLabel={t('diveEditor.timeZoneValue', { offset: formatUtcOffset(utcOffsetMin) })}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <Sheet
           title={t('diveEditor.timeZone')}
@@ -68,6 +50,6 @@ export function TimeField({ className }: { className: string }): ReactNode {
           />
         </Sheet>
       )}
-    </Field>
+    </>
   );
 }
