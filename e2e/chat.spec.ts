@@ -131,7 +131,7 @@ test('a member reports a message and blocks its sender, who later leaves', async
   await getButton(page, /Buy my coins/).click();
   await getButton(page, /^Report/).click();
   await page.getByRole('dialog').getByRole('textbox').fill('Spam');
-  await getButton(page, 'Send report').click();
+  await getButton(page, 'Send to moderators').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await getButton(page, 'More options').click();
   await getButton(page, /^Block/).click();

@@ -5,8 +5,8 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
 import {
+  buildConversationColumns,
   buildOtherUserId,
-  CONVERSATION_COLUMNS,
   MEMBERSHIP_SOURCE,
   UNBLOCKED_CONVERSATION_CONDITION,
 } from './conversationProjection.ts';
@@ -59,7 +59,7 @@ export async function revealConversation(
 }
 
 function buildConversationSelect(viewerId: string): Sql {
-  return sql`SELECT ${CONVERSATION_COLUMNS} FROM ${MEMBERSHIP_SOURCE}
+  return sql`SELECT ${buildConversationColumns(viewerId)} FROM ${MEMBERSHIP_SOURCE}
     WHERE membership.user_id = ${viewerId} AND membership.last_message_at IS NOT NULL`;
 }
 

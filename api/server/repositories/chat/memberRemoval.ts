@@ -30,7 +30,9 @@ export async function removeConversationMember(
         -- The cover's file is deleted with the seller's account.
         listing_snapshot = CASE WHEN second_user_id = ${userId} THEN listing_snapshot || '{"photos": []}' ELSE listing_snapshot END
       WHERE id = ANY(${conversationIds}::uuid[]))
-    UPDATE conversation_members SET unread_count = 0
+    UPDATE conversation_members membership SET unread_count = 0, last_message_at = coalesce((
+      SELECT sent_at FROM messages WHERE conversation_id = membership.conversation_id AND sender_id <> ${userId}
+      ORDER BY sequence DESC LIMIT 1), last_message_at)
     WHERE conversation_id = ANY(${conversationIds}::uuid[]) AND user_id <> ${userId}
     RETURNING conversation_id, user_id`);
 }

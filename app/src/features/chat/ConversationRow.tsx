@@ -7,6 +7,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { CountBadge } from '@/components/CountBadge';
 import { Text } from '@/components/Text';
+import { ListingCover } from '@/features/listings/ListingCover';
 import { Avatar } from '@/features/members/Avatar';
 import { getMemberName } from '@/features/members/memberText';
 import { useAccount } from '@/hooks/useAccount';
@@ -14,13 +15,12 @@ import { useLocalCollection } from '@/hooks/useSyncEngine';
 import { formatRelativeTime } from '@/lib/dateFormat';
 import { listMessageEntries } from '@/sync/chat/messageOutbox';
 import { describeMessage } from './chatText';
-import { COVER_SIZE, ListingCover } from './ListingCover';
 
 function ConversationPicture({ conversation: { listing, otherMember } }: { conversation: Conversation }): ReactNode {
-  if (!listing) return <Avatar member={otherMember} size={COVER_SIZE} />;
+  if (!listing) return <Avatar member={otherMember} size={52} />;
   return (
     <View>
-      <ListingCover listing={listing} />
+      <ListingCover listing={listing} className="size-[52px] rounded-input" />
       <View className="absolute -bottom-1.5 -right-1.5 rounded-full border-2 border-surface">
         <Avatar member={otherMember} size={24} />
       </View>

@@ -7,9 +7,9 @@ import { NumberField } from '@/components/form/fields';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Sheet } from '@/components/Sheet';
+import { ListingCover } from '@/features/listings/ListingCover';
 import { formatListingPrice } from '@/features/listings/listingText';
 import { refinePriceErrors } from '@/features/listings/priceForm';
-import { ListingCover } from './ListingCover';
 import { useMakeOffer } from './useOffers';
 
 interface OfferSheetProps {
@@ -26,7 +26,7 @@ export function OfferSheet({ conversationId, listing, onClose }: OfferSheetProps
     <Sheet
       title={t('chat.offer.make')}
       subtitle={t('chat.offer.askingPrice', { price: formatListingPrice(listing) })}
-      leading={<ListingCover listing={listing} />}
+      leading={<ListingCover listing={listing} className="size-[52px] rounded-input" />}
       onClose={onClose}
     >
       <Form

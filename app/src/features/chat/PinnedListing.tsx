@@ -11,12 +11,12 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Text } from '@/components/Text';
+import { ListingCover } from '@/features/listings/ListingCover';
 import { ListingStatusBadge } from '@/features/listings/ListingStatusBadge';
 import { formatListingPrice } from '@/features/listings/listingText';
 import { useListingStatusMutation } from '@/features/listings/useListings';
 import { joinDetails } from '@/lib/textFormat';
 import { confirmAction } from '@/stores/feedbackStore';
-import { ListingCover } from './ListingCover';
 
 const SALE_ACTION_ICONS = { reserved: Bookmark, available: BookmarkX, sold: BadgeCheck };
 
@@ -77,7 +77,7 @@ export function PinnedListing({ conversation }: { conversation: Conversation }):
         onPress={() => router.push(`/listings/${listing.id}`)}
         className="flex-row items-center gap-3 px-4 py-3 active:opacity-70"
       >
-        <ListingCover listing={listing} />
+        <ListingCover listing={listing} className="size-[52px] rounded-input" />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="min-w-[140px] flex-1">
             <Text variant="strong" numberOfLines={1}>

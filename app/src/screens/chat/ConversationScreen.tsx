@@ -17,7 +17,7 @@ import { PinnedListing } from '@/features/chat/PinnedListing';
 import { useConversation } from '@/features/chat/useConversations';
 import { getMemberName } from '@/features/members/memberText';
 import { ProBadge } from '@/features/members/ProBadge';
-import { useBlockAction } from '@/features/members/useRelationships';
+import { useBlockAction, useRelationshipAction } from '@/features/members/useRelationships';
 import { createReportAction } from '@/features/reports/ReportDialog';
 import { getErrorText } from '@/lib/errorText';
 
@@ -42,11 +42,11 @@ function MemberMenu({ member }: { member: Member }): ReactNode {
 
 function BlockNotice({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
-  const unblockAction = useBlockAction(member.id);
+  const applyAction = useRelationshipAction();
   return (
     <Notice
       text={t('chat.blockedNotice', { name: member.displayName })}
-      actions={unblockAction ? [{ label: unblockAction.label, onPress: unblockAction.onPress }] : []}
+      actions={[{ label: t('members.unblock.label'), onPress: () => applyAction('unblock', member) }]}
     />
   );
 }
