@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@shotline/dev/server/apiClient';
 import type { TestServer } from '@shotline/dev/testing/testServer';
-import sql from 'sql-template-tag';
-import { expect } from 'vitest';
+import { waitForJobs } from '../listings/listingQueries.ts';
 
 export const PASSWORD = 'correct horse';
 
@@ -28,16 +27,12 @@ export function createAuthSupport(server: TestServer) {
     return server.anonymous.request('POST', `/auth/${path}`, body);
   }
 
-  async function waitForJobs() {
-    await expect.poll(() => server.database.queryRows(sql`SELECT id FROM graphile_worker.jobs`)).toEqual([]);
-  }
-
   /** Returns the mail and SMS messages that `action` causes, each with its code. */
   async function collectMessages(action: () => Promise<unknown>) {
     server.sentMail.length = 0;
     server.sentSms.length = 0;
     await action();
-    await waitForJobs();
+    await waitForJobs(server);
     return [...server.sentMail, ...server.sentSms].map(({ to, text }) => ({ to, code: text.match(/\b\d{6}\b/)![0] }));
   }
 
@@ -50,5 +45,5 @@ export function createAuthSupport(server: TestServer) {
     return member.post('/me/phone/confirm', { code });
   }
 
-  return { registerMember, postAuth, waitForJobs, collectMessages, requestCodes, confirmPhone };
+  return { registerMember, postAuth, collectMessages, requestCodes, confirmPhone };
 }

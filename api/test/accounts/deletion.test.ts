@@ -9,11 +9,12 @@ import { expect, test, vi } from 'vitest';
 import { createBusiness, grantOwnership } from '../businesses/support.ts';
 import { acceptTag, buildDiveInput, captureChanges, getStatus, putDive, putTaggedDive } from '../dives/diveRequests.ts';
 import { createPost } from '../feed/feedFixtures.ts';
+import { waitForJobs } from '../listings/listingQueries.ts';
 import { setUpServer } from '../setUpServer.ts';
 import { createAuthSupport } from './authSupport.ts';
 
 const server = await setUpServer();
-const { confirmPhone, requestCodes, waitForJobs } = createAuthSupport(server);
+const { confirmPhone, requestCodes } = createAuthSupport(server);
 
 /** Appears in every value that the deletion must remove. */
 const MARKER = 'Erasable';
@@ -76,7 +77,7 @@ async function createMemberWithAllData() {
   await grantOwnership(moderator, member, business.id);
   await member.put(`/reviews/pro/${other.id}`, { stars: 4, text: 'Patient guide' });
   await other.put(`/reviews/pro/${member.id}`, { stars: 5, text: MARKER });
-  await waitForJobs();
+  await waitForJobs(server);
   return {
     member,
     other,
@@ -122,7 +123,7 @@ test('the export holds every kind of data, and deletion removes all of it but th
   const disconnection = waitForEvent(socket, 'disconnect');
   const changedDives = await captureChanges(other, () => member.delete('/me'));
   await disconnection;
-  await waitForJobs();
+  await waitForJobs(server);
 
   expect((await member.request('GET', '/me')).body.error.code).toBe('account_deleted');
   expect(await getStatus(other, 'GET', `/users/${member.id}`)).toBe(404);
@@ -151,7 +152,7 @@ test('a deletion that fails at its last step changes nothing', async () => {
   const logError = vi.spyOn(server.context.logger, 'error').mockReturnValue();
   expect(await getStatus(member, 'DELETE', '/me')).toBeGreaterThanOrEqual(400);
   logError.mockRestore();
-  await waitForJobs();
+  await waitForJobs(server);
   expect(await member.get(`/listings/${listing.id}`)).toMatchObject({ status: 'available' });
   expect(await getStatus(member, 'GET', `/media/${listing.photos[0].storageKey}`)).toBe(200);
 });

@@ -79,7 +79,7 @@ test('moderator:grant gives the role and names an unknown address', async () => 
       env: { ...process.env, DATABASE_URL: server.config.databaseUrl },
     }).catch((error) => error);
   expect(await Promise.all([runGrant(' Noor@Example.com'), runGrant('nobody@example.com')])).toMatchObject([
-    { stdout: 'noor@example.com is a moderator.' },
+    { stdout: 'noor@example.com is a moderator.\n' },
     { code: 1, stderr: expect.stringContaining('No account has the email address nobody@example.com') },
   ]);
   expect(await getStatus(member, 'GET', '/moderation/reports')).toBe(200);

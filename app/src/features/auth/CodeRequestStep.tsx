@@ -50,7 +50,12 @@ export function CodeRequestStep({ flowName, previousIdentifier, onRequested }: C
           message={t(`auth.codeFlows.${flowName}.message`)}
         />
         <Card>
-          <EmailField name="identifier" label={t('auth.identifier')} hint={t('auth.identifierHint')} />
+          <EmailField
+            name="identifier"
+            enterKeyHint="go"
+            label={t('auth.identifier')}
+            hint={t('auth.identifierHint')}
+          />
         </Card>
       </FormScreen>
     </Form>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useColors } from '@/hooks/useColors';
 import { COLORS } from '@/theme/tokens';
 
@@ -9,6 +9,7 @@ const { chart: SHALLOW, primary: DEEP, scrim: SILHOUETTE, onPrimary: LIGHT, acce
 const GEAR = COLORS.dark.rating;
 
 const SURFACE_PATH = 'M-30 128q24-13 48 0t48 0t48 0t48 0t48 0t48 0t48 0t48 0t48 0';
+const WATER_PATH = `${SURFACE_PATH}V540H-30z`;
 const FISH_PATH = 'M0 0q8-7 17-1l6-4-2 5 2 5-6-4q-9 6-17-1z';
 const CORAL_PATH = 'M0 0v-46m0 32q-15-2-16-22m3 13q-11-1-13-9M0-22q14-1 15-20m-3 11q11 0 13-8M0-34q-7-4-8-16';
 
@@ -31,10 +32,10 @@ const BUBBLES = [
   [190, 194, 3],
   [182, 176, 5.5],
   [192, 155, 4],
-  [274, 344, 2],
-  [279, 331, 3.2],
-  [272, 315, 2.4],
-  [279, 298, 4.2],
+  [262, 344, 2],
+  [267, 331, 3.2],
+  [260, 315, 2.4],
+  [267, 298, 4.2],
 ];
 
 /** A diver facing right, with the hips at the origin. */
@@ -94,6 +95,9 @@ export function WelcomeIllustration(): ReactNode {
           <Stop offset="0" stopColor={LIGHT} stopOpacity={0.24} />
           <Stop offset="1" stopColor={LIGHT} stopOpacity={0} />
         </LinearGradient>
+        <ClipPath id="underwater">
+          <Path d={WATER_PATH} />
+        </ClipPath>
       </Defs>
       <Rect width={390} height={150} fill={colors.primaryContainer} />
       <Circle cx={330} cy={112} r={46} fill={GEAR} opacity={0.2} />
@@ -101,8 +105,12 @@ export function WelcomeIllustration(): ReactNode {
       <Path d="M66 110V88h34l12 22z" fill={LIGHT} />
       <Path d="M72 94h10v9H72zm15 0h10l5 9H87z" fill={SHALLOW} />
       <Path d="M60 84h44v5H60zM36 110l110-3-20 30H44z" fill={colors.primaryText} />
-      <Path d={`${SURFACE_PATH}V540H-30z`} fill="url(#water)" />
-      <Path d="M318 136h44L250 440h-96zM372 136h18v40l-40 254h-50zM262 136h30L110 410H56z" fill="url(#rays)" />
+      <Path d={WATER_PATH} fill="url(#water)" />
+      <Path
+        d="M320 116h38L250 440h-96zM370 116h20v60l-40 254h-50zM274 116h28L110 410H56z"
+        clipPath="url(#underwater)"
+        fill="url(#rays)"
+      />
       <Path d={SURFACE_PATH} fill="none" stroke={LIGHT} strokeWidth={3} opacity={0.75} />
       <Path
         d="M-7-19l2 6h10l2-6 4 7q24-1 40 20Q24 4 6 22L1 24 0 58-1 24l-5-2Q-24 4-51 8q16-21 40-20z"
@@ -138,7 +146,7 @@ export function WelcomeIllustration(): ReactNode {
         <Circle key={index} cx={x} cy={y} r={radius} fill={LIGHT} fillOpacity={0.2} stroke={LIGHT} opacity={0.8} />
       ))}
       <DiverFigure transform="translate(128 234) rotate(17) scale(1.1)" />
-      <DiverFigure transform="translate(314 352) rotate(-24) scale(-.85 .85)" />
+      <DiverFigure transform="translate(302 350) rotate(-24) scale(-.8 .8)" />
     </Svg>
   );
 }

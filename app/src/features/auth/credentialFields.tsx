@@ -7,16 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '@/components/form/fields';
 import { IconButton } from '@/components/IconButton';
 
-/** A TextField without automatic corrections, whose return key submits the form once it is filled in. */
-function CredentialField(props: TextFieldProps): ReactNode {
-  const { submitForm, isSubmitting, values } = useFormikContext<Record<string, string>>();
-  const isComplete = Object.entries(values).every(([name, value]) => value !== '' || name === 'phone');
+/** A TextField without automatic corrections. Its return key submits the form unless `enterKeyHint` is given. */
+function CredentialField({ enterKeyHint = 'go', ...props }: TextFieldProps): ReactNode {
+  const { submitForm, isSubmitting } = useFormikContext();
   return (
     <TextField
       autoCapitalize="none"
       autoCorrect={false}
+      enterKeyHint={enterKeyHint}
       onSubmitEditing={() => {
-        if (isComplete && !isSubmitting) void submitForm();
+        if (enterKeyHint === 'go' && !isSubmitting) void submitForm();
       }}
       {...props}
     />
@@ -30,6 +30,7 @@ export function EmailField(props: Partial<TextFieldProps>): ReactNode {
       name="email"
       label={t('auth.email')}
       inputMode="email"
+      enterKeyHint="done"
       autoComplete="email"
       textContentType="username"
       {...props}

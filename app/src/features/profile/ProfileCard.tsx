@@ -23,6 +23,9 @@ import { useRelationshipAction, useSetFollowing } from '@/features/members/useRe
 import { formatRating } from '@/features/reviews/ratingText';
 import { joinDetails } from '@/lib/textFormat';
 
+/** A longer name is set in smaller type. */
+const MAX_TITLE_LENGTH = 20;
+
 function FollowCount({
   userId,
   listName,
@@ -83,10 +86,14 @@ export function ProfileCard({ profile, isOwn }: { profile: MemberProfile; isOwn:
   const { t } = useTranslation();
   return (
     <Card className="gap-1">
-      <View className="mb-2 flex-row items-center gap-4">
-        <Avatar member={profile} size={76} />
+      <View className="mb-2 flex-row items-center gap-3">
+        <Avatar member={profile} size={72} />
         <View className="flex-1 gap-1">
-          <Text role="heading" aria-level={2} variant="title">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={profile.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          >
             {profile.displayName}
           </Text>
           <Text variant="caption">{describeMember(profile)}</Text>

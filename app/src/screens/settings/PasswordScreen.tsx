@@ -29,6 +29,7 @@ export function PasswordScreen(): ReactNode {
         <Card>
           <PasswordField
             name="currentPassword"
+            enterKeyHint="done"
             label={t('settings.password.current')}
             hint={t('settings.password.currentHint')}
           />

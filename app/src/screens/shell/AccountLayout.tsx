@@ -22,7 +22,7 @@ function AccountNavigator(): ReactNode {
   // The Stack stays mounted under Profile setup: without it the router loses the current path.
   return (
     <>
-      <View aria-hidden={needsProfile} className={cn('flex-1', needsProfile && 'web:invisible')}>
+      <View collapsable={false} aria-hidden={needsProfile} className={cn('flex-1', needsProfile && 'web:invisible')}>
         <Stack screenOptions={{ headerShown: false }} />
       </View>
       {needsProfile && (
