@@ -6,14 +6,13 @@ import Send from 'lucide-react-native/icons/send';
 import Tag from 'lucide-react-native/icons/tag';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
+import { ComposerInput } from '@/components/ComposerInput';
 import { useFormDraft, type FormDraft } from '@/components/form/useFormDraft';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { usePhotoPicker } from '@/features/photos/usePhotoPicker';
-import { useColors } from '@/hooks/useColors';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
-import { cn } from '@/lib/classNames';
 import { getFieldErrorText } from '@/lib/errorText';
 import { showErrorToast } from '@/stores/feedbackStore';
 import { queueMessage } from '@/sync/chat/messageOutbox';
@@ -32,7 +31,6 @@ function LoadedComposer({
   draft,
 }: ComposerProps & { draft: FormDraft<string> }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const engine = useSyncEngine();
   const [text, setText] = useState(draft.restoredValues ?? '');
   const [textError] = Object.values(findFieldErrors(messageTextSchema, text.trim()) ?? {});
@@ -61,17 +59,11 @@ function LoadedComposer({
           onPress={photoPicker.openPicker}
         />
         {onMakeOffer && <IconButton icon={Tag} label={t('chat.offer.make')} onPress={onMakeOffer} />}
-        <TextInput
-          multiline
-          aria-label={t('chat.message')}
-          placeholder={t('chat.message')}
-          placeholderTextColor={colors.textMuted}
+        <ComposerInput
+          label={t('chat.message')}
+          hasError={textError !== undefined}
           value={text}
           onChangeText={setText}
-          className={cn(
-            'max-h-32 min-h-11 min-w-0 flex-1 rounded-input border px-3.5 py-2.5 font-normal text-base text-text web:[field-sizing:content]',
-            textError ? 'border-error' : 'border-border',
-          )}
         />
         <IconButton
           icon={Send}

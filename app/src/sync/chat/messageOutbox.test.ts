@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { fetchThread, sendMessage } from '@shotline/dev/server/chatClient';
 import { startTestServer } from '@shotline/dev/testing/testServer';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { openSyncDevice } from '../../../test/syncDevice';
 import { getCollection } from '../localStore';
-import { openSyncEngine } from '../syncEngine';
 import { discardMessage, listMessageEntries, queueMessage, retryMessage } from './messageOutbox';
 import { markConversationRead } from './readReceipts';
 
@@ -13,22 +12,12 @@ afterAll(() => server.stop());
 async function createChat() {
   const [sender, recipient] = await Promise.all([server.createMember(), server.createMember()]);
   const conversationId = (await sender.post('/conversations', { userId: recipient.id })).id;
-  const storedRecords = [];
+  const device = await openSyncDevice(server.url, sender);
 
   /** Each call is an app start on the same storage. */
   async function openEngine() {
-    const engine = await openSyncEngine({
-      accountId: sender.id,
-      recordStore: {
-        readRecords: async () => JSON.parse(JSON.stringify(storedRecords)),
-        writeBatch: async (_accountId, records) => void storedRecords.push(...records),
-      },
-      connection: { baseUrl: server.url, getToken: () => sender.token, onTokenRefused: vi.fn(), onReachability: vi.fn() },
-      createId: randomUUID,
-      getDeviceTime: Date.now,
-      invalidateQueries: vi.fn(),
-      reportError: vi.fn(),
-    });
+    await device.restartEngine();
+    const { engine } = device;
     onTestFinished(engine.close);
     return {
       ...engine,
@@ -38,7 +27,7 @@ async function createChat() {
   }
 
   const listTexts = async () => (await fetchThread(recipient, conversationId)).map(({ text }) => text);
-  return { sender, recipient, conversationId, openEngine, listTexts };
+  return { sender, recipient, conversationId, device, openEngine, listTexts };
 }
 
 test.each(['timeout', 'disconnect'])(
@@ -51,7 +40,6 @@ test.each(['timeout', 'disconnect'])(
     await Promise.all(['1', '2', '3'].map(offlineEngine.queueText));
     await offlineEngine.flushOutbox();
     expect(offlineEngine.listEntries().map(({ state }) => state)).toEqual(['pending', 'pending', 'pending']);
-    offlineEngine.close();
 
     const engine = await openEngine();
     const { socket, subscribeToEvent } = engine.socketClient;
@@ -72,13 +60,27 @@ test.each(['timeout', 'disconnect'])(
   },
 );
 
+test('a photo queued offline is uploaded and arrives before the text that follows it', async () => {
+  const { recipient, conversationId, device, openEngine } = await createChat();
+  const photo = await device.addPhoto();
+  await queueMessage(device.engine, conversationId, { photo });
+  const engine = await openEngine();
+  await engine.queueText('The valve');
+  engine.setActive(true);
+  await expect
+    .poll(() => fetchThread(recipient, conversationId))
+    .toMatchObject([{ photos: [photo] }, { text: 'The valve' }]);
+});
+
 test("a blocked sender's messages fail, and can be retried or discarded", async () => {
   const { sender, recipient, openEngine, listTexts } = await createChat();
   await recipient.put(`/blocks/${sender.id}`);
   const engine = await openEngine();
   engine.setActive(true);
   await Promise.all(['1', '2'].map(engine.queueText));
-  await expect.poll(() => engine.listEntries().map(({ error }) => error?.code)).toEqual(['chat_blocked', 'chat_blocked']);
+  await expect
+    .poll(() => engine.listEntries().map(({ error }) => error?.code))
+    .toEqual(['chat_blocked', 'chat_blocked']);
 
   await recipient.delete(`/blocks/${sender.id}`);
   const [firstEntry, secondEntry] = engine.listEntries();
