@@ -48,7 +48,7 @@ CREATE FUNCTION to_mercator_y(lat double precision) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
 RETURN floor((pi() - asinh(tand(greatest(-85.051128, least(85.051128, lat))))) / (2 * pi()) * 2 ^ 30);
 
--- Roll-up of each map layer (a table name) for unfiltered clusters at low zoom.
+-- Roll-up for clusters at low zoom. A layer is a table ('sites') or one type of its rows ('sites/wreck').
 -- mercator_x and mercator_y are the north-west corner of a cell that is 64 px wide at the row's zoom.
 CREATE TABLE map_cells (
   layer text NOT NULL,
@@ -67,17 +67,18 @@ CREATE FUNCTION update_map_cells() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format($query$
     INSERT INTO map_cells AS cell
-    SELECT $1, zoom, x >> (28 - zoom) << (28 - zoom), y >> (28 - zoom) << (28 - zoom),
+    SELECT layer, zoom, x >> (28 - zoom) << (28 - zoom), y >> (28 - zoom) << (28 - zoom),
       sum(weight), sum(weight * x), sum(weight * y), sum(weight * (x::bigint * x + y::bigint * y))
-    FROM (%s) AS changes (x, y, weight), unnest(ARRAY[3, 6, 9]) AS zoom
+    FROM (%s) AS changes (x, y, type, weight), unnest(ARRAY[$1, $1 || '/' || type]) AS layer,
+      unnest(ARRAY[3, 6, 9]) AS zoom
     WHERE x IS NOT NULL
-    GROUP BY 2, 3, 4
+    GROUP BY 1, 2, 3, 4
     HAVING (sum(weight), sum(weight * x), sum(weight * y), sum(weight * (x::bigint * x + y::bigint * y))) <> (0, 0, 0, 0)
-    ORDER BY 2, 3, 4
+    ORDER BY 1, 2, 3, 4
     ON CONFLICT (layer, zoom, mercator_x, mercator_y) DO UPDATE SET
       place_count = cell.place_count + excluded.place_count, x_sum = cell.x_sum + excluded.x_sum,
       y_sum = cell.y_sum + excluded.y_sum, square_sum = cell.square_sum + excluded.square_sum
-  $query$, TG_ARGV[0]) USING TG_TABLE_NAME;
+  $query$, TG_ARGV[0]) USING TG_TABLE_NAME::text;
   RETURN NULL;
 END $$;
 
@@ -85,8 +86,8 @@ END $$;
 -- A row whose mercator_x is null is not on the map.
 CREATE PROCEDURE add_map_layer(table_name text) LANGUAGE plpgsql AS $$
 DECLARE
-  added_query text := 'SELECT mercator_x, mercator_y, 1 FROM new_rows';
-  removed_query text := 'SELECT mercator_x, mercator_y, -1 FROM old_rows';
+  added_query text := 'SELECT mercator_x, mercator_y, type, 1 FROM new_rows';
+  removed_query text := 'SELECT mercator_x, mercator_y, type, -1 FROM old_rows';
 BEGIN
   EXECUTE format($statements$
     CREATE INDEX ON %1$I (mercator_x, mercator_y);

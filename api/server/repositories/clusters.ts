@@ -4,6 +4,7 @@ import { MAX_MAP_ZOOM, projectCoordinates, TILE_SIZE, unprojectPoint } from '@sh
 import type { Coordinates, Viewport } from '@shotline/core/geo/types';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../lib/database.ts';
+import { joinConditions } from './places.ts';
 
 // GRID_SIZE, CELL_PIXELS and ROLL_UP_ZOOMS match to_mercator_x and update_map_cells in the schema.
 const GRID_SIZE = 2 ** 30;
@@ -17,13 +18,15 @@ const MIN_MARKER_DISTANCE_PIXELS = 46;
 const EXPANDED_RADIUS_PIXELS = 110;
 
 interface ClusterQuery {
-  /** A table registered with add_map_layer. `placeJson` and `condition` refer to its row by this name. */
+  /** A table registered with add_map_layer. `placeJson` and `conditions` refer to its row by this name. */
   table: string;
   viewport: Viewport;
   /** A JSON value with `lat` and `lng`. */
   placeJson: Sql;
-  /** Omit it when no filter is active, so that low zooms read the map_cells roll-up. */
-  condition?: Sql;
+  /** One for each active filter. */
+  conditions: Sql[];
+  /** The type filter's value. With no other filter, low zooms read the map_cells roll-up. */
+  type?: string;
 }
 
 /** Mean and variance of the positions in one cell, in grid units. */
@@ -63,14 +66,16 @@ function getCellRange(viewport: Viewport): CellRange {
 }
 
 /** Rows with the columns of map_cells: from the roll-up where it applies, otherwise one for each place. */
-function buildSourceRows({ table, condition }: ClusterQuery, { zoom, xRanges, yRange }: CellRange): Sql {
-  const rollUpZoom = condition ? undefined : ROLL_UP_ZOOMS.find((candidate) => candidate >= zoom);
+function buildSourceRows({ table, conditions, type }: ClusterQuery, { zoom, xRanges, yRange }: CellRange): Sql {
+  const layer = type ? `${table}/${type}` : table;
+  const rollUpZoom =
+    conditions.length > (type ? 1 : 0) ? undefined : ROLL_UP_ZOOMS.find((candidate) => candidate >= zoom);
   const source =
     rollUpZoom === undefined
       ? sql`SELECT mercator_x, mercator_y, 1 AS place_count, mercator_x AS x_sum, mercator_y AS y_sum,
           mercator_x::bigint * mercator_x + mercator_y::bigint * mercator_y AS square_sum
-        FROM ${raw(table)} WHERE (${condition ?? sql`TRUE`})`
-      : sql`SELECT * FROM map_cells WHERE layer = ${table} AND zoom = ${rollUpZoom} AND place_count > 0`;
+        FROM ${raw(table)} WHERE ${joinConditions(conditions)}`
+      : sql`SELECT * FROM map_cells WHERE layer = ${layer} AND zoom = ${rollUpZoom} AND place_count > 0`;
   return join(
     xRanges.map(
       ([startX, endX]) => sql`${source} AND mercator_x >= ${startX} AND mercator_x < ${endX}
@@ -128,7 +133,7 @@ export async function listClusters<Place extends Coordinates>(
       (square_sum * place_count - x_sum * x_sum - y_sum * y_sum)::float8 / place_count / place_count AS variance,
       CASE WHEN place_count = 1 THEN (
         SELECT ${query.placeJson} FROM ${raw(query.table)}
-        WHERE mercator_x = cell.x_sum::integer AND mercator_y = cell.y_sum::integer AND (${query.condition ?? sql`TRUE`})
+        WHERE mercator_x = cell.x_sum::integer AND mercator_y = cell.y_sum::integer AND ${joinConditions(query.conditions)}
         LIMIT 1
       ) END AS place
     FROM (

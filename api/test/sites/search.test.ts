@@ -1,5 +1,6 @@
 import { putSite } from '@shotline/dev/testing/siteFixtures';
-import { expect, test } from 'vitest';
+import sql from 'sql-template-tag';
+import { expect, onTestFinished, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
 
 const server = await setUpServer();
@@ -48,7 +49,7 @@ test("creatorId lists a member's sites", async () => {
   expect(await listNames(`creatorId=${otherMember.id}`)).toEqual(['Lau Passage', 'White Wall']);
 });
 
-test.each(['sort=name', 'sort=distance&lat=36&lng=14'])('pages of %s hold every site once', async (query) => {
+async function listPagedNames(query: string) {
   const names = [];
   let cursor = '';
   do {
@@ -56,8 +57,24 @@ test.each(['sort=name', 'sort=distance&lat=36&lng=14'])('pages of %s hold every 
     names.push(page.items[0].name);
     cursor = page.nextCursor;
   } while (cursor);
+  return names;
+}
+
+test.each(['sort=name', 'sort=distance&lat=36&lng=14'])('pages of %s hold every site once', async (query) => {
+  const names = await listPagedNames(query);
   expect(names).toEqual(await listNames(query));
   expect(names).toHaveLength(6);
+});
+
+test('search pages are complete whether or not the matches lie early in name order', async () => {
+  const rows = await server.database.queryRows<{ id: string; name: string }>(sql`
+    INSERT INTO sites (id, name, type, lat, lng)
+    SELECT gen_random_uuid(), CASE WHEN number BETWEEN 104 AND 297 THEN 'Marker ' || number ELSE 'Marker ' || number || ' Pinnacle' END, 'other', 0, 0
+    FROM generate_series(100, 300) AS number RETURNING id, name`);
+  onTestFinished(async () => void (await server.database.execute(sql`DELETE FROM sites WHERE type = 'other'`)));
+  expect(await listPagedNames('q=pinnacle')).toEqual(
+    rows.map((row) => row.name).filter((name) => name.endsWith('Pinnacle')),
+  );
 });
 
 test('a result has its country and distance', async () => {

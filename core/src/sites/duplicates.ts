@@ -18,7 +18,7 @@ export interface SiteNames {
   aliases?: string[];
 }
 
-export function listSiteNames({ name, vesselName, aliases = [] }: SiteNames): string[] {
+function listSiteNames({ name, vesselName, aliases = [] }: SiteNames): string[] {
   return [name, ...(vesselName ? [vesselName] : []), ...aliases];
 }
 

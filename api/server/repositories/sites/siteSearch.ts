@@ -3,11 +3,11 @@ import { getOrigin } from '@shotline/core/geo/clusters';
 import type { Coordinates } from '@shotline/core/geo/types';
 import type { SiteClusterQuery, SiteFilters, SiteListQuery } from '@shotline/core/sites/queries';
 import type { SiteCluster, SiteSummary } from '@shotline/core/sites/types';
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { listClusters } from '../clusters.ts';
 import { buildDistanceKm, buildRadiusCondition } from '../geo.ts';
-import { listPlaces } from '../places.ts';
+import { joinConditions, listPlaces } from '../places.ts';
 import { buildTextSearchCondition } from '../textSearch.ts';
 import { SITE_SUMMARY_COLUMNS, SITE_SUMMARY_JSON } from './siteProjection.ts';
 
@@ -32,7 +32,7 @@ export async function listSites(database: Queryable, query: SiteListQuery): Prom
   if (origin && radiusKm !== undefined) conditions.push(buildRadiusCondition('sites', origin, radiusKm));
   return listPlaces(
     database,
-    { table: 'sites', columns: SITE_SUMMARY_COLUMNS, condition: join(conditions, ' AND ') },
+    { table: 'sites', columns: SITE_SUMMARY_COLUMNS, condition: joinConditions(conditions) },
     query,
   );
 }
@@ -43,7 +43,8 @@ export async function listSiteClusters(database: Queryable, query: SiteClusterQu
     table: 'sites',
     viewport: query,
     placeJson: SITE_SUMMARY_JSON,
-    condition: conditions.length > 0 ? join(conditions, ' AND ') : undefined,
+    conditions,
+    type: query.type,
   });
   return clusters.map(({ placeCount, place, ...cluster }) => ({ ...cluster, siteCount: placeCount, site: place }));
 }

@@ -2,11 +2,8 @@ import { subtractKeys } from '@shotline/core/sites/siteContent';
 import type { SiteChange, SiteFieldName } from '@shotline/core/sites/types';
 import type { UnitSystem } from '@shotline/core/units/units';
 import { t } from 'i18next';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { TONES } from '@/components/tones';
@@ -28,10 +25,7 @@ interface SiteChangesProps {
   photoPreview?: ReactNode;
 }
 
-const VALUE_STYLES = {
-  oldValue: { ...TONES.error, icon: Minus },
-  newValue: { ...TONES.success, icon: Plus },
-};
+const VALUE_TONES = { oldValue: TONES.error, newValue: TONES.success };
 
 /** Groups changes by label, which makes latitude and longitude one position. */
 function groupChanges(changes: SiteChange[]): [string, SiteChange[]][] {
@@ -43,7 +37,7 @@ function groupChanges(changes: SiteChange[]): [string, SiteChange[]][] {
   return [...groups];
 }
 
-function formatValues(changes: SiteChange[], side: keyof typeof VALUE_STYLES, unitSystem: UnitSystem): string {
+function formatValues(changes: SiteChange[], side: keyof typeof VALUE_TONES, unitSystem: UnitSystem): string {
   return changes
     .flatMap((change) =>
       change.field === 'photoKeys' || change[side] === null || change[side] === ''
@@ -64,18 +58,21 @@ function describePhotoChange(oldKeys: string[], newKeys: string[]): string {
   );
 }
 
-function ChangedValue({ changes, side }: { changes: SiteChange[]; side: keyof typeof VALUE_STYLES }): ReactNode {
+function ChangedValue({ changes, side }: { changes: SiteChange[]; side: keyof typeof VALUE_TONES }): ReactNode {
   const text = formatValues(changes, side, useUnitSystem());
-  const { backgroundClass, color, icon } = VALUE_STYLES[side];
+  const { backgroundClass, color } = VALUE_TONES[side];
+  const label = t(`siteChanges.${side}`);
   if (text === '') return null;
   return (
     <View
       accessible
       role="group"
-      aria-label={t(`siteChanges.${side}`, { text })}
-      className={cn('flex-row items-center gap-2 rounded-input px-3 py-2', backgroundClass)}
+      aria-label={`${label}: ${text}`}
+      className={cn('flex-row gap-2 rounded-input px-3 py-2', backgroundClass)}
     >
-      <Icon icon={icon} color={color} size={15} />
+      <Text variant="micro" color={color} className="min-w-10 pt-[3px]">
+        {label}
+      </Text>
       <Text color={color} className="flex-1">
         {text}
       </Text>

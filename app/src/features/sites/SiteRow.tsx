@@ -60,7 +60,7 @@ export function SiteOverview({
           ])}
         </Text>
         {locationText !== '' && (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={1}>
             {locationText}
           </Text>
         )}

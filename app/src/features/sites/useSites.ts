@@ -30,8 +30,8 @@ import {
   fetchSuggestion,
   type SiteListParameters,
 } from '@/services/sites';
-import { removeKnownSite, storeKnownSite } from '@/sync/sites/knownSites';
-import { useQueuedSite } from './useLocalSites';
+import { filterNearbySites, removeKnownSite, storeKnownSite } from '@/sync/sites/knownSites';
+import { useOfflineSites, useQueuedSite } from './useLocalSites';
 
 /** Dives, the feed and centres show site names. */
 const SITE_QUERY_ROOTS = ['sites', 'dives', 'feed', 'businesses', 'moderation'];
@@ -47,13 +47,15 @@ export function useMemberSites(userId: string): PagedQuery<SiteSummary> {
   return useSiteList({ creatorId: userId });
 }
 
-/** Up to `count` sites other than `excludedId`, nearest first. */
+/** Up to `count` sites other than `excludedId`, nearest first. Offline, they come from the sites on the device. */
 export function useNearbySites(origin: Coordinates | undefined, excludedId: string, count: number): SiteSummary[] {
-  const { data: sites = [] } = useSiteList(
+  const offlineSites = useOfflineSites();
+  const { data: sites, isError } = useSiteList(
     { lat: origin?.lat, lng: origin?.lng, radiusKm: NEARBY_RADIUS_KM, sort: 'distance', limit: count, excludedId },
     origin !== undefined,
   );
-  return sites;
+  if (sites || !origin || !isError) return sites ?? [];
+  return filterNearbySites(offlineSites, { ...origin, id: excludedId }, NEARBY_RADIUS_KM).slice(0, count);
 }
 
 /** The queued site, or the server's, which is then also offered offline. A merged id gives the surviving site. */

@@ -1,3 +1,4 @@
+import { getDistanceKm } from '@shotline/core/geo/coordinates';
 import type { Site, SiteSummary } from '@shotline/core/sites/types';
 import { getSiteEntryId } from '../dives/diveRequests';
 import { getCollection } from '../localStore';
@@ -22,6 +23,18 @@ function toSiteSummary(site: SiteSummary & Partial<Site>): SiteSummary {
 /** Most recently seen first. */
 export function sortKnownSites(knownSites: ReadonlyMap<string, KnownSite>): SiteSummary[] {
   return [...knownSites.values()].sort((first, second) => second.seenAt - first.seenAt);
+}
+
+/** The sites other than `origin` within `radiusKm` of it, nearest first, each with `distanceKm`. */
+export function filterNearbySites(
+  sites: SiteSummary[],
+  origin: Pick<SiteSummary, 'id' | 'lat' | 'lng'>,
+  radiusKm: number,
+): SiteSummary[] {
+  return sites
+    .map((site) => ({ ...site, distanceKm: getDistanceKm(origin, site) }))
+    .filter(({ id, distanceKm }) => id !== origin.id && distanceKm <= radiusKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm);
 }
 
 /** Stores `site` for offline use, and evicts the least recently seen sites beyond MAX_KNOWN_SITES. */

@@ -1,5 +1,4 @@
 import type { SharedFacts } from '@shotline/core/dives/types';
-import { getDistanceKm } from '@shotline/core/geo/coordinates';
 import { DUPLICATE_RADIUS_KM, haveSimilarNames } from '@shotline/core/sites/duplicates';
 import { getSiteContent } from '@shotline/core/sites/siteContent';
 import type { Site, SiteSummary } from '@shotline/core/sites/types';
@@ -11,7 +10,7 @@ import { completePhotoUploads } from '../localPhotos';
 import { getCollection } from '../localStore';
 import { buildDequeueOperation, buildEnqueueOperations, listOutboxEntries } from '../outbox';
 import type { LocalState, SyncContext } from '../types';
-import { storeKnownSite } from './knownSites';
+import { filterNearbySites, storeKnownSite } from './knownSites';
 
 /** A new site, as screens show it until the server has it. */
 export interface SiteCreation {
@@ -50,11 +49,8 @@ export function queueSiteCreation(context: SyncContext, creation: SiteCreation):
 
 function listLocalDuplicates(state: LocalState, site: Site): SiteSummary[] {
   const queuedSites = listOutboxEntries(getCollection(state, 'outbox'), 'site').map(({ payload }) => payload.site);
-  return [...queuedSites, ...getCollection(state, 'knownSites').values()]
-    .map((other) => ({ ...other, distanceKm: getDistanceKm(site, other) }))
-    .filter(
-      (other) => other.id !== site.id && other.distanceKm <= DUPLICATE_RADIUS_KM && haveSimilarNames(site, other),
-    );
+  const localSites = [...queuedSites, ...getCollection(state, 'knownSites').values()];
+  return filterNearbySites(localSites, site, DUPLICATE_RADIUS_KM).filter((other) => haveSimilarNames(site, other));
 }
 
 /**
