@@ -35,6 +35,7 @@ test('clusters zoom in or open as a list, and search moves the map, without exte
   await expect(page.getByRole('link', { name: '<b>West</b> Divers' })).toContainText('Fiji');
   await getButton(page, '2 places').click();
   await expect(page.getByRole('link', { name: 'Jetty' })).toHaveCount(2);
+  await expect(getButton(page, 'Add centre')).toBeHidden();
   await expect(page.getByRole('link', { name: 'West' })).toBeHidden();
 
   await fillFields(page, { 'Search centres': 'runners' });

@@ -45,13 +45,18 @@ export function PlaceMap<Place extends NamedPlace>({
   const offlinePlaces = query.isError ? searchOfflinePlaces(source, searchQuery) : undefined;
   const clusters = query.data ?? offlinePlaces?.slice(0, MAX_OFFLINE_MARKER_COUNT).map(toSingleCluster) ?? [];
   const selectedCluster = clusters.find((cluster) => getClusterId(cluster) === selectedId);
+  const showsClusterList = selectedCluster !== undefined && !selectedCluster.place;
   const hasCurrentClusters = query.isSuccess && !query.isPlaceholderData;
 
-  /** Selects a sole match, and moves to the matches when none is in view. */
+  /** Selects and centres a sole match. Moves to several matches only when none is in view. */
   const revealMatches = useEffectEvent((places: Place[]) => {
     const { size } = controller;
     if (!places[0] || !size) return;
-    if (places.length === 1) setSelectedId(places[0].id);
+    if (places.length === 1) {
+      const { id, lat, lng } = places[0];
+      setSelectedId(id);
+      return controller.moveCamera({ lat, lng, zoom: Math.max(controller.camera.zoom, NEARBY_ZOOM) });
+    }
     const fitSize = { width: size.width * FIT_RATIO, height: size.height * FIT_RATIO };
     if (clusters.length === 0) controller.moveCamera(fitCamera(places, fitSize, NEARBY_ZOOM));
   });
@@ -104,7 +109,7 @@ export function PlaceMap<Place extends NamedPlace>({
       </View>
       <View pointerEvents="box-none" className="absolute inset-0 pb-1">
         <View pointerEvents="box-none" className="flex-1">
-          {createAction && <Fab {...createAction} />}
+          {createAction && !showsClusterList && <Fab {...createAction} />}
         </View>
         {selectedCluster && (
           <View className="shrink px-3 pb-4">
