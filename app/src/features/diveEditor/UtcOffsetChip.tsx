@@ -1,7 +1,7 @@
 import { formatUtcOffset } from '@shotline/core/dives/diveTime';
 import { minutesInHour } from 'date-fns/constants';
 import { useFormikContext } from 'formik';
-import Globe from 'lucide-react-native/icons/globe';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
@@ -30,7 +30,7 @@ export function UtcOffsetChip(): ReactNode {
   return (
     <>
       <Chip
-        icon={Globe}
+        icon={Clock}
         tone="info"
         label={formatUtcOffset(utcOffsetMin)}
         accessibilityLabel={t('diveEditor.timeZoneValue', { offset: formatUtcOffset(utcOffsetMin) })}

@@ -1,10 +1,20 @@
 import type { Dive } from '@shotline/core/dives/types';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { findCachedFeedItem } from '@/features/feed/feedCache';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { fetchDive } from '@/services/dives';
 
-/** For a dive that is neither in the replica nor in the tag inbox. */
+/** For a dive that is neither in the replica nor in the tag inbox. Starts from the cached feed's copy. */
 export function useDive(diveId: string, enabled: boolean): UseQueryResult<Dive> {
   const http = useHttpClient();
-  return useQuery({ queryKey: ['dives', diveId], queryFn: () => fetchDive(http, diveId), enabled });
+  const queryClient = useQueryClient();
+  const queryKey = ['dives', diveId];
+
+  function findFeedDive(): Dive | undefined {
+    const hasFailed = Boolean(queryClient.getQueryState(queryKey)?.errorUpdateCount);
+    const item = findCachedFeedItem(queryClient, { targetType: 'dive', targetId: diveId });
+    return item?.kind === 'dive' && !hasFailed ? item.dive : undefined;
+  }
+
+  return useQuery({ queryKey, queryFn: () => fetchDive(http, diveId), initialData: findFeedDive, enabled });
 }

@@ -1,6 +1,5 @@
-import { MAX_PAGE_SIZE } from '@shotline/core/common/limits';
-import type { Page } from '@shotline/core/common/paging';
 import type { MemberSummary } from '@shotline/core/members/types';
+import { fetchAllFollowees } from '@/services/buddies';
 import { getCollection } from '../localStore';
 import type { LocalOperation, SyncContext, SyncModule } from '../types';
 
@@ -10,19 +9,8 @@ declare module '../types' {
   }
 }
 
-async function fetchAllFollowees({ http, accountId }: SyncContext): Promise<Map<string, MemberSummary>> {
-  const followees = new Map<string, MemberSummary>();
-  let cursor: string | null = null;
-  do {
-    const page: Page<MemberSummary> = await http.get(`/users/${accountId}/following`, { cursor, limit: MAX_PAGE_SIZE });
-    for (const member of page.items) followees.set(member.id, member);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
-  return followees;
-}
-
 async function pullFollowees(context: SyncContext): Promise<void> {
-  const followees = await fetchAllFollowees(context);
+  const followees = await fetchAllFollowees(context.http, context.accountId);
   await context.store.write((state) => {
     const storedFollowees = getCollection(state, 'followees');
     return [...new Set([...storedFollowees.keys(), ...followees.keys()])]
