@@ -18,12 +18,14 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   const { t } = useTranslation();
   const account = useAccount();
   const locationText = useListingDistance(listing) ?? listing.locality ?? getCountryName(listing.countryCode);
+  // Without the no-break space, a long price wraps after its currency code instead of inside the number.
+  const priceText = formatListingPrice(listing).replace('\u00a0', ' ');
   return (
     <View className="grow overflow-hidden rounded-card border border-border bg-surface">
       <Pressable role="link" onPress={() => router.push(`/listings/${listing.id}`)} className="grow active:opacity-70">
         <ListingCover listing={listing} className="aspect-[6/5] w-full" />
         <View className="px-3 pb-3 pt-2">
-          <Text variant="heading">{formatListingPrice(listing)}</Text>
+          <Text variant="heading">{priceText}</Text>
           <Text numberOfLines={2}>{listing.title}</Text>
           <Text variant="caption" numberOfLines={1}>
             {joinDetails([t(`listing.conditions.${listing.condition}`), locationText])}

@@ -7,7 +7,6 @@ import { useFormikContext } from 'formik';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldRow } from '@/components/form/Field';
 import { ChoiceField, NumberField, SelectField } from '@/components/form/fields';
@@ -151,12 +150,8 @@ export function MarketFilterSheet({ search, onApply, onClose }: MarketFilterShee
       >
         <SortAndDistanceFields />
         <GearFilterFields />
-        <View className="flex-row items-end gap-2.5">
-          <Button variant="secondary" label={t('market.filters.clear')} onPress={() => applySearch({})} />
-          <View className="flex-1 gap-2">
-            <SubmitButton label={t('market.filters.apply')} />
-          </View>
-        </View>
+        <SubmitButton label={t('market.filters.apply')} />
+        <Button variant="ghost" label={t('market.filters.clear')} onPress={() => applySearch({})} />
       </Form>
     </Sheet>
   );

@@ -10,23 +10,25 @@ export function getListingDetailKey(listingId: string): QueryKey {
   return ['listings', 'detail', listingId];
 }
 
-/** The listing from the most recently loaded list that holds it. */
-export function findCachedListing(queryClient: QueryClient, listingId: string): Listing | undefined {
+/** The loaded lists, most recently fetched first. */
+function getCachedLists(queryClient: QueryClient): { queryKey: QueryKey; data: ListingPages; updatedAt: number }[] {
   return LIST_KEYS.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }))
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap((query) => (query.state.data as ListingPages | undefined)?.pages ?? [])
-    .flatMap((page) => page.items)
+    .filter(({ state }) => state.data !== undefined)
+    .map(({ queryKey, state }) => ({ queryKey, data: state.data as ListingPages, updatedAt: state.dataUpdatedAt }))
+    .sort((first, second) => second.updatedAt - first.updatedAt);
+}
+
+export function findCachedListing(queryClient: QueryClient, listingId: string): Listing | undefined {
+  return getCachedLists(queryClient)
+    .flatMap(({ data }) => data.pages.flatMap((page) => page.items))
     .find((listing) => listing.id === listingId);
 }
 
 export function updateCachedListing(queryClient: QueryClient, listingId: string, changes: Partial<Listing>): void {
   const applyChanges = (listing: Listing): Listing => (listing.id === listingId ? { ...listing, ...changes } : listing);
   queryClient.setQueryData<Listing>(getListingDetailKey(listingId), (listing) => listing && applyChanges(listing));
-  for (const queryKey of LIST_KEYS) {
-    queryClient.setQueriesData<ListingPages>(
-      { queryKey, type: 'active' },
-      (data) =>
-        data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(applyChanges) })) },
-    );
+  for (const { queryKey, data, updatedAt } of getCachedLists(queryClient)) {
+    const pages = data.pages.map((page) => ({ ...page, items: page.items.map(applyChanges) }));
+    queryClient.setQueryData(queryKey, { ...data, pages }, { updatedAt });
   }
 }

@@ -11,12 +11,7 @@ import { applyListingDraft, useDraftEntry, type DraftEntry } from './useListingD
 /** The detail fields are absent while the listing comes from a cached list or a draft. */
 export type ListingView = Listing & Partial<ListingDetail>;
 
-interface ListingViewQuery extends Pick<
-  UseQueryResult<ListingView>,
-  'data' | 'error' | 'refetch' | 'isFetchedAfterMount'
-> {
-  draftEntry: DraftEntry | undefined;
-}
+type ListingViewQuery = UseQueryResult<ListingView> & { draftEntry: DraftEntry | undefined };
 
 /** One listing, with the member's unsent save applied. Falls back to a cached list, so it also opens offline. */
 export function useListingView(listingId: string): ListingViewQuery {
@@ -24,7 +19,7 @@ export function useListingView(listingId: string): ListingViewQuery {
   const http = useHttpClient();
   const queryClient = useQueryClient();
   const draftEntry = useDraftEntry(listingId);
-  const { data, error, refetch, isFetching, isFetchedAfterMount } = useQuery<ListingView>({
+  const query = useQuery<ListingView>({
     queryKey: getListingDetailKey(listingId),
     queryFn: () => fetchListing(http, listingId),
     enabled: !draftEntry?.payload.isNew,
@@ -32,15 +27,16 @@ export function useListingView(listingId: string): ListingViewQuery {
 
   // An acknowledged draft stays applied until the refetch ends, so the earlier version does not reappear.
   const [retainedDraft, setRetainedDraft] = useState(draftEntry?.payload);
-  const draft = draftEntry?.payload ?? (isFetching ? retainedDraft : undefined);
+  const draft = draftEntry?.payload ?? (query.isFetching ? retainedDraft : undefined);
   if (draft !== retainedDraft) setRetainedDraft(draft);
 
-  const storedListing = data ?? (hasStatus(error, 404) ? undefined : findCachedListing(queryClient, listingId));
+  const storedListing =
+    query.data ?? (hasStatus(query.error, 404) ? undefined : findCachedListing(queryClient, listingId));
   return {
+    ...query,
     data: draft ? applyListingDraft(draft, account, storedListing) : storedListing,
-    error,
-    refetch,
-    isFetchedAfterMount: isFetchedAfterMount || draft !== undefined,
+    // A draft is newer than anything a fetch could return.
+    isFetchedAfterMount: query.isFetchedAfterMount || draft !== undefined,
     draftEntry,
-  };
+  } as ListingViewQuery;
 }

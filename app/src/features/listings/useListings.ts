@@ -1,13 +1,16 @@
 import type { ListingSearch, ListingStatusInput } from '@shotline/core/listings/schemas';
 import type { Listing, ListingWithChatCounts, SaleStatus } from '@shotline/core/listings/types';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import type { HttpClient } from '@/services/httpClient';
 import { fetchListings, fetchMemberListings, saveListingStatus } from '@/services/listings';
 
+/** Refetches whenever the calling screen regains focus. */
 export function useListingSearch(search: ListingSearch): PagedQuery<Listing> {
   return usePagedQuery(['listings', 'search', search], (http, cursor) => fetchListings(http, search, cursor), {
+    enabled: useIsFocused(),
     keepsPreviousData: true,
   });
 }

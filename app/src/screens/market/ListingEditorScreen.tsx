@@ -1,13 +1,11 @@
 import { listingInputSchema, type ListingInput } from '@shotline/core/listings/schemas';
 import type { Listing } from '@shotline/core/listings/types';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditorGuard } from '@/components/form/EditorGuard';
 import { Form } from '@/components/form/Form';
 import { FormScreen } from '@/components/form/FormScreen';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { ListingFields } from '@/features/listings/ListingFields';
 import {
   refineListingErrors,
@@ -19,7 +17,6 @@ import { useListingView } from '@/features/listings/useListingView';
 import { useAccount } from '@/hooks/useAccount';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { navigateBack } from '@/lib/navigation';
-import { useIsOnline } from '@/stores/connectionStore';
 import { useUnitSystem } from '@/stores/preferenceStore';
 import { queueListingDraft } from '@/sync/listings/listingOutbox';
 
@@ -63,17 +60,14 @@ export function EditListingScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const account = useAccount();
-  const isOnline = useIsOnline();
   const query = useListingView(id);
-  const { data: listing, draftEntry, isFetchedAfterMount } = query;
-  if (listing && listing.sellerId !== account.id) return <Redirect href={`/listings/${id}`} />;
-  // A form opened on a stale cached version would undo a later edit.
-  if (listing && (draftEntry || isFetchedAfterMount || !isOnline)) {
-    return <ListingEditor listing={listing} isNew={draftEntry?.payload.isNew ?? false} />;
-  }
   return (
-    <Screen title={t('listing.actions.edit')}>
-      <QueryView query={query}>{() => <Skeleton className="p-4" />}</QueryView>
-    </Screen>
+    <EditorGuard
+      query={query}
+      refusalTitle={t('listingEditor.refusalTitle')}
+      getRefusalText={({ sellerId }) => (sellerId === account.id ? null : t('listingEditor.refusalMessage'))}
+    >
+      {(listing) => <ListingEditor listing={listing} isNew={query.draftEntry?.payload.isNew ?? false} />}
+    </EditorGuard>
   );
 }
