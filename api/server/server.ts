@@ -5,13 +5,16 @@ import { createFileMediaStore } from './adapters/fileMediaStore.ts';
 import { createApp } from './app.ts';
 import type { ServerConfig } from './config.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
+import { startConnectionMonitor } from './lib/connectionMonitor.ts';
 import type { ServerContext } from './lib/context.ts';
 import { createDatabase } from './lib/database.ts';
 import { createPool } from './lib/pool.ts';
 import { createRateLimits } from './lib/rateLimits.ts';
 import { migrateDatabase } from './migrate.ts';
-import { acceptConnections } from './realtime/connections.ts';
-import { createSocketServer } from './realtime/socketServer.ts';
+import { acceptConnections, resyncConnections } from './realtime/connections.ts';
+import { startEventLossDetector } from './realtime/eventLossDetector.ts';
+import { createRelay } from './realtime/relay.ts';
+import { createRealtime, createSocketServer } from './realtime/socketServer.ts';
 
 export type ServerAdapters = Pick<ServerContext, 'logger' | 'mailTransport' | 'smsTransport'>;
 
@@ -22,31 +25,45 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-const SHUTDOWN_TIMEOUT_MS = 10_000;
+export const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
 export async function startServer(config: ServerConfig, adapters: ServerAdapters): Promise<RunningServer> {
   const { databaseUrl } = config;
-  await migrateDatabase(databaseUrl, adapters.logger);
+  const { logger } = adapters;
+  await migrateDatabase(databaseUrl, logger);
 
+  const connectionMonitor = startConnectionMonitor(databaseUrl, logger);
+  const stream = connectionMonitor.createStream;
   // Used by the libraries that expect pg's default type parsers.
-  const libraryPool = createPool(databaseUrl, adapters.logger, { max: 4 });
-  const socketServer = createSocketServer(databaseUrl, adapters.logger);
+  const libraryPool = createPool(databaseUrl, logger, { max: 5, stream });
+  const relay = createRelay(databaseUrl, logger, stream);
+  const io = createSocketServer(relay);
   const context: ServerContext = {
     ...adapters,
-    database: createDatabase(databaseUrl, adapters.logger),
+    database: createDatabase(databaseUrl, logger, {
+      stream,
+      onConnectionFailure: () => relay.events.emit('deliveryFailure'),
+    }),
     mediaStore: createFileMediaStore(config.mediaDirectory),
-    realtime: socketServer.realtime,
+    realtime: createRealtime(io),
     rateLimits: createRateLimits(libraryPool),
   };
   const httpServer = createServer(createApp(context, config));
-  acceptConnections(socketServer.io.attach(httpServer), context);
-  const jobRunner = await startJobRunner(context, libraryPool);
+  acceptConnections(io.attach(httpServer), context);
+  const stopEventLossDetector = startEventLossDetector(io, relay, () => resyncConnections(io, context));
+  const stopJobRunner = startJobRunner(context, libraryPool);
 
   async function stopServer(): Promise<void> {
-    const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await Promise.all([socketServer.close(), jobRunner.stop()]);
-    clearTimeout(timer);
-    await Promise.all([context.database.close(), libraryPool.end()]);
+    stopEventLossDetector();
+    // close() leaves a keep-alive connection open after its running request has finished.
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
+    const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await Promise.all([io.close(), stopJobRunner()]);
+    clearInterval(idleTimer);
+    clearTimeout(timeoutTimer);
+    await Promise.all([relay.close(), context.database.close(), libraryPool.end()]);
+    await connectionMonitor.stop();
   }
 
   try {

@@ -1,5 +1,4 @@
 CREATE EXTENSION IF NOT EXISTS cube;
-CREATE EXTENSION IF NOT EXISTS earthdistance;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS btree_gist;
@@ -29,7 +28,7 @@ CREATE TABLE rate_limits (
 );
 
 -- Cartesian point in kilometres on a sphere of the Earth's mean radius. The operator <-> gives the chord length.
--- Replaces ll_to_earth, which fails in a generated column under pg_restore's empty search_path.
+-- Replaces the earthdistance extension, which needs a superuser and fails under pg_restore's empty search_path.
 -- Adding 360 prevents an underflow error for a subnormal lng.
 CREATE FUNCTION to_position(lat double precision, lng double precision) RETURNS cube
 LANGUAGE sql IMMUTABLE PARALLEL SAFE

@@ -1,25 +1,64 @@
-import { Logger as WorkerLogger, run, type Runner, type TaskList } from 'graphile-worker';
+import { EventEmitter, once } from 'node:events';
+import { Logger as WorkerLogger, run, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import type { ServerContext } from '../lib/context.ts';
+import { runRepeatedly } from '../lib/runRepeatedly.ts';
+import { MAIL_JOB_FLAG, unlockAbandonedJobs } from '../repositories/jobQueue.ts';
 import { JOB_CRONTAB, JOB_HANDLERS } from './index.ts';
+import type { JobHandlers } from './types.ts';
 
 const JOB_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
+const UNLOCK_INTERVAL_MS = 5000;
 
-export function startJobRunner(context: ServerContext, pool: pg.Pool): Promise<Runner> {
-  const taskList: TaskList = Object.fromEntries(
-    Object.entries(JOB_HANDLERS).map(([name, handler]) => [
-      name,
-      (payload: unknown) => handler(context, payload as never),
-    ]),
+/** Longer than any job runs. graphile-worker's own timeout is four hours. */
+const LOCK_TIMEOUT_SECONDS = 60;
+
+function createTaskList(context: ServerContext, handlers: Partial<JobHandlers>): TaskList {
+  return Object.fromEntries(
+    Object.entries(handlers).map(([name, handler]) => [name, (payload: unknown) => handler(context, payload as never)]),
   );
-  return run({
+}
+
+/** Resolves when `stopSignal` aborts or the database fails, after the running jobs have finished. */
+async function runWorkers(options: RunnerOptions, stopSignal: AbortSignal): Promise<void> {
+  const events = new EventEmitter();
+  // A runner whose first poll failed caches that failure and never polls successfully.
+  const pollFailure = once(events, 'worker:getJob:error', { signal: stopSignal }).catch(() => {});
+  const runner = await run({ ...options, events });
+  await Promise.race([runner.promise, pollFailure]);
+  // stop() rejects when the runner has stopped itself.
+  await Promise.allSettled([runner.stop()]);
+}
+
+/** Runs each queued job at least once. Returns the function that waits for running jobs and stops. */
+export function startJobRunner(context: ServerContext, pool: pg.Pool): () => Promise<void> {
+  const { database, logger } = context;
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const sharedOptions: RunnerOptions = {
     pgPool: pool,
-    taskList,
-    crontab: JOB_CRONTAB,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, a failure to record a job's result is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(() => (level: string, message) => {
-      if (level === 'error' || level === 'warning') context.logger.warn(message);
+      if (level === 'error' || level === 'warning') logger.warn(message);
     }),
-  });
+  };
+  // Mail has its own workers, so that an unresponsive SMTP server delays no other job.
+  const workerGroups: RunnerOptions[] = [
+    { taskList: createTaskList(context, JOB_HANDLERS), crontab: JOB_CRONTAB, forbiddenFlags: [MAIL_JOB_FLAG] },
+    { taskList: createTaskList(context, { deliver_code: JOB_HANDLERS.deliver_code }), parsedCronItems: [] },
+  ];
+  const loops = [
+    ...workerGroups.map((options) =>
+      runRepeatedly(() => runWorkers({ ...sharedOptions, ...options }, signal), RESTART_DELAY_MS, signal, logger),
+    ),
+    runRepeatedly(() => unlockAbandonedJobs(database, LOCK_TIMEOUT_SECONDS), UNLOCK_INTERVAL_MS, signal, logger),
+  ];
+  return async () => {
+    stopController.abort();
+    await Promise.all(loops);
+  };
 }

@@ -1,7 +1,13 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Sql } from 'sql-template-tag';
-import { DatabaseConnectionError, isTransactionConflict, rethrowDatabaseError } from './databaseErrors.ts';
+import {
+  DatabaseConnectionError,
+  isConnectionFailure,
+  isTransactionConflict,
+  rethrowDatabaseError,
+  toDatabaseError,
+} from './databaseErrors.ts';
 import { createPool } from './pool.ts';
 
 /**
@@ -28,8 +34,15 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
+interface DatabaseOptions extends Pick<pg.PoolConfig, 'stream'> {
+  /** Called when a connection fails while in use: its statement may have committed although the caller got an error. */
+  onConnectionFailure?(): void;
+}
+
 const POOL_SIZE = 10;
 const STATEMENT_TIMEOUT_MS = 20_000;
+/** PostgreSQL releases the locks of a process that became unreachable inside a transaction after this time. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 const MAX_TRANSACTION_ATTEMPTS = 4;
 const MAX_PREPARED_STATEMENTS = 2000;
 
@@ -103,14 +116,23 @@ async function attemptTransaction<Result>(
   return result;
 }
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+export function createDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  { stream, onConnectionFailure }: DatabaseOptions = {},
+): Database {
   const pool = createPool(databaseUrl, logger, {
     max: POOL_SIZE,
+    stream,
     idleTimeoutMillis: 60_000,
     types: typeOverrides,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: STATEMENT_TIMEOUT_MS + 1000,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     options: '-c jit=off -c timezone=UTC',
+  });
+  pool.on('release', (error) => {
+    if (error && isConnectionFailure(toDatabaseError(error))) onConnectionFailure?.();
   });
   return {
     ...createQueryable(pool),

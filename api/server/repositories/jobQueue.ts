@@ -4,14 +4,25 @@ import type { Queryable } from '../lib/database.ts';
 /** Payload of each job, by name. Each file in jobs/ adds its entries to GraphileWorker.Tasks. */
 export type JobPayloads = GraphileWorker.Tasks;
 
+/** Marks a job that waits for the SMTP server. */
+export const MAIL_JOB_FLAG = 'mail';
+
 /** Queues a job. Inside a transaction, the job exists only if the transaction commits. */
 export async function enqueueJob<Name extends keyof JobPayloads>(
   database: Queryable,
   name: Name,
   payload: JobPayloads[Name],
-  { jobKey, maxAttempts }: { jobKey?: string; maxAttempts?: number } = {},
+  { jobKey, maxAttempts, flags }: { jobKey?: string; maxAttempts?: number; flags?: string[] } = {},
 ): Promise<void> {
   await database.execute(sql`
     SELECT FROM graphile_worker.add_job(
-      ${name}, ${JSON.stringify(payload)}::json, job_key => ${jobKey}::text, max_attempts => ${maxAttempts}::integer)`);
+      ${name}, ${JSON.stringify(payload)}::json, job_key => ${jobKey}::text, max_attempts => ${maxAttempts}::integer,
+      flags => ${flags}::text[])`);
+}
+
+/** Makes the jobs of each worker pool that has held a lock for `timeoutSeconds` available again. */
+export async function unlockAbandonedJobs(database: Queryable, timeoutSeconds: number): Promise<void> {
+  await database.execute(sql`
+    SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by)) FROM graphile_worker.jobs
+    WHERE locked_at < now() - make_interval(secs => ${timeoutSeconds}) HAVING count(*) > 0`);
 }

@@ -71,8 +71,8 @@ export async function openAccountRuntime(
     useSessionStore.subscribe((state, previousState) => {
       if (state.token !== previousState.token) updateEngineActivity();
     }),
-    // The socket delivers at most once, so every connect catches up over REST.
-    engine.socketClient.subscribeToConnect(() => {
+    // The socket delivers at most once, so missed events are caught up over REST.
+    engine.socketClient.subscribeToResync(() => {
       refreshAccount();
       void queryClient.invalidateQueries();
     }),

@@ -10,12 +10,14 @@ export interface SocketClient {
     eventName: Name,
     listener: (payload: ServerEventPayloads[Name]) => void,
   ): () => void;
-  subscribeToConnect(listener: () => void): () => void;
+  /** `listener` runs whenever events may have been missed: on every connect, and when the server reports a loss. */
+  subscribeToResync(listener: () => void): () => void;
   connect(): void;
   disconnect(): void;
 }
 
 const RECONNECT_DELAY_MS = 1000;
+const RESYNC_EVENT_NAMES = ['connect', 'resync:required' satisfies ServerEventName];
 
 export function createSocketClient(options: ConnectionOptions): SocketClient {
   let handshakeToken: string | null = null;
@@ -51,7 +53,10 @@ export function createSocketClient(options: ConnectionOptions): SocketClient {
   return {
     socket,
     subscribeToEvent: addListener,
-    subscribeToConnect: (listener) => addListener('connect', listener),
+    subscribeToResync(listener) {
+      const unsubscribeFunctions = RESYNC_EVENT_NAMES.map((eventName) => addListener(eventName, () => listener()));
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
     connect() {
       // disconnect() cancels a running reconnection delay.
       if (!socket.connected) socket.disconnect().connect();

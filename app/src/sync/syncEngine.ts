@@ -53,12 +53,12 @@ export async function openSyncEngine({
   const pullers = SYNC_MODULES.map((syncModule) => {
     const puller = createPuller(context, syncModule);
     unsubscribeFunctions.push(
-      socketClient.subscribeToConnect(puller.requestPull),
+      socketClient.subscribeToResync(puller.requestPull),
       syncModule.subscribe?.(context, puller.requestPull),
     );
     return puller;
   });
-  unsubscribeFunctions.push(socketClient.subscribeToConnect(() => outboxRunner.setActive(true)));
+  unsubscribeFunctions.push(socketClient.subscribeToResync(() => outboxRunner.setActive(true)));
 
   function setActive(isActive: boolean): void {
     for (const worker of [outboxRunner, ...pullers]) worker.setActive(isActive);

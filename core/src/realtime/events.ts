@@ -18,6 +18,8 @@ export interface ServerEventPayloads {
   'message:read': ReadReceipt;
   /** The conversation's listing or members changed; the client refetches it. */
   'conversation:changed': { conversationId: string };
+  /** The socket may have missed events; the client catches up as it does after a connect. */
+  'resync:required': Record<string, never>;
 }
 
 export type ServerEventName = keyof ServerEventPayloads;

@@ -12,7 +12,7 @@ import {
   type CodePurpose,
   type StoredCode,
 } from '../../repositories/accounts/oneTimeCodes.ts';
-import { enqueueJob } from '../../repositories/jobQueue.ts';
+import { enqueueJob, MAIL_JOB_FLAG } from '../../repositories/jobQueue.ts';
 import { buildLimitKey, refundPoint, tryConsumePoint } from './attemptLimits.ts';
 
 export interface CodeDelivery {
@@ -40,6 +40,7 @@ export function enqueueCodeDelivery(database: Queryable, delivery: CodeDelivery)
   return enqueueJob(database, 'deliver_code', delivery, {
     jobKey: `deliver_code:${delivery.userId}`,
     maxAttempts: MAX_DELIVERY_ATTEMPTS,
+    flags: delivery.prefersSms ? undefined : [MAIL_JOB_FLAG],
   });
 }
 
@@ -52,6 +53,7 @@ export async function deliverCode(
   if (!credentials) return;
   const phone = prefersSms && smsTransport ? getSmsDestination(credentials, purpose) : null;
   if (purpose === 'confirm_phone' && !phone) return;
+  if (prefersSms && !phone) return enqueueCodeDelivery(database, { userId, purpose, prefersSms: false });
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const destination = phone ?? credentials.email;

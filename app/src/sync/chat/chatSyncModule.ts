@@ -6,5 +6,5 @@ import { sendPendingReads } from './readReceipts';
 export const chatSyncModule: SyncModule = {
   handlers: { message: sendQueuedMessage },
   subscribe: (context) =>
-    context.socketClient.subscribeToConnect(() => void sendPendingReads(context).catch(context.reportError)),
+    context.socketClient.subscribeToResync(() => void sendPendingReads(context).catch(context.reportError)),
 };
