@@ -1,5 +1,5 @@
 CREATE TABLE users (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
   email_confirmed_at timestamptz(3),
   phone text,
@@ -20,7 +20,9 @@ CREATE TABLE users (
   rating_avg numeric,
   rating_count integer NOT NULL DEFAULT 0,
   suspended_at timestamptz(3),
-  created_at timestamptz(3) NOT NULL DEFAULT now()
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  -- Covers the `Member` that nearly every list row embeds.
+  PRIMARY KEY (id) INCLUDE (display_name, avatar_key, is_pro)
 );
 CREATE UNIQUE INDEX users_confirmed_phone_key ON users (phone) WHERE phone_confirmed_at IS NOT NULL;
 CREATE INDEX users_phone_idx ON users (phone) WHERE phone IS NOT NULL;

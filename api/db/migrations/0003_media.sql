@@ -1,12 +1,13 @@
 -- A null owner_id marks an imported photo or an upload of a deleted account.
 CREATE TABLE media (
-  storage_key uuid PRIMARY KEY,
+  storage_key uuid NOT NULL,
   owner_id uuid REFERENCES users ON DELETE SET NULL,
   width integer NOT NULL CHECK (width > 0),
   height integer NOT NULL CHECK (height > 0),
   -- Time of the upload or of the last removed reference; starts the retention period.
   released_at timestamptz(3) NOT NULL DEFAULT now(),
-  created_at timestamptz(3) NOT NULL DEFAULT now()
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (storage_key) INCLUDE (owner_id, width, height)
 );
 CREATE INDEX media_owner_idx ON media (owner_id);
 
@@ -22,7 +23,7 @@ CREATE TABLE photos (
   parent_id uuid NOT NULL,
   storage_key uuid NOT NULL REFERENCES media ON DELETE CASCADE,
   position smallint NOT NULL,
-  PRIMARY KEY (parent_id, parent_type, storage_key)
+  PRIMARY KEY (parent_id, parent_type, storage_key) INCLUDE (position)
 );
 CREATE INDEX photos_storage_key_idx ON photos (storage_key);
 

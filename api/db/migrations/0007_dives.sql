@@ -38,6 +38,8 @@ CREATE TABLE dives (
   suit text,
   notes text NOT NULL DEFAULT '',
   buddy_names text[] NOT NULL DEFAULT '{}',
+  -- Sorted and distinct. Species rows are never deleted, and a merge rewrites these ids.
+  species_ids uuid[] NOT NULL DEFAULT '{}',
   visibility text NOT NULL DEFAULT 'private' CHECK (visibility IN ('private', 'followers', 'public')),
   -- Set while the dive is shared to the feed.
   shared_at timestamptz(3),
@@ -59,6 +61,8 @@ CREATE INDEX dives_changes_idx ON dives (owner_id, revision, id);
 CREATE INDEX dives_site_idx ON dives (site_id, start_at DESC, id DESC) WHERE site_id IS NOT NULL;
 CREATE INDEX dives_source_idx ON dives (source_dive_id) WHERE source_dive_id IS NOT NULL;
 CREATE INDEX dives_origin_idx ON dives (origin_dive_id, owner_id) WHERE origin_dive_id IS NOT NULL;
+CREATE INDEX dives_species_idx ON dives USING gin (species_ids) WITH (gin_pending_list_limit = 256)
+WHERE species_ids <> '{}';
 
 CREATE TRIGGER dives_delete_photos AFTER DELETE ON dives
 FOR EACH ROW EXECUTE FUNCTION delete_parent_photos('dive');
@@ -87,12 +91,14 @@ CREATE TABLE buddy_tags (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   accepted_at timestamptz,
   removed_at timestamptz,
-  PRIMARY KEY (dive_id, tagged_user_id)
+  -- With buddy_tags_accepted_dive_idx, covers the dive_buddies rows of a dive.
+  PRIMARY KEY (dive_id, tagged_user_id) INCLUDE (tagger_id, created_at, accepted_at, is_withdrawn, state)
 );
 CREATE INDEX buddy_tags_inbox_idx ON buddy_tags (tagged_user_id, created_at DESC, dive_id DESC) WHERE state = 'pending';
 CREATE INDEX buddy_tags_pair_idx ON buddy_tags (tagged_user_id, tagger_id, state);
 CREATE INDEX buddy_tags_tagger_idx ON buddy_tags (tagger_id);
-CREATE INDEX buddy_tags_accepted_dive_idx ON buddy_tags (accepted_dive_id) WHERE accepted_dive_id IS NOT NULL;
+CREATE INDEX buddy_tags_accepted_dive_idx ON buddy_tags (accepted_dive_id)
+INCLUDE (dive_id, tagger_id, tagged_user_id, removed_at, state) WHERE accepted_dive_id IS NOT NULL;
 
 -- The members shown on a dive: its own tags, then the tagger and the accepted co-buddies of each tag
 -- that was accepted as this dive. The source columns are null for the dive's own tags.
@@ -109,10 +115,3 @@ FROM buddy_tags own_tag
 JOIN buddy_tags other_tag ON other_tag.dive_id = own_tag.dive_id AND other_tag.tagged_user_id <> own_tag.tagged_user_id
 WHERE own_tag.accepted_dive_id IS NOT NULL AND other_tag.state = 'accepted'
   AND (own_tag.removed_at IS NULL OR other_tag.accepted_at < own_tag.removed_at);
-
-CREATE TABLE dive_species (
-  dive_id uuid NOT NULL REFERENCES dives ON DELETE CASCADE,
-  species_id uuid NOT NULL REFERENCES species,
-  PRIMARY KEY (dive_id, species_id)
-);
-CREATE INDEX dive_species_species_idx ON dive_species (species_id);

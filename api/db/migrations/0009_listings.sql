@@ -26,6 +26,7 @@ CREATE TABLE listings (
 CREATE INDEX listings_newest_idx ON listings (created_at, id);
 CREATE INDEX listings_category_idx ON listings (category, created_at, id);
 CREATE INDEX listings_country_idx ON listings (country_code, created_at, id);
+CREATE INDEX listings_country_category_idx ON listings (country_code, category, created_at, id);
 CREATE INDEX listings_size_idx ON listings ((gear_attributes ->> 'size'), created_at, id)
   WHERE gear_attributes ->> 'size' IS NOT NULL;
 CREATE INDEX listings_price_idx ON listings (currency, price_cents, id);
@@ -53,6 +54,7 @@ CREATE TABLE saved_searches (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX saved_searches_user_idx ON saved_searches (user_id, created_at, id);
+CREATE INDEX saved_searches_category_idx ON saved_searches ((filters ->> 'category'));
 
 -- A member is notified once for each listing, however many searches, edits or job retries match it.
 CREATE TABLE saved_search_matches (

@@ -14,8 +14,7 @@ function buildSharedFactFields(dive: Sql): Sql {
     'startAt', format_timestamp(${dive}.start_at), 'utcOffsetMin', ${dive}.utc_offset_min, 'siteId', ${dive}.site_id,
     'siteName', ${dive}.site_name, 'maxDepthM', ${dive}.max_depth_m, 'durationMin', ${dive}.duration_min,
     'waterTempC', ${dive}.water_temp_c, 'visibilityM', ${dive}.visibility_m, 'gas', ${dive}.gas,
-    'o2Pct', ${dive}.o2_pct, 'tankL', ${dive}.tank_l,
-    'speciesIds', ARRAY(SELECT species_id FROM dive_species WHERE dive_species.dive_id = ${dive}.id ORDER BY species_id)`;
+    'o2Pct', ${dive}.o2_pct, 'tankL', ${dive}.tank_l, 'speciesIds', ${dive}.species_ids`;
 }
 
 /** json_build_object arguments for the editable fields that every viewer of `dive` sees. */
@@ -25,16 +24,19 @@ export function buildOpenFields(dive: Sql): Sql {
     'visibility', ${dive}.visibility, 'sharedToFeed', ${dive}.shared_at IS NOT NULL`;
 }
 
-function buildRecordFields(dive: Sql): Sql {
+function buildRecordFields(dive: Sql, ownerId = sql`${dive}.owner_id`): Sql {
   return sql`
-    'id', ${dive}.id, 'ownerId', ${dive}.owner_id, 'owner', ${buildMemberSubquery(sql`${dive}.owner_id`)},
+    'id', ${dive}.id, 'ownerId', ${dive}.owner_id, 'owner', ${buildMemberSubquery(ownerId)},
     'groupId', ${dive}.group_id, 'sharedAt', format_timestamp(${dive}.shared_at),
     'updatedAt', format_timestamp(${dive}.updated_at), 'deletedAt', NULL`;
 }
 
 function buildDivePhotosSubquery(parentType: 'dive' | 'dive_conflict', dive: Sql, condition?: Sql): Sql {
   const photographer = sql`CASE WHEN media.owner_id <> ${dive}.owner_id THEN ${buildMemberSubquery(sql`media.owner_id`)} END`;
-  return buildPhotosSubquery(parentType, sql`${dive}.id`, { extraFields: sql`'photographer', ${photographer}`, condition });
+  return buildPhotosSubquery(parentType, sql`${dive}.id`, {
+    extraFields: sql`'photographer', ${photographer}`,
+    condition,
+  });
 }
 
 /** Checks the photographer's dive rather than the source, which can itself be a public copy of a private dive. */
@@ -45,7 +47,10 @@ function buildVisiblePhotoCondition(viewerId: string, dive: Sql): Sql {
       AND original_dive.owner_id = media.owner_id AND ${buildDiveAccessCondition(viewerId, 'original_dive')}))`;
 }
 
-/** `DiveBuddy[]` from the dive_buddies rows, named `buddy`, that meet `condition`. min(state) prefers accepted. */
+/**
+ * `DiveBuddy[]` from the dive_buddies rows, named `buddy`, that meet `condition`. min(state) prefers accepted.
+ * OFFSET 0 keeps the planner from copying `condition` into each branch of the view.
+ */
 function buildBuddiesSubquery(dive: Sql, condition: Sql): Sql {
   return sql`(
     SELECT coalesce(json_agg(json_build_object(
@@ -54,7 +59,8 @@ function buildBuddiesSubquery(dive: Sql, condition: Sql): Sql {
     FROM (
       SELECT buddy.user_id, min(buddy.state) AS state, min(buddy.created_at) AS created_at,
         coalesce(bool_and(buddy.source_dive_id IS NOT NULL) FILTER (WHERE buddy.state <> 'removed'), FALSE) AS is_inherited
-      FROM dive_buddies buddy WHERE buddy.dive_id = ${dive}.id AND ${condition} GROUP BY buddy.user_id) buddies)`;
+      FROM (SELECT * FROM dive_buddies WHERE dive_id = ${dive}.id OFFSET 0) buddy
+      WHERE ${condition} GROUP BY buddy.user_id) buddies)`;
 }
 
 function buildSourceAccessCondition(viewerId: string, sourceDiveId: Sql): Sql {
@@ -88,11 +94,11 @@ const SOURCE_UPDATE_SUBQUERY = sql`(
   WHERE source_dive.id = dive.source_dive_id AND source_facts <> dive.source_baseline
     AND ${buildTagAccessCondition(sql`dive.owner_id`, 'source_dive')})`;
 
-/** A `DiveVersion` JSON value for the owner of the dives row named `dive`. */
-export function buildDiveVersionJson(diveNumber?: Sql): Sql {
+/** A `DiveVersion` JSON value for the dives row named `dive`, which belongs to `ownerId`. */
+export function buildDiveVersionJson(ownerId: string, diveNumber?: Sql): Sql {
   const dive = sql`dive`;
   return sql`CASE WHEN dive.deleted_at IS NULL
-    THEN json_build_object(${buildRecordFields(dive)}, ${buildOpenFields(dive)},
+    THEN json_build_object(${buildRecordFields(dive, sql`${ownerId}`)}, ${buildOpenFields(dive)},
       ${diveNumber ? sql`'number', ${diveNumber},` : empty}
       'sourceDiveId', dive.source_dive_id, 'notes', dive.notes, 'photos', ${buildDivePhotosSubquery('dive', dive)},
       'buddies', ${buildBuddiesSubquery(dive, sql`TRUE`)}, 'buddyNames', dive.buddy_names, 'revision', dive.revision,

@@ -29,7 +29,7 @@ function buildDiveNumber(ownerId: string, condition: Sql): Sql {
 function buildVersionQuery(ownerId: string, diveId: string): Sql {
   const isNotLater = sql`(counted_dive.start_at, counted_dive.id) <= (dive.start_at, dive.id)`;
   return sql`
-    SELECT ${buildDiveVersionJson(buildDiveNumber(ownerId, isNotLater))} AS dive FROM dives dive
+    SELECT ${buildDiveVersionJson(ownerId, buildDiveNumber(ownerId, isNotLater))} AS dive FROM dives dive
     WHERE dive.id = ${buildResolvedDiveId(ownerId, diveId)} AND dive.owner_id = ${ownerId}`;
 }
 
@@ -45,7 +45,11 @@ function buildVisibleDiveQuery(viewerId: string, diveId: string): Sql {
 }
 
 /** The dive without its owner-only fields, when the viewer may open it. */
-export async function findVisibleDive(database: Queryable, viewerId: string, diveId: string): Promise<Dive | undefined> {
+export async function findVisibleDive(
+  database: Queryable,
+  viewerId: string,
+  diveId: string,
+): Promise<Dive | undefined> {
   return (await database.queryOptionalRow<{ dive: Dive }>(buildVisibleDiveQuery(viewerId, diveId)))?.dive;
 }
 
@@ -77,7 +81,7 @@ export function listOwnDives(database: Queryable, ownerId: string, pageQuery: Pa
   const isAfterCursor = buildTimeCursorCondition(pageQuery.cursor, sql`counted_dive.start_at`, sql`counted_dive.id`);
   const diveNumber = sql`${buildDiveNumber(ownerId, isAfterCursor)} + 1 - row_number() OVER (ORDER BY dive.start_at DESC, dive.id DESC)`;
   const condition = sql`dive.owner_id = ${ownerId} AND dive.deleted_at IS NULL`;
-  return listDives(database, { condition, diveJson: buildDiveVersionJson(diveNumber) }, pageQuery);
+  return listDives(database, { condition, diveJson: buildDiveVersionJson(ownerId, diveNumber) }, pageQuery);
 }
 
 export function listMemberDives(
@@ -125,7 +129,7 @@ export async function listDiveChanges(
   const { items, changeCount, hasPendingTags } = await database.queryRow<
     Pick<DiveChanges, 'items' | 'hasPendingTags'> & { changeCount: number }
   >(sql`
-    SELECT coalesce(json_agg(${buildDiveVersionJson()} ORDER BY dive.revision, dive.id), '[]') AS items,
+    SELECT coalesce(json_agg(${buildDiveVersionJson(ownerId)} ORDER BY dive.revision, dive.id), '[]') AS items,
       (SELECT count(*) ${changedDives}) AS change_count,
       EXISTS (SELECT ${buildPendingTagSource(sql`${ownerId}`)}) AS has_pending_tags
     FROM (SELECT * ${changedDives} ORDER BY revision, id LIMIT ${limit}) dive`);

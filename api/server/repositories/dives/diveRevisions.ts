@@ -43,7 +43,11 @@ export function moveGroupDives(transaction: Queryable, fromGroupId: string, toGr
 }
 
 /** Sets `site_name` to the name of `toSiteId`. With a null `toSiteId` the dives keep the name as typed text. */
-export function updateDiveSites(transaction: Queryable, fromSiteId: string, toSiteId: string | null): Promise<string[]> {
+export function updateDiveSites(
+  transaction: Queryable,
+  fromSiteId: string,
+  toSiteId: string | null,
+): Promise<string[]> {
   // The CASE skips a dive that its owner moved to another site while this statement waited for the logbook.
   return reviseDives(
     transaction,
@@ -53,16 +57,16 @@ export function updateDiveSites(transaction: Queryable, fromSiteId: string, toSi
   );
 }
 
-export async function updateSightedSpecies(
+export function updateSightedSpecies(
   transaction: Queryable,
   fromSpeciesId: string,
   toSpeciesId: string,
 ): Promise<string[]> {
-  const userIds = await reviseDives(transaction, sql`SELECT dive_id FROM dive_species WHERE species_id = ${fromSpeciesId}`);
-  await transaction.execute(sql`
-    WITH removed AS (DELETE FROM dive_species WHERE species_id = ${fromSpeciesId} RETURNING dive_id)
-    INSERT INTO dive_species (dive_id, species_id) SELECT dive_id, ${toSpeciesId} FROM removed ON CONFLICT DO NOTHING`);
-  return userIds;
+  return reviseDives(
+    transaction,
+    sql`SELECT id FROM dives WHERE species_ids <> '{}' AND species_ids @> ${[fromSpeciesId]}::uuid[]`,
+    sql`species_ids = ARRAY(SELECT DISTINCT unnest(array_replace(species_ids, ${fromSpeciesId}, ${toSpeciesId})) ORDER BY 1)`,
+  );
 }
 
 export async function removeMemberDivePhotos(transaction: Queryable, userId: string): Promise<string[]> {

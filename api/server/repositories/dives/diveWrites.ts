@@ -57,6 +57,7 @@ const FIELD_COLUMNS = Object.entries({
   suit: 'suit',
   notes: 'notes',
   buddy_names: 'buddyNames',
+  species_ids: 'speciesIds',
   visibility: 'visibility',
 } satisfies Record<string, keyof DiveFields>);
 
@@ -81,7 +82,11 @@ export function findDiveRecord(database: Queryable, diveId: string, userId?: str
   return findRecord(database, sql`id = ${userId ? buildResolvedDiveId(userId, diveId) : diveId}`);
 }
 
-export function findGroupRecord(database: Queryable, ownerId: string, groupId: string): Promise<DiveRecord | undefined> {
+export function findGroupRecord(
+  database: Queryable,
+  ownerId: string,
+  groupId: string,
+): Promise<DiveRecord | undefined> {
   return findRecord(database, sql`group_id = ${groupId} AND owner_id = ${ownerId} AND deleted_at IS NULL`);
 }
 
@@ -94,41 +99,32 @@ export function findCopyRecord(
   return findRecord(database, sql`origin_dive_id = ${originDiveId} AND owner_id = ${ownerId}`);
 }
 
-/** Creates, replaces or restores the dive with its species. Returns false when `row.id` belongs to another member. */
+/** Creates, replaces or restores the dive. Returns false when `row.id` belongs to another member. */
 export async function upsertDive(database: Queryable, row: DiveRow): Promise<boolean> {
   const { fields } = row;
-  const savedRow = await database.queryOptionalRow(sql`
-    WITH saved AS (
-      INSERT INTO dives (
-        id, owner_id, group_id, source_dive_id, origin_dive_id, source_baseline, revision, updated_at, mutation_ids,
-        shared_at, ${raw(FIELD_COLUMNS.map(([column]) => column).join())})
-      VALUES (
-        ${row.id}, ${row.ownerId}, coalesce(${row.groupId}, gen_random_uuid()), ${row.sourceDiveId}, ${row.originDiveId},
-        ${JSON.stringify(row.sourceBaseline)}, ${row.revision}, ${row.updatedAt}, ${row.mutationIds},
-        CASE WHEN ${fields.sharedToFeed} THEN now() END, ${join(FIELD_COLUMNS.map(([, field]) => fields[field]))})
-      ON CONFLICT (id) DO UPDATE SET
-        revision = excluded.revision, updated_at = excluded.updated_at, mutation_ids = excluded.mutation_ids,
-        shared_at = CASE WHEN excluded.shared_at IS NOT NULL THEN coalesce(dives.shared_at, excluded.shared_at) END,
-        deleted_at = NULL, ${raw(FIELD_COLUMNS.map(([column]) => `${column} = excluded.${column}`).join())}
-      WHERE dives.owner_id = excluded.owner_id
-      RETURNING id),
-    removed_species AS (
-      DELETE FROM dive_species WHERE dive_id = (SELECT id FROM saved) AND species_id <> ALL(${fields.speciesIds}::uuid[])),
-    added_species AS (
-      INSERT INTO dive_species (dive_id, species_id) SELECT id, unnest(${fields.speciesIds}::uuid[]) FROM saved
-      ON CONFLICT DO NOTHING)
-    SELECT FROM saved`);
-  return savedRow !== undefined;
+  const rowCount = await database.execute(sql`
+    INSERT INTO dives (
+      id, owner_id, group_id, source_dive_id, origin_dive_id, source_baseline, revision, updated_at, mutation_ids,
+      shared_at, ${raw(FIELD_COLUMNS.map(([column]) => column).join())})
+    VALUES (
+      ${row.id}, ${row.ownerId}, coalesce(${row.groupId}, gen_random_uuid()), ${row.sourceDiveId}, ${row.originDiveId},
+      ${JSON.stringify(row.sourceBaseline)}, ${row.revision}, ${row.updatedAt}, ${row.mutationIds},
+      CASE WHEN ${fields.sharedToFeed} THEN now() END, ${join(FIELD_COLUMNS.map(([, field]) => fields[field]))})
+    ON CONFLICT (id) DO UPDATE SET
+      revision = excluded.revision, updated_at = excluded.updated_at, mutation_ids = excluded.mutation_ids,
+      shared_at = CASE WHEN excluded.shared_at IS NOT NULL THEN coalesce(dives.shared_at, excluded.shared_at) END,
+      deleted_at = NULL, ${raw(FIELD_COLUMNS.map(([column]) => `${column} = excluded.${column}`).join())}
+    WHERE dives.owner_id = excluded.owner_id`);
+  return rowCount > 0;
 }
 
 /** Turns the dive into a tombstone and erases its text, site, species and photo references. */
 export async function markDiveDeleted(database: Queryable, diveId: string, stamp: VersionStamp): Promise<void> {
   await database.execute(sql`
-    WITH removed_photos AS (DELETE FROM photos WHERE parent_id = ${diveId} AND parent_type IN ('dive', 'dive_conflict')),
-    removed_species AS (DELETE FROM dive_species WHERE dive_id = ${diveId})
+    WITH removed_photos AS (DELETE FROM photos WHERE parent_id = ${diveId} AND parent_type IN ('dive', 'dive_conflict'))
     UPDATE dives SET revision = ${stamp.revision}, updated_at = ${stamp.updatedAt}, deleted_at = ${stamp.updatedAt},
       mutation_ids = ${stamp.mutationIds}, site_id = NULL, site_name = NULL, suit = NULL, notes = '', buddy_names = '{}',
-      shared_at = NULL, conflict_version = NULL
+      species_ids = '{}', shared_at = NULL, conflict_version = NULL
     WHERE id = ${diveId}`);
 }
 
@@ -144,8 +140,11 @@ export async function updateConflictVersion(
   revision: number,
   version: Pick<DiveRecord, 'fields' | 'updatedAt'> | null,
 ): Promise<void> {
-  const versionJson = version && JSON.stringify({ ...version.fields, photoKeys: undefined, updatedAt: version.updatedAt });
-  await database.execute(sql`UPDATE dives SET conflict_version = ${versionJson}, revision = ${revision} WHERE id = ${diveId}`);
+  const versionJson =
+    version && JSON.stringify({ ...version.fields, photoKeys: undefined, updatedAt: version.updatedAt });
+  await database.execute(
+    sql`UPDATE dives SET conflict_version = ${versionJson}, revision = ${revision} WHERE id = ${diveId}`,
+  );
   await replacePhotos(database, { type: 'dive_conflict', id: diveId }, version?.fields.photoKeys ?? []);
 }
 

@@ -12,21 +12,22 @@ type FeedRow = Omit<FeedItem, 'dive' | 'post'> & { content: unknown };
 
 /**
  * The newest `rowCount` entries come from at most `rowCount` authors. So the query reads each author's newest
- * entry, keeps the top `rowCount` authors, and reads `rowCount` entries from only those.
+ * entry, keeps the top `rowCount` authors, and reads their entries back to the newest one of the last author.
  */
 function buildEntryQuery(viewerId: string, cursor: string | undefined, rowCount: number): Sql {
-  const authorEntries = sql`
+  const buildAuthorEntries = (condition: Sql): Sql => sql`
     SELECT kind, entry.id, shared_at FROM feed_entries entry
-    WHERE entry.owner_id = author.id AND ${buildVisibilityCondition(viewerId, 'entry')}
+    WHERE entry.owner_id = author.id AND ${condition} AND ${buildVisibilityCondition(viewerId, 'entry')}
       AND ${buildTimeCursorCondition(cursor, sql`shared_at`, sql`entry.id`)}
     ORDER BY shared_at DESC, entry.id DESC`;
   return sql`
     SELECT entries.* FROM (
-      SELECT author.id
+      SELECT author.id, nth_value(newest.shared_at, ${rowCount}) OVER ranking AS earliest_shared_at
       FROM (SELECT followee_id AS id FROM follows WHERE follower_id = ${viewerId} UNION ALL SELECT ${viewerId}::uuid) author,
-        LATERAL (${authorEntries} LIMIT 1) newest
+        LATERAL (${buildAuthorEntries(sql`TRUE`)} LIMIT 1) newest
+      WINDOW ranking AS (ORDER BY newest.shared_at DESC, newest.id DESC ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING)
       ORDER BY newest.shared_at DESC, newest.id DESC LIMIT ${rowCount}
-    ) author, LATERAL (${authorEntries} LIMIT ${rowCount}) entries
+    ) author, LATERAL (${buildAuthorEntries(sql`shared_at >= coalesce(earliest_shared_at, '-infinity')`)} LIMIT ${rowCount}) entries
     ORDER BY entries.shared_at DESC, entries.id DESC LIMIT ${rowCount}`;
 }
 

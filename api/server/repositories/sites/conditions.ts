@@ -12,7 +12,7 @@ export const PUBLIC_DIVE_CONDITION = sql`dives.visibility = 'public' AND dives.d
 export function getSiteConditions(database: Queryable, siteId: string): Promise<SiteConditions> {
   return database.queryRow(sql`
     WITH public_dives AS (
-      SELECT id, water_temp_c, visibility_m, extract(month FROM start_at + make_interval(mins => utc_offset_min)) AS month
+      SELECT species_ids, water_temp_c, visibility_m, extract(month FROM start_at + make_interval(mins => utc_offset_min)) AS month
       FROM dives WHERE site_id = ${siteId} AND ${PUBLIC_DIVE_CONDITION}
       ORDER BY start_at DESC LIMIT ${MAX_SAMPLED_DIVES}),
     temperatures AS (
@@ -21,7 +21,7 @@ export function getSiteConditions(database: Queryable, siteId: string): Promise<
       FROM public_dives WHERE water_temp_c IS NOT NULL GROUP BY month ORDER BY month),
     sightings AS (
       SELECT species.id, species.common_name AS "commonName", count(*) AS "diveCount"
-      FROM public_dives JOIN dive_species ON dive_id = public_dives.id JOIN species ON species.id = species_id
+      FROM public_dives, unnest(species_ids) species_id JOIN species ON species.id = species_id
       GROUP BY species.id ORDER BY count(*) DESC, species.common_name LIMIT ${MAX_SPECIES_COUNT})
     SELECT (SELECT coalesce(json_agg(temperatures), '[]') FROM temperatures) AS temperatures,
       (SELECT round(percentile_cont(0.5) WITHIN GROUP (ORDER BY visibility_m)::numeric, 1) FROM public_dives) AS visibility_m,
