@@ -16,6 +16,9 @@ import { formatSiteCredit } from './siteText';
 export function SiteCredit({ site, isSynced }: { site: Site; isSynced: boolean }): ReactNode {
   const { t } = useTranslation();
   const contributorCount = site.contributors.length;
+  const historyButton = isSynced && (
+    <IconButton icon={Clock} label={t('siteHistory.title')} onPress={() => router.push(`/sites/${site.id}/history`)} />
+  );
   return (
     <Card className="flex-row items-center py-3">
       {site.attribution === null ? (
@@ -23,6 +26,7 @@ export function SiteCredit({ site, isSynced }: { site: Site; isSynced: boolean }
           member={site.creator}
           title={formatSiteCredit(site)}
           titleAccessory={null}
+          trailing={historyButton}
           subtitle={
             contributorCount > 0 ? t('sites.improvedBy', { count: contributorCount }) : formatDate(site.createdAt)
           }
@@ -34,14 +38,8 @@ export function SiteCredit({ site, isSynced }: { site: Site; isSynced: boolean }
           <Text variant="label" className="flex-1">
             {formatSiteCredit(site)}
           </Text>
+          {historyButton}
         </>
-      )}
-      {isSynced && (
-        <IconButton
-          icon={Clock}
-          label={t('siteHistory.title')}
-          onPress={() => router.push(`/sites/${site.id}/history`)}
-        />
       )}
     </Card>
   );

@@ -43,7 +43,6 @@ export function SiteOverview({
   const locationText = joinDetails([
     site.countryCode && getCountryName(site.countryCode),
     distanceKm != null && formatDistance(distanceKm, unitSystem),
-    showsCredit && site.attribution === null && formatSiteCredit(site),
   ]);
   return (
     <View className="shrink grow flex-row items-center gap-3">
@@ -59,9 +58,10 @@ export function SiteOverview({
             site.level && t(`sites.levels.${site.level}`),
           ])}
         </Text>
-        {locationText !== '' && (
+        {locationText !== '' && <Text variant="caption">{locationText}</Text>}
+        {showsCredit && site.attribution === null && (
           <Text variant="caption" numberOfLines={1}>
-            {locationText}
+            {formatSiteCredit(site)}
           </Text>
         )}
       </View>
