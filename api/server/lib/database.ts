@@ -23,6 +23,7 @@ export interface Queryable {
   execute(statement: Sql): Promise<number>;
 }
 
+/** Statements run in the order of the calls. Those that are not awaited one by one share a round trip. */
 export interface Transaction extends Queryable {
   /** Runs `callback` once the transaction has committed. Emit socket events here. */
   afterCommit(callback: () => void): void;
@@ -38,6 +39,8 @@ interface DatabaseOptions extends Pick<pg.PoolConfig, 'stream'> {
   /** Called when a connection fails while in use: its statement may have committed although the caller got an error. */
   onConnectionFailure?(): void;
 }
+
+type QuerySender = (query: pg.QueryArrayConfig) => Promise<pg.QueryArrayResult>;
 
 const POOL_SIZE = 10;
 const STATEMENT_TIMEOUT_MS = 20_000;
@@ -67,9 +70,9 @@ function toCamelCase(columnName: string): string {
   return columnName.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
 }
 
-function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+function createQueryable(sendQuery: QuerySender): Queryable {
   function runStatement({ text, values }: Sql): Promise<pg.QueryArrayResult> {
-    return client.query({ name: getStatementName(text), text, values, rowMode: 'array' }).catch(rethrowDatabaseError);
+    return sendQuery({ name: getStatementName(text), text, values, rowMode: 'array' });
   }
 
   async function queryRows<Row>(statement: Sql): Promise<Row[]> {
@@ -100,12 +103,23 @@ async function attemptTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect().catch(rethrowDatabaseError);
   const commitCallbacks: (() => void)[] = [];
+  // Every statement after a failure reports that failure, and none reaches the connection after its release.
+  let firstError: unknown;
+  const sendQuery: QuerySender = async (query) => {
+    if (firstError) throw firstError;
+    return client.query(query).catch((error: Error) => Promise.reject((firstError ??= toDatabaseError(error))));
+  };
   let result: Result;
   try {
     await client.query('BEGIN').catch(rethrowDatabaseError);
-    result = await operation({ ...createQueryable(client), afterCommit: (callback) => commitCallbacks.push(callback) });
+    result = await operation({
+      ...createQueryable(sendQuery),
+      afterCommit: (callback) => commitCallbacks.push(callback),
+    });
+    if (firstError) throw firstError;
     await client.query('COMMIT').catch(rethrowDatabaseError);
   } catch (error) {
+    firstError ??= error;
     // release(error) destroys the connection instead of returning it to the pool.
     if (error instanceof DatabaseConnectionError) client.release(error);
     else await client.query('ROLLBACK').then(() => client.release(), client.release);
@@ -123,6 +137,7 @@ export function createDatabase(
 ): Database {
   const pool = createPool(databaseUrl, logger, {
     max: POOL_SIZE,
+    pipeline: true,
     stream,
     idleTimeoutMillis: 60_000,
     types: typeOverrides,
@@ -135,7 +150,7 @@ export function createDatabase(
     if (error && isConnectionFailure(toDatabaseError(error))) onConnectionFailure?.();
   });
   return {
-    ...createQueryable(pool),
+    ...createQueryable((query) => pool.query(query).catch(rethrowDatabaseError)),
     async runTransaction(operation) {
       for (let attemptCount = 1; ; attemptCount++) {
         try {

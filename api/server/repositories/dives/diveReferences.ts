@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildSurvivingIdSubquery } from '../sites/sites.ts';
 
 export interface SiteRow {
   id: string;
@@ -10,8 +11,9 @@ export interface SiteRow {
 /** The site that `siteId` redirects to, locked against a merge, rename or deletion until the transaction ends. */
 export async function lockSurvivingSite(transaction: Queryable, siteId: string): Promise<SiteRow | undefined> {
   const site = await transaction.queryOptionalRow<SiteRow>(
-    sql`SELECT id, name, merged_into_id FROM sites WHERE id = ${siteId} FOR SHARE`,
+    sql`SELECT id, name, merged_into_id FROM sites WHERE id = ${buildSurvivingIdSubquery(siteId)} FOR SHARE`,
   );
+  // Set only when a merge committed while the statement waited for the lock.
   return site?.mergedIntoId ? lockSurvivingSite(transaction, site.mergedIntoId) : site;
 }
 

@@ -25,7 +25,7 @@ const FIELD_VALUES = sql`input->>'name', input->>'type', (input->>'lat')::float8
   (input->>'lengthM')::numeric`;
 
 /** The id of the site that `siteId` redirects to, or `siteId` itself. */
-function buildSurvivingIdSubquery(siteId: string): Sql {
+export function buildSurvivingIdSubquery(siteId: string): Sql {
   return sql`(SELECT coalesce(merged_into_id, id) FROM sites WHERE id = ${siteId})`;
 }
 

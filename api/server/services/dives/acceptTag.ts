@@ -82,18 +82,20 @@ async function completeAccept(write: LogbookWrite, tag: ReceivedTag, dive: DiveR
     await acquireRevision(write, [tag.diveId, dive.id]);
     write.addChangedUsers(await moveGroupDives(transaction, dive.groupId, tag.groupId));
   }
-  await markTagAccepted(transaction, tag, dive.id);
-  await publishTagResponse(write, tag);
-  if (tag.state !== 'pending') return;
-  await sendNotification(transaction, realtime, {
-    userId: tag.taggerId,
-    actorId: userId,
-    type: 'buddy_tag_accepted',
-    targetType: 'dive',
-    targetId: tag.diveId,
-    groupKey: getAcceptGroupKey(userId),
-    details: { count: tag.unreadAcceptCount + 1 },
-  });
+  await Promise.all([
+    markTagAccepted(transaction, tag, dive.id),
+    publishTagResponse(write, tag),
+    tag.state === 'pending' &&
+      sendNotification(transaction, realtime, {
+        userId: tag.taggerId,
+        actorId: userId,
+        type: 'buddy_tag_accepted',
+        targetType: 'dive',
+        targetId: tag.diveId,
+        groupKey: getAcceptGroupKey(userId),
+        details: { count: tag.unreadAcceptCount + 1 },
+      }),
+  ]);
 }
 
 /** Accepts the caller's tag on `sourceDiveId` and returns the caller's dive, which is the same on every repeat. */
@@ -101,9 +103,11 @@ export async function acceptTag(write: LogbookWrite, sourceDiveId: string, input
   const { transaction, userId } = write;
   // acceptInputSchema requires one of the two.
   const requestedId = (input.existingDiveId ?? input.copyId) as string;
-  const sourceSite = await lockDiveSite(transaction, sourceDiveId);
-  const revision = await acquireRevision(write, [sourceDiveId, requestedId]);
-  const tag = await findReceivedTag(transaction, { diveId: sourceDiveId, userId }, requestedId);
+  const [sourceSite, revision, tag] = await Promise.all([
+    lockDiveSite(transaction, sourceDiveId),
+    acquireRevision(write, [sourceDiveId, requestedId]),
+    findReceivedTag(transaction, { diveId: sourceDiveId, userId }, requestedId),
+  ]);
   if (!tag) throw createNotFoundError('Tag on dive', sourceDiveId);
 
   const existingDive = findExistingDive(tag, input);

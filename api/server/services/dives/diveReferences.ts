@@ -6,15 +6,18 @@ import type { LogbookWrite } from './logbookWrite.ts';
 // A write can arrive weeks after it was made, so a stale reference is redirected or dropped and never refused.
 
 /** A dive whose site is unknown keeps `siteName` as typed text. `lockedSite` saves a query when it is the dive's site. */
-export async function resolveSiteAndSpecies({ transaction }: LogbookWrite, fields: DiveFields, lockedSite?: SiteRow): Promise<DiveFields> {
-  let site = lockedSite?.id === fields.siteId && lockedSite.mergedIntoId === null ? lockedSite : undefined;
-  if (fields.siteId !== null) site ??= await lockSurvivingSite(transaction, fields.siteId);
-  return {
-    ...fields,
-    siteId: site?.id ?? null,
-    siteName: site?.name ?? fields.siteName,
-    speciesIds: await lockSurvivingSpecies(transaction, fields.speciesIds),
-  };
+export async function resolveSiteAndSpecies(
+  { transaction }: LogbookWrite,
+  fields: DiveFields,
+  lockedSite?: SiteRow,
+): Promise<DiveFields> {
+  const lockSite = (siteId: string): SiteRow | Promise<SiteRow | undefined> =>
+    lockedSite?.id === siteId && lockedSite.mergedIntoId === null ? lockedSite : lockSurvivingSite(transaction, siteId);
+  const [site, speciesIds] = await Promise.all([
+    fields.siteId === null ? undefined : lockSite(fields.siteId),
+    lockSurvivingSpecies(transaction, fields.speciesIds),
+  ]);
+  return { ...fields, siteId: site?.id ?? null, siteName: site?.name ?? fields.siteName, speciesIds };
 }
 
 /** Keeps the photos that are the caller's uploads or among `permittedKeys`. */
@@ -26,5 +29,8 @@ export async function resolvePhotos(
 ): Promise<DiveFields> {
   const uncheckedKeys = fields.photoKeys.filter((key) => !permittedKeys.includes(key));
   const ownKeys = await filterAttachableKeys(transaction, userId, { type: 'dive', id: diveId }, uncheckedKeys);
-  return { ...fields, photoKeys: fields.photoKeys.filter((key) => permittedKeys.includes(key) || ownKeys.includes(key)) };
+  return {
+    ...fields,
+    photoKeys: fields.photoKeys.filter((key) => permittedKeys.includes(key) || ownKeys.includes(key)),
+  };
 }

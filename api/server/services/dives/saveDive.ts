@@ -97,9 +97,12 @@ async function replaceDive(write: LogbookWrite, save: DiveSave, record: DiveReco
 /** Creates or replaces the caller's dive and returns the winning version. */
 export async function saveDive(write: LogbookWrite, diveId: string, input: DiveInput): Promise<DiveVersion> {
   // Sites and species are locked before logbooks, in the same order as in a merge.
-  const fields = await resolveSiteAndSpecies(write, normalizeDiveFields(input));
-  const save = { diveId, input, fields, revision: await acquireRevision(write, [diveId]) };
-  const record = await findOwnRecord(write, diveId);
+  const [fields, revision, record] = await Promise.all([
+    resolveSiteAndSpecies(write, normalizeDiveFields(input)),
+    acquireRevision(write, [diveId]),
+    findOwnRecord(write, diveId),
+  ]);
+  const save = { diveId, input, fields, revision };
   const savedId = record ? await replaceDive(write, save, record) : await createDive(write, save);
   return getDiveVersion(write.transaction, write.userId, savedId);
 }

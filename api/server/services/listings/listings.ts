@@ -50,8 +50,10 @@ export function saveListing(
 ): Promise<Listing> {
   return database.runTransaction(async (transaction) => {
     if (await insertListing(transaction, sellerId, listingId, input)) {
-      await attachPhotos(transaction, sellerId, { type: 'listing', id: listingId }, input.photoKeys);
-      await enqueueJob(transaction, 'notify_search_matches', { listingId });
+      await Promise.all([
+        attachPhotos(transaction, sellerId, { type: 'listing', id: listingId }, input.photoKeys),
+        enqueueJob(transaction, 'notify_search_matches', { listingId }),
+      ]);
     } else {
       await editListing(transaction, realtime, await lockOwnListing(transaction, sellerId, listingId), input);
     }
