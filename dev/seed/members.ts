@@ -1,5 +1,6 @@
 import type { Queryable } from '@shotline/api/lib/database';
 import { hash } from 'bcryptjs';
+import { v5 as createNamedUuid } from 'uuid';
 import { insertMember, type MemberClient, type MemberOptions } from '../server/apiClient.ts';
 
 export const SAMPLE_PASSWORD = 'shotline-sample';
@@ -63,7 +64,12 @@ export async function insertSampleMembers(database: Queryable, baseUrl: string):
   const passwordHash = await hash(SAMPLE_PASSWORD, 10);
   const entries = Object.entries(SAMPLE_PROFILES).map(async ([memberName, profile]) => [
     memberName,
-    await insertMember(database, baseUrl, { ...profile, passwordHash, email: getSampleEmail(memberName) }),
+    await insertMember(database, baseUrl, {
+      ...profile,
+      id: createNamedUuid(`mailto:${getSampleEmail(memberName)}`, createNamedUuid.URL),
+      passwordHash,
+      email: getSampleEmail(memberName),
+    }),
   ]);
   return Object.fromEntries(await Promise.all(entries)) as SampleMembers;
 }

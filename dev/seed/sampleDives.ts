@@ -57,7 +57,7 @@ const DIVER_DIVES = [
   defineDive('diver', ['Shark Reef', 3, '14:10', 24, 52], {
     notes: 'Drifted along the wall inside a cloud of anthias. A Napoleon wrasse followed us all the way to Yolanda.',
     isShared: true,
-    iconNames: ['school-of-fish', 'tropical-fish', 'coral'],
+    iconNames: ['shark', 'tropical-fish', 'coral'],
     speciesNames: ['Napoleon wrasse', 'Sea goldie', 'Giant moray'],
     acceptedBuddies: ['pro', 'kenji'],
   }),
@@ -83,7 +83,7 @@ const DIVER_DIVES = [
   defineDive('diver', ['Um El Faroud', 23, '09:15', 33.4, 44], {
     notes: 'Swam out to the stern and came back over the bridge. Barracuda above the funnel.',
     isShared: true,
-    iconNames: ['ship-wreck', 'school-of-fish'],
+    iconNames: ['ship-wreck', 'shark'],
     speciesNames: ['Yellowmouth barracuda', 'Two-banded seabream'],
     acceptedBuddies: ['owner', 'kenji'],
   }),
@@ -121,7 +121,7 @@ const INBOX_DIVES = [
   defineDive('pro', ['SS Thistlegorm', 2, '07:30', 29.5, 44], {
     notes: 'First boat on the mooring. Outside tour: stern guns, the locomotive and the bow.',
     isShared: true,
-    iconNames: ['ship-wreck', 'school-of-fish'],
+    iconNames: ['ship-wreck', 'shark'],
     speciesNames: ['Giant moray', 'Great barracuda'],
     acceptedBuddies: ['kenji', 'chloe'],
     pendingBuddies: ['diver'],

@@ -49,7 +49,7 @@ export type MemberOptions = Partial<
     | 'proRole'
     | 'reviewsEnabled'
     | 'priorDiveCount'
-  > & { passwordHash: string }
+  > & { id: string; passwordHash: string }
 >;
 
 export function createImageForm(image: Uint8Array, mediaId?: string): FormData {
@@ -107,8 +107,8 @@ export async function insertMember(
   baseUrl: string,
   options: MemberOptions,
 ): Promise<MemberClient> {
-  const id = randomUUID();
   const {
+    id = randomUUID(),
     email = `${id}@example.com`,
     displayName = 'Test Diver',
     countryCode = 'MT',

@@ -50,7 +50,7 @@ export async function listScreens({ diver, pro }: SampleMembers): Promise<Screen
       ['/+not-found', 'No longer here', 'unknown-path'],
     ]),
     ...createEntries('diver', [
-      ['/', 'Eleven mantas'],
+      ['/', 'seven mantas'],
       ['/posts/new', 'New post'],
       ['/posts/[id]', 'How cold is it there', getSampleId('post', 'wayan')],
       ['/posts/[id]/edit', 'Save post', getSampleId('post', 'diver')],
