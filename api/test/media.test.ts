@@ -8,6 +8,7 @@ import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { enqueueJob } from '../server/repositories/jobQueue.ts';
 import { replacePhotos } from '../server/repositories/photos.ts';
+import { waitForJobs } from './listings/listingQueries.ts';
 import { setUpServer } from './setUpServer.ts';
 
 const server = await setUpServer();
@@ -66,4 +67,13 @@ test('cleanup deletes a file after 30 days without a reference', async () => {
   await enqueueJob(server.database, 'delete_unreferenced_media', {});
   const hasFile = ({ storageKey }) => existsSync(server.context.mediaStore.getFilePath(storageKey, 'full'));
   await expect.poll(() => [expired, referenced, recent].map(hasFile)).toEqual([false, true, true]);
+});
+
+test('cleanup keeps the files of a mediaId that was uploaded again before its deletion job ran', async () => {
+  const { storageKey } = await owner.uploadPhoto();
+  await server.database.execute(sql`DELETE FROM media WHERE storage_key = ${storageKey}`);
+  await owner.post('/media', createImageForm(await createTestImage(), storageKey));
+  await enqueueJob(server.database, 'delete_media_files', { storageKeys: [storageKey] });
+  await waitForJobs(server);
+  expect((await owner.request('GET', `/media/${storageKey}`)).status).toBe(200);
 });

@@ -1,5 +1,6 @@
 import { enqueueJob } from '../repositories/jobQueue.ts';
 import { deleteUnreferencedMedia } from '../repositories/media.ts';
+import { deleteMediaFiles } from '../services/media.ts';
 import type { JobHandlers } from './types.ts';
 
 declare global {
@@ -20,7 +21,7 @@ export const mediaJobs = {
       await enqueueJob(transaction, 'delete_media_files', { storageKeys });
     }),
 
-  async delete_media_files({ mediaStore }, { storageKeys }) {
-    for (const storageKey of storageKeys) await mediaStore.deleteFiles(storageKey);
+  async delete_media_files(context, { storageKeys }) {
+    for (const storageKey of storageKeys) await deleteMediaFiles(context, storageKey);
   },
 } satisfies Partial<JobHandlers>;

@@ -4,7 +4,32 @@ import type { Request } from 'express';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { ApiError, createNotFoundError, createValidationError } from './apiError.ts';
 
-const MAX_REPORTED_UNKNOWN_FIELDS = 20;
+const MAX_REPORTED_FIELDS = 20;
+const MAX_FIELD_DEPTH = 8;
+const MAX_VALUES_PER_DEPTH = 1000;
+
+/** Throws 422 with `code` for each of `fieldNames`, unless the list is empty. */
+function refuseFields(fieldNames: string[], code: string): void {
+  if (fieldNames.length === 0) return;
+  throw createValidationError(
+    Object.fromEntries(fieldNames.slice(0, MAX_REPORTED_FIELDS).map((name) => [name, { code }])),
+  );
+}
+
+/**
+ * True when yup can validate `fieldValue` quickly and without throwing. yup prints an invalid value recursively and
+ * creates an error for each invalid list item, and a key such as `toString` makes a comparison in a test throw.
+ */
+function hasSafeStructure(fieldValue: unknown): boolean {
+  let values = [fieldValue];
+  for (let depth = 0; values.length > 0; depth++) {
+    const entries = values.flatMap((value) => (typeof value === 'object' && value ? Object.entries(value) : []));
+    if (depth > MAX_FIELD_DEPTH || entries.length > MAX_VALUES_PER_DEPTH) return false;
+    if (entries.some(([key]) => key in Object.prototype)) return false;
+    values = entries.map(([, value]) => value);
+  }
+  return true;
+}
 
 function assertValid(schema: AnyObjectSchema, value: unknown): void {
   const fieldErrors = findFieldErrors(schema, value);
@@ -19,21 +44,23 @@ export function parseBody<Schema extends AnyObjectSchema>(schema: Schema, body: 
   if (typeof body !== 'object' || body === null || Array.isArray(body)) {
     throw new ApiError(400, 'malformed_request', 'The body must be a JSON object');
   }
-  const unknownKeys = Object.keys(body).filter((key) => !Object.hasOwn(schema.fields, key));
-  if (unknownKeys.length > 0) {
-    const reportedKeys = unknownKeys.slice(0, MAX_REPORTED_UNKNOWN_FIELDS);
-    throw createValidationError(Object.fromEntries(reportedKeys.map((key) => [key, { code: 'unknown_field' }])));
-  }
+  const fieldNames = Object.keys(body);
+  const unknownNames = fieldNames.filter((name) => !Object.hasOwn(schema.fields, name));
+  refuseFields(unknownNames, 'unknown_field');
+  const unsafeNames = fieldNames.filter((name) => !hasSafeStructure((body as Record<string, unknown>)[name]));
+  refuseFields(unsafeNames, 'invalid');
   assertValid(schema, body);
   return schema.cast(body);
 }
 
-/** Casts and validates query parameters. Unknown and empty parameters are ignored. */
+/** Casts and validates query parameters. Unknown and empty parameters are ignored, and repeated ones refused. */
 export function parseQuery<Schema extends AnyObjectSchema>(
   schema: Schema,
   query: Record<string, unknown>,
 ): InferType<Schema> {
   const entries = Object.entries(query).filter(([key, value]) => Object.hasOwn(schema.fields, key) && value !== '');
+  const repeatedNames = entries.filter(([, value]) => Array.isArray(value)).map(([name]) => name);
+  refuseFields(repeatedNames, 'invalid');
   const values: unknown = schema.cast(Object.fromEntries(entries), { assert: false });
   assertValid(schema, values);
   return values;

@@ -18,6 +18,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const apiError = toApiError(convertFrameworkError(error));
     if (apiError.status >= 500) logger.error({ error }, 'Request failed');
     if (apiError.status === 429) response.set('Retry-After', String(apiError.details.retryAfterSeconds));
+    // The file sender sets the image's headers before it fails.
+    response.type('json').set('Cache-Control', 'no-store');
     response.status(apiError.status).json({ error: apiError.toPayload() });
   };
 }

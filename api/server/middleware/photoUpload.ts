@@ -3,9 +3,10 @@ import type { RequestHandler } from 'express';
 import multer from 'multer';
 import { ApiError } from '../lib/apiError.ts';
 
-const parseMultipart = multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 256 } }).single(
-  'file',
-);
+// Without fieldNestingDepth, the field name `mediaId[99999999]` creates an array of that length.
+const parseMultipart = multer({
+  limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 256, fieldNestingDepth: 0 },
+}).single('file');
 
 /** Reads the multipart field `file` into `request.file`. Every parser failure is a 4xx, which clients do not retry. */
 export const readPhotoUpload: RequestHandler = (request, response, next) => {

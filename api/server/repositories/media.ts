@@ -12,6 +12,11 @@ export function findMedia(database: Queryable, storageKey: string): Promise<Medi
   );
 }
 
+/** Serializes writing and deleting the files of `storageKey` until the transaction ends. */
+export async function lockStorageKey(transaction: Queryable, storageKey: string): Promise<void> {
+  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${storageKey}, 0))`);
+}
+
 /** Returns false when `storageKey` exists. */
 export async function insertMedia(database: Queryable, media: MediaRow): Promise<boolean> {
   const rowCount = await database.execute(sql`

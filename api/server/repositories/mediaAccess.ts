@@ -3,6 +3,7 @@ import type { Viewer } from '../lib/context.ts';
 import type { Queryable } from '../lib/database.ts';
 import { buildListingAccessCondition } from './listings/listingAccess.ts';
 import type { PhotoParentType } from './photos.ts';
+import { buildSuggestionAccessCondition } from './sites/suggestions.ts';
 import { buildDiveAccessCondition, buildVisibilityCondition } from './visibility.ts';
 
 /** For each parent type, the condition on a `photos` row under which the viewer may read its file. */
@@ -35,9 +36,9 @@ function buildParentConditions(viewer: Viewer): Record<PhotoParentType, Sql> {
 
     site_revision: isModerator,
 
-    site_suggestion: sql`${isModerator} OR EXISTS (
+    site_suggestion: sql`EXISTS (
       SELECT FROM site_suggestions JOIN sites ON sites.id = site_suggestions.site_id
-      WHERE site_suggestions.id = photos.parent_id AND sites.creator_id = ${viewer.id})`,
+      WHERE site_suggestions.id = photos.parent_id AND ${buildSuggestionAccessCondition(viewer)})`,
 
     pro_request: isModerator,
   };

@@ -18,16 +18,17 @@ import {
   listSharedDives,
   listSiteDives,
 } from '../repositories/dives/diveReads.ts';
+import { listNestedItems } from '../repositories/nestedLists.ts';
 import { deleteDive } from '../services/dives/deleteDive.ts';
 import { dismissConflict, reviewSource } from '../services/dives/diveReviews.ts';
 import { runLogbookWrite } from '../services/dives/logbookWrite.ts';
 import { saveDive } from '../services/dives/saveDive.ts';
 
-const NESTED_LISTS = {
-  '/users/:id/dives': listMemberDives,
-  '/users/:id/shared-dives': listSharedDives,
-  '/sites/:id/dives': listSiteDives,
-};
+const NESTED_LISTS = [
+  ['users', 'dives', listMemberDives],
+  ['users', 'shared-dives', listSharedDives],
+  ['sites', 'dives', listSiteDives],
+] as const;
 
 export function registerDiveRoutes(router: Router, context: ServerContext): void {
   const { database } = context;
@@ -37,13 +38,17 @@ export function registerDiveRoutes(router: Router, context: ServerContext): void
   });
 
   router.get('/dives/changes', async (request, response) => {
-    response.json(await listDiveChanges(database, request.viewer.id, parseQuery(diveChangesQuerySchema, request.query)));
+    response.json(
+      await listDiveChanges(database, request.viewer.id, parseQuery(diveChangesQuerySchema, request.query)),
+    );
   });
 
-  for (const [path, listDives] of Object.entries(NESTED_LISTS)) {
-    router.get(path, async (request, response) => {
-      const parentId = parseIdParameter(request);
-      response.json(await listDives(database, request.viewer.id, parentId, parseQuery(pageQuerySchema, request.query)));
+  for (const [parentTable, listName, listDives] of NESTED_LISTS) {
+    router.get(`/${parentTable}/:id/${listName}`, async (request, response) => {
+      const page = await listNestedItems(database, parentTable, parseIdParameter(request), (parentId) =>
+        listDives(database, request.viewer.id, parentId, parseQuery(pageQuerySchema, request.query)),
+      );
+      response.json(page);
     });
   }
 
@@ -69,7 +74,9 @@ export function registerDiveRoutes(router: Router, context: ServerContext): void
   router.delete('/dives/:id/conflict', async (request, response) => {
     const diveId = parseIdParameter(request);
     const { updatedAt } = parseQuery(conflictDismissalSchema, request.query);
-    response.json(await runLogbookWrite(context, request.viewer.id, (write) => dismissConflict(write, diveId, updatedAt)));
+    response.json(
+      await runLogbookWrite(context, request.viewer.id, (write) => dismissConflict(write, diveId, updatedAt)),
+    );
   });
 
   router.put('/dives/:id/source-baseline', async (request, response) => {

@@ -14,6 +14,7 @@ import { findListingDetail, listSellerListings } from '../repositories/listings/
 import { searchListings } from '../repositories/listings/listingSearch.ts';
 import { deleteSavedListing, insertSavedListing, listSavedListings } from '../repositories/listings/savedListings.ts';
 import { deleteSavedSearch, listSavedSearches } from '../repositories/listings/savedSearches.ts';
+import { listNestedItems } from '../repositories/nestedLists.ts';
 import { changeListingStatus, deleteListing, saveListing } from '../services/listings/listings.ts';
 import { saveSearch } from '../services/listings/savedSearches.ts';
 
@@ -61,8 +62,10 @@ export function registerListingRoutes(router: Router, context: ServerContext): v
   });
 
   router.get('/users/:id/listings', async (request, response) => {
-    const query = parseQuery(sellerListingQuerySchema, request.query);
-    response.json(await listSellerListings(database, request.viewer.id, parseIdParameter(request), query));
+    const page = await listNestedItems(database, 'users', parseIdParameter(request), (sellerId) =>
+      listSellerListings(database, request.viewer.id, sellerId, parseQuery(sellerListingQuerySchema, request.query)),
+    );
+    response.json(page);
   });
 
   router.get('/listings/:id', async (request, response) => {

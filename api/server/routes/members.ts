@@ -8,6 +8,7 @@ import { parseIdParameter, parseQuery } from '../lib/input.ts';
 import { searchMembers } from '../repositories/accounts/memberSearch.ts';
 import { findProfile } from '../repositories/accounts/profiles.ts';
 import { listBlockedMembers, listFollows } from '../repositories/accounts/relationships.ts';
+import { listNestedItems } from '../repositories/nestedLists.ts';
 import { blockMember, followMember, unblockMember, unfollowMember } from '../services/accounts/relationships.ts';
 
 type RelationshipChange = (context: ServerContext, viewerId: string, userId: string) => Promise<void>;
@@ -37,8 +38,10 @@ export function registerMemberRoutes(router: Router, context: ServerContext): vo
 
   for (const listName of FOLLOW_LIST_NAMES) {
     router.get(`/users/:id/${listName}`, async (request, response) => {
-      const pageQuery = parseQuery(pageQuerySchema, request.query);
-      response.json(await listFollows(database, request.viewer.id, parseIdParameter(request), listName, pageQuery));
+      const page = await listNestedItems(database, 'users', parseIdParameter(request), (userId) =>
+        listFollows(database, request.viewer.id, userId, listName, parseQuery(pageQuerySchema, request.query)),
+      );
+      response.json(page);
     });
   }
 

@@ -4,7 +4,7 @@ import { ApiError, createValidationError } from '../lib/apiError.ts';
 import type { ServerContext } from '../lib/context.ts';
 import type { Transaction } from '../lib/database.ts';
 import { encodeImage } from '../lib/imageEncoder.ts';
-import { findMedia, insertMedia } from '../repositories/media.ts';
+import { findMedia, insertMedia, lockStorageKey } from '../repositories/media.ts';
 import { filterAttachableKeys, replacePhotos, type PhotoParent } from '../repositories/photos.ts';
 
 /** Re-encodes and stores an image. Repeating a call with the same `ownerId` and `storageKey` returns the first result. */
@@ -16,7 +16,7 @@ export async function storeMedia(
 ): Promise<Photo> {
   const { files, width, height } = await encodeImage(input);
   return database.runTransaction(async (transaction) => {
-    // The uncommitted row excludes a concurrent writer of the same key until the files are durable.
+    await lockStorageKey(transaction, storageKey);
     if (await insertMedia(transaction, { storageKey, ownerId, width, height })) {
       await mediaStore.writeFiles(storageKey, files).catch((error: unknown) => {
         logger.error({ error }, 'Writing to MEDIA_DIRECTORY failed');
@@ -28,6 +28,14 @@ export async function storeMedia(
     if (existingMedia?.ownerId !== ownerId)
       throw new ApiError(409, 'media_id_conflict', `mediaId ${storageKey} is in use`);
     return { storageKey, width: existingMedia.width, height: existingMedia.height };
+  });
+}
+
+/** Deletes the files of a deleted media row, unless a phone has since uploaded the same `mediaId` again. */
+export function deleteMediaFiles({ database, mediaStore }: ServerContext, storageKey: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await lockStorageKey(transaction, storageKey);
+    if (!(await findMedia(transaction, storageKey))) await mediaStore.deleteFiles(storageKey);
   });
 }
 

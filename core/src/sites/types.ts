@@ -46,6 +46,9 @@ export interface SiteSummary extends Omit<SiteFields, 'description' | 'hazards'>
   cover: Photo | null;
   /** Null on an imported site and after the creator's account deletion. */
   creator: Member | null;
+  creatorId: string | null;
+  /** Always null, because a merged id returns the surviving site. */
+  mergedIntoId: null;
   /** The source of an imported site; otherwise null. */
   attribution: string | null;
   /** Set when the request gives a position. */

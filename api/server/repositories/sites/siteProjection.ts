@@ -10,6 +10,7 @@ const SHORT_FIELD_COLUMNS = sql`sites.name, sites.type, sites.lat, sites.lng, si
 
 /** The columns of a `SiteSummary`. */
 export const SITE_SUMMARY_COLUMNS = sql`sites.id, ${SHORT_FIELD_COLUMNS}, sites.aliases, sites.attribution,
+  sites.creator_id AS "creatorId", sites.merged_into_id AS "mergedIntoId",
   ${buildCoverSubquery('site', sql`sites.id`)} AS cover, ${buildMemberSubquery(sql`sites.creator_id`)} AS creator`;
 
 function buildJsonSubquery(columns: Sql): Sql {

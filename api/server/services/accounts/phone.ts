@@ -3,6 +3,7 @@ import type { ServerContext } from '../../lib/context.ts';
 import { consumeRateLimit } from '../../lib/rateLimits.ts';
 import { markPhoneConfirmed, setUnconfirmedPhone } from '../../repositories/accounts/credentials.ts';
 import { listPhoneConfirmationCodes } from '../../repositories/accounts/oneTimeCodes.ts';
+import { getAccount } from '../../repositories/members.ts';
 import { runAccountChange } from './accountChange.ts';
 import { buildLimitKey } from './attemptLimits.ts';
 import { enqueueCodeDelivery, matchCode, redeemCode } from './oneTimeCodes.ts';
@@ -13,14 +14,14 @@ export async function savePhone(
   userId: string,
   phone: string | null,
 ): Promise<PhoneUpdateResult> {
+  const { phone: currentPhone, isPhoneConfirmed } = await getAccount(context.database, userId);
+  const needsConfirmation = phone !== null && (phone !== currentPhone || !isPhoneConfirmed);
+  const isCodeSent = needsConfirmation && context.smsTransport !== undefined;
+  if (isCodeSent) await consumeRateLimit(context.rateLimits.codeRequests, buildLimitKey(userId));
   const user = await runAccountChange(context, userId, async (transaction, account) => {
     if (phone !== account.phone) await setUnconfirmedPhone(transaction, userId, phone);
+    if (isCodeSent) await enqueueCodeDelivery(transaction, { userId, purpose: 'confirm_phone', prefersSms: true });
   });
-  const isCodeSent = phone !== null && !user.isPhoneConfirmed && context.smsTransport !== undefined;
-  if (isCodeSent) {
-    await consumeRateLimit(context.rateLimits.codeRequests, buildLimitKey(userId));
-    await enqueueCodeDelivery(context.database, { userId, purpose: 'confirm_phone', prefersSms: true });
-  }
   return { user, isCodeSent };
 }
 

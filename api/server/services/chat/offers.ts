@@ -82,11 +82,11 @@ export function applyOfferAction(
     // The state can have changed while the locks were awaited.
     if ((await findOffer(transaction, offerId))?.state !== 'open')
       throw new ApiError(409, 'offer_not_open', `Offer ${offerId} is not open`);
+    assertAvailable(listing);
 
     const state = STATES_BY_ACTION[action];
     await closeOpenOffers(transaction, realtime, [conversationId], state);
     if (state === 'accepted') {
-      assertAvailable(listing);
       const buyerId = membership.role === 'buyer' ? viewerId : membership.otherUserId;
       await updateListingStatus(transaction, listing.id, 'reserved', buyerId);
       await announceListingChange(transaction, realtime, listing.id, listing, viewerId);

@@ -1,7 +1,7 @@
 import { getOrigin } from '@shotline/core/geo/clusters';
 import { roundPosition } from '@shotline/core/listings/position';
 import type { ListingFilters, SavedSearch } from '@shotline/core/listings/schemas';
-import { ApiError, createForbiddenError } from '../../lib/apiError.ts';
+import { ApiError, createNotFoundError } from '../../lib/apiError.ts';
 import type { Database } from '../../lib/database.ts';
 import { countSavedSearches, upsertSavedSearch } from '../../repositories/listings/savedSearches.ts';
 import { lockUsers } from '../../repositories/members.ts';
@@ -23,7 +23,7 @@ export function saveSearch(
   return database.runTransaction(async (transaction) => {
     await lockUsers(transaction, [userId]);
     const savedSearch = await upsertSavedSearch(transaction, userId, searchId, toStoredFilters(filters));
-    if (!savedSearch) throw createForbiddenError(`Saved search ${searchId} belongs to another member`);
+    if (!savedSearch) throw createNotFoundError('Saved search', searchId);
     if ((await countSavedSearches(transaction, userId)) > MAX_SAVED_SEARCHES) {
       throw new ApiError(409, 'saved_search_limit', `A member can have at most ${MAX_SAVED_SEARCHES} saved searches`);
     }

@@ -34,7 +34,6 @@ interface OfferCardProps {
 function OfferActions({ offer, conversation, isOwn, onCounter }: OfferCardProps): ReactNode {
   const { t } = useTranslation();
   const { mutate, isPending, variables: pendingAction } = useOfferAction(offer.id);
-  const isNegotiable = canNegotiate(conversation);
 
   async function confirmOfferAction(action: OfferAction): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -63,20 +62,13 @@ function OfferActions({ offer, conversation, isOwn, onCounter }: OfferCardProps)
     );
   }
 
+  if (!canNegotiate(conversation)) return <Text variant="caption">{t('chat.offer.onHold')}</Text>;
   if (isOwn) return renderButton('withdraw');
   return (
     <View className="flex-row flex-wrap gap-2">
-      {isNegotiable ? (
-        renderButton('accept')
-      ) : (
-        <Text variant="caption" className="w-full">
-          {t('chat.offer.onHold')}
-        </Text>
-      )}
+      {renderButton('accept')}
       {renderButton('decline')}
-      {isNegotiable && (
-        <Button label={t('chat.offer.counter')} size="small" variant="secondary" className="grow" onPress={onCounter} />
-      )}
+      <Button label={t('chat.offer.counter')} size="small" variant="secondary" className="grow" onPress={onCounter} />
     </View>
   );
 }

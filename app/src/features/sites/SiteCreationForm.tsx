@@ -35,6 +35,8 @@ function buildLocalSite(
     cover: values.photoKeys[0] ?? null,
     photos: values.photoKeys.map((photo) => ({ ...photo, photographer: creator })),
     creator,
+    creatorId: id,
+    mergedIntoId: null,
     attribution: null,
     contributors: [],
     revision: 0,
