@@ -4,6 +4,11 @@ declare module '*.png' {
   export default moduleId;
 }
 
+declare module '*.jpg' {
+  const moduleId: number;
+  export default moduleId;
+}
+
 declare module '*.zip' {
   const moduleId: number;
   export default moduleId;

@@ -1,19 +1,10 @@
 import type { Page } from '@shotline/core/common/paging';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type InfiniteData,
-  type QueryKey,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { listPageItems } from '@/lib/queryData';
 import type { HttpClient } from '@/services/httpClient';
 import { useHttpClient } from './useSyncEngine';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
-
-function selectItems<Item>(data: InfiniteData<Page<Item>>): Item[] {
-  return data.pages.flatMap((page) => page.items);
-}
 
 /**
  * Loads a list route page by page; `data` is the items of all loaded pages.
@@ -30,7 +21,7 @@ export function usePagedQuery<Item>(
     queryFn: ({ pageParam }) => fetchPage(http, pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: selectItems<Item>,
+    select: listPageItems<Item>,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     enabled,
   });

@@ -39,3 +39,8 @@ export function isPermanentRefusal(error: unknown): error is RequestError {
     ![401, 408, 429].includes(error.status)
   );
 }
+
+/** A rejection handler for a request whose target may no longer exist. A 404 with a specific code is rethrown. */
+export function ignoreNotFound(error: unknown): undefined {
+  if (!(error instanceof RequestError && error.code === 'not_found')) throw error;
+}

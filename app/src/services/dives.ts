@@ -1,8 +1,8 @@
 import type { Page } from '@shotline/core/common/paging';
-import { MAX_PAGE_SIZE } from '@shotline/core/common/limits';
 import type { AcceptInput, DiveDeletion, DiveInput } from '@shotline/core/dives/schemas';
 import type { BuddyTag, Dive, DiveChanges, DiveVersion, SharedFacts } from '@shotline/core/dives/types';
 import type { HttpClient } from './httpClient';
+import { fetchAllItems } from './paging';
 
 /** For another member's dive. Screens read the member's own dives from the replica. */
 export function fetchDive(http: HttpClient, diveId: string): Promise<Dive> {
@@ -21,8 +21,8 @@ export function fetchDiveChanges(http: HttpClient, cursor: string | undefined): 
   return http.get('/dives/changes', { cursor });
 }
 
-export function fetchPendingTags(http: HttpClient, cursor: string | null): Promise<Page<BuddyTag>> {
-  return http.get('/buddy-tags', { cursor, limit: MAX_PAGE_SIZE });
+export function fetchAllPendingTags(http: HttpClient): Promise<BuddyTag[]> {
+  return fetchAllItems(http, '/buddy-tags');
 }
 
 /** This and the following writes resolve to the winning version of the caller's dive. */

@@ -1,6 +1,7 @@
 import type { Page } from '@shotline/core/common/paging';
 import type { FollowListName, MemberProfile, MemberSummary } from '@shotline/core/members/types';
 import type { HttpClient } from './httpClient';
+import { fetchAllItems } from './paging';
 
 type MemberPage = Page<MemberSummary>;
 
@@ -19,6 +20,10 @@ export function fetchFollowList(
   cursor: string | null,
 ): Promise<MemberPage> {
   return http.get(`/users/${userId}/${listName}`, { cursor });
+}
+
+export function fetchAllFollowees(http: HttpClient, userId: string): Promise<MemberSummary[]> {
+  return fetchAllItems(http, `/users/${userId}/following`);
 }
 
 export function fetchBlockedMembers(http: HttpClient, cursor: string | null): Promise<MemberPage> {

@@ -72,7 +72,7 @@ async function uploadPhoto(context: SyncContext, { storageKey }: { storageKey: s
   }
 }
 
-/** For a write that bypasses the outbox: uploads the photos that are still queued, and rejects if one fails. */
+/** Uploads the photos that are still queued, and rejects if one fails. */
 export async function completePhotoUploads(context: SyncContext, storageKeys: string[]): Promise<void> {
   for (const storageKey of storageKeys) {
     const entryId = getPhotoEntryId(storageKey);
@@ -80,6 +80,19 @@ export async function completePhotoUploads(context: SyncContext, storageKeys: st
     await uploadPhoto(context, { storageKey });
     await context.store.write(() => [buildDequeueOperation(entryId)]);
   }
+}
+
+/** Runs a write that bypasses the outbox after the uploads of `storageKeys`, then marks those photos as attached. */
+export async function sendWithPhotos<Result>(
+  context: SyncContext,
+  storageKeys: string[],
+  sendRequest: () => Promise<Result>,
+): Promise<Result> {
+  await completePhotoUploads(context, storageKeys);
+  const result = await sendRequest();
+  // The server has the write, so a local failure must not report it as unsaved.
+  await context.store.write((state) => buildPhotoAttachOperations(state, storageKeys)).catch(context.reportError);
+  return result;
 }
 
 /**

@@ -7,6 +7,10 @@ export function getPhotoEntryId(storageKey: string): string {
   return `photo:${storageKey}`;
 }
 
+export function getSiteEntryId(siteId: string): string {
+  return `site:${siteId}`;
+}
+
 /** The operations that queue `requests` in order. Store them in the same write as the record they send. */
 export function buildEnqueueOperations(state: LocalState, requests: AnyOutboxRequest[]): LocalOperation[] {
   const outbox = getCollection(state, 'outbox');

@@ -5,7 +5,7 @@ import { getCollection } from './localStore';
 import { buildDequeueOperation, getPhotoEntryId } from './outbox';
 import type { LocalState, OutboxEntry, OutboxHandler, OutboxHandlers, OutboxKind, SyncContext } from './types';
 
-export interface OutboxRunner {
+interface OutboxRunner {
   /** While active, entries are sent as soon as they are queued or their retry delay ends. */
   setActive(isActive: boolean): void;
   /** Attempts every sendable entry now, ignoring retry delays. Resolves when none is in flight. */

@@ -3,7 +3,7 @@ import { RequestError } from '@/lib/errors';
 import { getRetryDelayMs } from './backoff';
 import type { SyncContext, SyncModule } from './types';
 
-export interface Puller {
+interface Puller {
   /** Resolves after a pull that started no earlier than the call. Concurrent calls share one pull. */
   pullChanges(): Promise<void>;
   /** Pulls in the background and retries with backoff until it succeeds or the puller becomes inactive. */

@@ -9,7 +9,7 @@ import { createPuller } from './puller';
 import { createServerClock } from './serverClock';
 import type { OutboxHandlers, SyncContext } from './types';
 
-export interface SyncEngineOptions extends Pick<
+interface SyncEngineOptions extends Pick<
   SyncContext,
   'accountId' | 'photoFileStore' | 'createId' | 'invalidateQueries' | 'reportError'
 > {

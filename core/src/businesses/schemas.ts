@@ -1,4 +1,5 @@
 import { object, string, type InferType } from 'yup';
+import { MAX_REASON_LENGTH } from '../common/limits.ts';
 import { pageQuerySchema } from '../common/paging.ts';
 import {
   createRequiredTextSchema,
@@ -11,7 +12,6 @@ import {
 } from '../common/schemas.ts';
 import { originQueryFields, viewportQuerySchema } from '../geo/clusters.ts';
 import { countryCodeSchema } from '../geo/countries.ts';
-import { MAX_REASON_LENGTH } from '../moderation/reports.ts';
 import { getPhoneUrl, getWebsiteUrl } from './contact.ts';
 import { BUSINESS_TYPES } from './types.ts';
 

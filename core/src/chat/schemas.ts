@@ -1,4 +1,5 @@
 import { number, object, string, type InferType } from 'yup';
+import { MAX_POSTGRES_INTEGER } from '../common/limits.ts';
 import { pageQuerySchema } from '../common/paging.ts';
 import { createTextSchema, uuidSchema } from '../common/schemas.ts';
 import { priceCentsSchema } from '../money/money.ts';
@@ -6,11 +7,7 @@ import { CONVERSATION_ROLES } from './types.ts';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
-/** The range of a PostgreSQL integer. */
-export const sequenceSchema = number()
-  .integer()
-  .min(0)
-  .max(2 ** 31 - 1);
+export const sequenceSchema = number().integer().min(0).max(MAX_POSTGRES_INTEGER);
 
 /** Exactly one of `userId` and `listingId`. */
 export const conversationInputSchema = object({

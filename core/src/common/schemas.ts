@@ -12,10 +12,15 @@ function isCalendarDate(value: string | null | undefined): boolean {
   return value == null || isValid(parseISO(value));
 }
 
+/** A yup transform that applies `normalize` to text and leaves other values for the schema to refuse. */
+export function createTextTransform(normalize: (text: string) => string | null): (value: unknown) => unknown {
+  return (value) => (typeof value === 'string' ? normalize(value) : value);
+}
+
 /** Cast to lower case, so that ids compare equal to those that PostgreSQL returns. */
 export const uuidSchema = string()
   .matches(UUID_PATTERN)
-  .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value));
+  .transform(createTextTransform((text) => text.toLowerCase()));
 
 export const uuidListSchema = array(uuidSchema.required());
 

@@ -1,5 +1,6 @@
 import { array, boolean, number, object, string, type InferType, type NumberSchema } from 'yup';
 import { MAX_LONG_TEXT_LENGTH } from '../common/limits.ts';
+import { pageQuerySchema } from '../common/paging.ts';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -112,8 +113,7 @@ export const acceptInputSchema = object({
   sourceBaseline: sharedFactsSchema.exact().nullable().optional().default(undefined),
 });
 
-export const diveChangesQuerySchema = object({
-  cursor: string().max(2000),
+export const diveChangesQuerySchema = pageQuerySchema.shape({
   limit: number().integer().min(1).max(MAX_CHANGES_PAGE_SIZE).default(MAX_CHANGES_PAGE_SIZE),
 });
 

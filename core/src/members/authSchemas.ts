@@ -1,5 +1,5 @@
 import { object, string, type InferType, type TestConfig } from 'yup';
-import { createTextSchema } from '../common/schemas.ts';
+import { createTextSchema, createTextTransform } from '../common/schemas.ts';
 import { normalizeCode, normalizeEmail, normalizePhone } from './contactDetails.ts';
 
 export const CODE_LENGTH = 6;
@@ -17,10 +17,6 @@ const credentialSchema = createTextSchema(MAX_CREDENTIAL_LENGTH).test('required'
 /** A format test that leaves absent, empty and oversized text to credentialSchema. */
 function createFormatTest(name: string, isValid: (text: string) => boolean): TestConfig<string | undefined> {
   return { name, test: (value) => !value || value.length > 2 * MAX_CREDENTIAL_LENGTH || isValid(value) };
-}
-
-function createTextTransform(normalize: (text: string) => string | null): (value: unknown) => unknown {
-  return (value) => (typeof value === 'string' ? normalize(value) : value);
 }
 
 const emailSchema = credentialSchema

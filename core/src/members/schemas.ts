@@ -1,6 +1,13 @@
 import { boolean, number, object, type InferType } from 'yup';
 import { pageQuerySchema } from '../common/paging.ts';
-import { createRequiredTextSchema, createTextSchema, searchTextSchema, uuidSchema } from '../common/schemas.ts';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  createTextTransform,
+  searchTextSchema,
+  uuidSchema,
+} from '../common/schemas.ts';
+import { collapseWhitespace } from '../common/text.ts';
 import { countryCodeSchema } from '../geo/countries.ts';
 
 const MAX_NAME_LENGTH = 60;
@@ -8,14 +15,9 @@ const MAX_PRIOR_DIVE_COUNT = 100_000;
 
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}]/u;
 
-/** Collapses whitespace, line breaks included, so that a name stays on one line. */
-function collapseWhitespace(value: unknown): unknown {
-  return typeof value === 'string' ? value.replace(/\s+/g, ' ').trim() : value;
-}
-
 const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH)
   .test('required', (value) => value == null || VISIBLE_CHARACTER_PATTERN.test(value))
-  .transform(collapseWhitespace);
+  .transform(createTextTransform(collapseWhitespace));
 
 /** A complete profile, as Profile setup and the profile editor save it. */
 export const profileInputSchema = object({
@@ -25,7 +27,7 @@ export const profileInputSchema = object({
   certLevel: nameSchema,
   agency: createTextSchema(MAX_NAME_LENGTH)
     .nullable()
-    .transform((value: unknown) => collapseWhitespace(value) || null),
+    .transform(createTextTransform((text) => collapseWhitespace(text) || null)),
   priorDiveCount: number().integer().min(0).max(MAX_PRIOR_DIVE_COUNT),
 });
 

@@ -1,7 +1,7 @@
 import { object } from 'yup';
+import { MAX_REASON_LENGTH } from '../common/limits.ts';
 import { createTextSchema } from '../common/schemas.ts';
 import type { Member } from '../members/types.ts';
-import { MAX_REASON_LENGTH } from './reports.ts';
 
 export const MODERATION_QUEUES = ['pro-requests', 'business-claims', 'reports', 'site-suggestions'] as const;
 export type ModerationQueue = (typeof MODERATION_QUEUES)[number];

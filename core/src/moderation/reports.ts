@@ -1,4 +1,5 @@
 import { object, string, type InferType } from 'yup';
+import { MAX_REASON_LENGTH } from '../common/limits.ts';
 import { createRequiredTextSchema, uuidSchema } from '../common/schemas.ts';
 import type { Photo } from '../media/photos.ts';
 import type { Member } from '../members/types.ts';
@@ -16,8 +17,6 @@ export const REPORT_TARGET_TYPES = [
   'species',
 ] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
-
-export const MAX_REASON_LENGTH = 1000;
 
 export const reportInputSchema = object({
   targetType: string().oneOf(REPORT_TARGET_TYPES).required(),

@@ -1,12 +1,12 @@
 import { addHours } from 'date-fns/addHours';
 import { number, object, type InferType } from 'yup';
+import { MAX_UTC_OFFSET_HOURS } from '../common/limits.ts';
 import { createRequiredTextSchema, createTextSchema, dateSchema } from '../common/schemas.ts';
 import type { Member } from '../members/types.ts';
 
 export const REVIEW_TARGET_TYPES = ['pro', 'business'] as const;
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 const MAX_REVIEW_LENGTH = 2000;
-const MAX_UTC_OFFSET_HOURS = 14;
 
 export type ReviewTarget = { targetType: (typeof REVIEW_TARGET_TYPES)[number]; targetId: string };
 

@@ -1,6 +1,11 @@
 import { addHours } from 'date-fns/addHours';
 import { array, boolean, number, object, string, type InferType } from 'yup';
-import { MAX_LONG_TEXT_LENGTH } from '../common/limits.ts';
+import {
+  MAX_LONG_TEXT_LENGTH,
+  MAX_POSTGRES_INTEGER,
+  MAX_REASON_LENGTH,
+  MAX_UTC_OFFSET_HOURS,
+} from '../common/limits.ts';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -10,7 +15,6 @@ import {
   uuidSchema,
 } from '../common/schemas.ts';
 import { countryCodeSchema } from '../geo/countries.ts';
-import { MAX_REASON_LENGTH } from '../moderation/reports.ts';
 import { ENTRY_TYPES, SITE_LEVELS, SITE_TYPES, type SiteFieldName } from './types.ts';
 
 export const MAX_SITE_NAME_LENGTH = 200;
@@ -18,11 +22,9 @@ const MAX_SITE_DEPTH_M = 330;
 export const MAX_SITE_PHOTOS = 60;
 export const MAX_SUGGESTED_PHOTOS = 10;
 const MAX_VESSEL_LENGTH_M = 500;
-const MAX_REVISION = 2 ** 31 - 1;
-const MAX_UTC_OFFSET_HOURS = 14;
 
 export const siteDepthSchema = number().min(0).max(MAX_SITE_DEPTH_M);
-export const siteRevisionSchema = number().integer().min(0).max(MAX_REVISION);
+export const siteRevisionSchema = number().integer().min(0).max(MAX_POSTGRES_INTEGER);
 const commentSchema = createTextSchema(MAX_REASON_LENGTH).nullable();
 
 const minDepthSchema = siteDepthSchema.test('site_depth_order', (minDepthM, { parent }) => {

@@ -41,8 +41,8 @@ test('applying the difference between two contents to the first gives the second
 });
 
 test("a rebase keeps both sides' changes, and never mixes two positions", () => {
-  const edited = { ...BASE_CONTENT, name: 'Mine', lat: 5, photoKeys: ['b', 'c'] };
-  const current = { ...BASE_CONTENT, name: 'Theirs', lng: 9, maxDepthM: 30, photoKeys: ['a', 'b', 'd'] };
+  const edited = { ...BASE_CONTENT, name: 'Edited', lat: 5, photoKeys: ['b', 'c'] };
+  const current = { ...BASE_CONTENT, name: 'Current', lng: 9, maxDepthM: 30, photoKeys: ['a', 'b', 'd'] };
   expect(rebaseSiteContent(BASE_CONTENT, edited, current)).toEqual({
     ...edited,
     maxDepthM: 30,

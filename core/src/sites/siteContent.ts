@@ -1,10 +1,7 @@
+import { collapseWhitespace } from '../common/text.ts';
 import type { MemberRole } from '../members/types.ts';
 import { SITE_FIELD_NAMES, type SiteInput, type SuggestionInput } from './schemas.ts';
 import type { Site, SiteChange, SiteContent, SiteSummary } from './types.ts';
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 /** The stored form of `input`: trimmed text, null for omitted fields, and wreck data only on a wreck. */
 export function normalizeSiteContent(input: SiteInput): SiteContent {

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseDecimal } from './decimal.ts';
-import { formatQuantity, formatQuantityInput, parseQuantityInput, UNIT_SYSTEMS } from './units.ts';
+import {
+  convertErrorLimits,
+  formatQuantity,
+  formatQuantityInput,
+  parseEditedQuantity,
+  parseQuantityInput,
+  UNIT_SYSTEMS,
+} from './units.ts';
 
 test.each([
   ['18,5', 18.5],
@@ -48,4 +55,17 @@ test('a typed value reads back unchanged in every unit', () => {
     ),
     { numRuns: 2000 },
   );
+});
+
+test('parseEditedQuantity keeps the stored value only while the text shows it', () => {
+  const texts = ['59.06', '60', ''];
+  expect(texts.map((text) => parseEditedQuantity(text, 18, 'length', 'imperial'))).toEqual([18, 18.288, null]);
+});
+
+test('convertErrorLimits rounds towards the valid range and skips fields without a quantity', () => {
+  const error = { code: 'invalid', min: 1, max: 330 };
+  expect(convertErrorLimits({ depthM: error, year: error }, { depthM: 'length' }, 'imperial')).toEqual({
+    depthM: { code: 'invalid', min: 4, max: 1082 },
+    year: error,
+  });
 });

@@ -1,3 +1,4 @@
+import type { FieldErrors } from '../common/errors.ts';
 import { parseDecimal, roundDecimal } from './decimal.ts';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
@@ -44,6 +45,8 @@ const UNITS: Record<Quantity, Record<UnitSystem, Unit>> = {
 /** Enough stored precision for a value typed with INPUT_FRACTION_DIGITS in any unit to read back unchanged. */
 const STORED_FRACTION_DIGITS = 4;
 const INPUT_FRACTION_DIGITS = 2;
+/** Removes floating-point noise before a limit is rounded. */
+const LIMIT_FRACTION_DIGITS = 6;
 
 export function getUnitSymbol(quantity: Quantity, unitSystem: UnitSystem): string {
   return UNITS[quantity][unitSystem].symbol;
@@ -83,4 +86,36 @@ export function parseQuantityInput(text: string, quantity: Quantity, unitSystem:
   if (displayValue === null) return null;
   const { factor, offset = 0 } = UNITS[quantity][unitSystem];
   return roundDecimal((displayValue - offset) / factor, STORED_FRACTION_DIGITS);
+}
+
+/** Like parseQuantityInput, but text that still shows `storedValue` gives that exact value, so saving never rounds it. */
+export function parseEditedQuantity(
+  text: string,
+  storedValue: number | null | undefined,
+  quantity: Quantity,
+  unitSystem: UnitSystem,
+): number | null {
+  const isUnchanged = text === formatQuantityInput(storedValue, quantity, unitSystem);
+  return isUnchanged ? (storedValue ?? null) : parseQuantityInput(text, quantity, unitSystem);
+}
+
+/** Converts the metric limits of the fields in `fieldQuantities`, rounded so that each displayed limit is itself valid. */
+export function convertErrorLimits(
+  fieldErrors: FieldErrors,
+  fieldQuantities: Record<string, Quantity | null>,
+  unitSystem: UnitSystem,
+): FieldErrors {
+  const convertedErrors = { ...fieldErrors };
+  for (const [name, { code, min, max }] of Object.entries(fieldErrors)) {
+    const quantity = fieldQuantities[name];
+    if (!quantity) continue;
+    const convertLimit = (limit: number): number =>
+      roundDecimal(convertFromMetric(limit, quantity, unitSystem), LIMIT_FRACTION_DIGITS);
+    convertedErrors[name] = {
+      code,
+      min: min === undefined ? undefined : Math.ceil(convertLimit(min)),
+      max: max === undefined ? undefined : Math.floor(convertLimit(max)),
+    };
+  }
+  return convertedErrors;
 }

@@ -1,1 +1,1 @@
-export { MarketScreen as default } from '@/screens/market/MarketScreen';
+export { MarketScreen as default } from '@/screens/listings/MarketScreen';

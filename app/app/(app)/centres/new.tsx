@@ -1,1 +1,1 @@
-export { NewCentreScreen as default } from '@/screens/centres/NewCentreScreen';
+export { NewCentreScreen as default } from '@/screens/businesses/NewCentreScreen';

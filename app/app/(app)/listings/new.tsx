@@ -1,1 +1,1 @@
-export { NewListingScreen as default } from '@/screens/market/ListingEditorScreen';
+export { NewListingScreen as default } from '@/screens/listings/ListingEditorScreen';

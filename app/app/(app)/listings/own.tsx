@@ -1,1 +1,1 @@
-export { OwnListingsScreen as default } from '@/screens/market/OwnListingsScreen';
+export { OwnListingsScreen as default } from '@/screens/listings/OwnListingsScreen';

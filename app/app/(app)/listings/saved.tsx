@@ -1,1 +1,1 @@
-export { SavedGearScreen as default } from '@/screens/market/SavedGearScreen';
+export { SavedGearScreen as default } from '@/screens/listings/SavedGearScreen';

@@ -10,7 +10,7 @@ import { getFieldErrorText } from '@/lib/errorText';
 import { FormStateContext } from './formState';
 import { useFormDraft, type FormDraft } from './useFormDraft';
 
-export interface FormProps<Values, Payload> {
+interface FormProps<Values, Payload> {
   /** JSON values, as typed. A field has the name of the payload property that it fills, which routes errors to it. */
   initialValues: Values;
   /** Converts typed values to the request body. */

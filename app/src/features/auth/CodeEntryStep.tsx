@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Form } from '@/components/form/Form';
+import { FormIntro } from '@/components/form/FormIntro';
 import { FormScreen } from '@/components/form/FormScreen';
+import { StepBackButton } from '@/components/StepBackButton';
 import { useAppServices } from '@/hooks/useAppServices';
 import { requestSignInCode, signInWithCode } from '@/services/auth';
 import type { CodeFlowName } from './CodeRequestStep';
 import { NewPasswordField } from './credentialFields';
-import { FormIntro } from './FormIntro';
 import { OneTimeCodeField, ResendCodeButton } from './OneTimeCodeField';
-import { StepBackButton } from './StepBackButton';
 
 interface CodeEntryStepProps {
   flowName: CodeFlowName;

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Form } from '@/components/form/Form';
+import { FormIntro } from '@/components/form/FormIntro';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useAppServices } from '@/hooks/useAppServices';
 import { requestSignInCode } from '@/services/auth';
 import { EmailField } from './credentialFields';
-import { FormIntro } from './FormIntro';
 import { getInitialEmail } from './useCompleteSignIn';
 
 export type CodeFlowName = 'signIn' | 'resetPassword';

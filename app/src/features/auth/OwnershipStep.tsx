@@ -8,15 +8,15 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FactTable } from '@/components/FactTable';
 import { Form } from '@/components/form/Form';
+import { FormIntro } from '@/components/form/FormIntro';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Screen, ScrollBody } from '@/components/Screen';
+import { StepBackButton } from '@/components/StepBackButton';
 import { useAppServices } from '@/hooks/useAppServices';
 import { formatDate } from '@/lib/dateFormat';
 import { createTokenClient, resetAccount } from '@/services/auth';
 import { confirmAction, showErrorToast } from '@/stores/feedbackStore';
 import { NewPasswordField } from './credentialFields';
-import { FormIntro } from './FormIntro';
-import { StepBackButton } from './StepBackButton';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
 function AccountResetForm({ token, onBack }: { token: string; onBack(): void }): ReactNode {

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '@shotline/core/common/text';
 import { MAX_BUDDY_NAME_LENGTH } from '@shotline/core/dives/limits';
 import BookUser from 'lucide-react-native/icons/book-user';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -27,7 +28,7 @@ export function BuddyPicker({ selection, onChange, onClose }: BuddySelectionProp
   const typedName = searchText.trim();
 
   function addName(name: string | null): void {
-    const cleanName = [...(name ?? '').trim().replace(/\s+/g, ' ')].slice(0, MAX_BUDDY_NAME_LENGTH).join('');
+    const cleanName = [...collapseWhitespace(name ?? '')].slice(0, MAX_BUDDY_NAME_LENGTH).join('');
     if (cleanName !== '') onChange(addBuddy(selection, toNamedBuddy(cleanName)));
     setSearchText('');
   }

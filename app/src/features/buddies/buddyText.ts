@@ -1,4 +1,3 @@
-import type { Member } from '@shotline/core/members/types';
 import { t } from 'i18next';
 import { joinDetails } from '@/lib/textFormat';
 import type { BuddyHistory } from './buddyDirectory';
@@ -9,9 +8,4 @@ export function describeBuddyHistory({ sharedDiveCount, pendingTagCount }: Buddy
     sharedDiveCount > 0 && t('buddies.divesTogether', { count: sharedDiveCount }),
     pendingTagCount > 0 && t('buddies.pendingTags', { count: pendingTagCount }),
   ]);
-}
-
-/** The first word of the member's name, for text beside their avatar. */
-export function getShortName({ displayName }: Member): string {
-  return displayName.replace(/\s.*/s, '');
 }

@@ -8,6 +8,7 @@ import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Sheet } from '@/components/Sheet';
 import { useHttpClient } from '@/hooks/useSyncEngine';
+import { invalidateResources } from '@/lib/queryData';
 import { submitClaim } from '@/services/businesses';
 
 export function ClaimSheet({ business, onClose }: { business: BusinessSummary; onClose(): void }): ReactNode {
@@ -17,7 +18,7 @@ export function ClaimSheet({ business, onClose }: { business: BusinessSummary; o
 
   async function sendClaim(input: ClaimInput): Promise<void> {
     await submitClaim(http, business.id, input);
-    await Promise.all(['businesses', 'moderation'].map((root) => queryClient.invalidateQueries({ queryKey: [root] })));
+    await invalidateResources(queryClient, ['businesses', 'moderation']);
     onClose();
   }
 

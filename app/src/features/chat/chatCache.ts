@@ -1,8 +1,6 @@
 import type { Conversation, Message, ReadReceipt } from '@shotline/core/chat/types';
-import type { Page } from '@shotline/core/common/paging';
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
-
-type MessagePages = InfiniteData<Page<Message>>;
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { listPageItems, type PagedData, updatePageItems } from '@/lib/queryData';
 
 export const CONVERSATION_LIST_KEY = ['conversations', 'list'];
 export const UNREAD_COUNT_KEY = ['conversations', 'unread-count'];
@@ -21,8 +19,8 @@ export function findCachedConversation(
   isMatch: (conversation: Conversation) => boolean,
 ): Conversation | undefined {
   return queryClient
-    .getQueriesData<InfiniteData<Page<Conversation>>>({ queryKey: CONVERSATION_LIST_KEY })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+    .getQueriesData<PagedData<Conversation>>({ queryKey: CONVERSATION_LIST_KEY })
+    .flatMap(([, data]) => listPageItems(data))
     .find(isMatch);
 }
 
@@ -32,17 +30,13 @@ export async function restartQueries(queryClient: QueryClient, queryKey: QueryKe
   await queryClient.invalidateQueries({ queryKey });
 }
 
-function updatePages(
+function updateMessages(
   queryClient: QueryClient,
   conversationId: string,
   updateItems: (messages: Message[], pageIndex: number) => Message[],
 ): void {
   const queryKey = getMessagesKey(conversationId);
-  queryClient.setQueryData<MessagePages>(
-    queryKey,
-    (data) =>
-      data && { ...data, pages: data.pages.map((page, index) => ({ ...page, items: updateItems(page.items, index) })) },
-  );
+  updatePageItems(queryClient, queryKey, updateItems);
   // A response in flight would overwrite the update.
   if (queryClient.isFetching({ queryKey }) > 0) void restartQueries(queryClient, queryKey);
 }
@@ -50,24 +44,24 @@ function updatePages(
 /** Adds a pushed message to its cached thread, and refetches the thread when an earlier sequence is missing. */
 export function addCachedMessage(queryClient: QueryClient, message: Message): void {
   const queryKey = getMessagesKey(message.conversationId);
-  const cachedMessages = queryClient.getQueryData<MessagePages>(queryKey)?.pages.flatMap((page) => page.items);
-  if (cachedMessages?.some(({ id }) => id === message.id)) return;
-  updatePages(queryClient, message.conversationId, (messages, pageIndex) =>
+  const data = queryClient.getQueryData<PagedData<Message>>(queryKey);
+  const cachedMessages = listPageItems(data);
+  if (cachedMessages.some(({ id }) => id === message.id)) return;
+  updateMessages(queryClient, message.conversationId, (messages, pageIndex) =>
     pageIndex === 0 ? [message, ...messages].sort((first, second) => second.sequence - first.sequence) : messages,
   );
-  if (!cachedMessages || message.sequence > (cachedMessages[0]?.sequence ?? 0) + 1)
-    void restartQueries(queryClient, queryKey);
+  if (!data || message.sequence > (cachedMessages[0]?.sequence ?? 0) + 1) void restartQueries(queryClient, queryKey);
 }
 
 export function replaceCachedMessage(queryClient: QueryClient, changedMessage: Message): void {
-  updatePages(queryClient, changedMessage.conversationId, (messages) =>
+  updateMessages(queryClient, changedMessage.conversationId, (messages) =>
     messages.map((message) => (message.id === changedMessage.id ? changedMessage : message)),
   );
 }
 
 export function applyReadReceipt(queryClient: QueryClient, receipt: ReadReceipt): void {
   const { conversationId, userId, sequence, readAt } = receipt;
-  updatePages(queryClient, conversationId, (messages) =>
+  updateMessages(queryClient, conversationId, (messages) =>
     messages.map((message) =>
       message.readAt === null && message.senderId !== userId && message.sequence <= sequence
         ? { ...message, readAt }
@@ -78,7 +72,7 @@ export function applyReadReceipt(queryClient: QueryClient, receipt: ReadReceipt)
 
 /** Keeps the newest page only, so that reopening the thread takes one request. */
 export function trimCachedMessages(queryClient: QueryClient, conversationId: string): void {
-  queryClient.setQueryData<MessagePages>(
+  queryClient.setQueryData<PagedData<Message>>(
     getMessagesKey(conversationId),
     (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
   );

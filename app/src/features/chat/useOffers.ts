@@ -3,12 +3,12 @@ import type { Offer, OfferAction } from '@shotline/core/chat/types';
 import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useHttpClient, useSyncEngine } from '@/hooks/useSyncEngine';
+import { invalidateResources } from '@/lib/queryData';
 import { postOfferAction, putOffer } from '@/services/conversations';
 
 /** Also runs after a refusal, which means that the screen showed an outdated offer or listing. */
 function refreshNegotiation(queryClient: QueryClient): void {
-  for (const resourceName of ['conversations', 'listings'])
-    void queryClient.invalidateQueries({ queryKey: [resourceName] });
+  void invalidateResources(queryClient, ['conversations', 'listings']);
 }
 
 /** Repeating the returned function with the same price reuses the offer id, so a retry makes one offer. */

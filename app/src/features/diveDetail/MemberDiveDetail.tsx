@@ -11,7 +11,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useDiveNumber, useLogbook } from '@/features/dives/useLogbook';
-import { ReactionSection } from '@/features/feed/Reactions';
+import { ReactionSection } from '@/features/feed/ReactionSection';
 import { MemberRow } from '@/features/members/MemberRow';
 import { createReportAction } from '@/features/reports/ReportDialog';
 import { AcceptSheet } from '@/features/tags/AcceptSheet';

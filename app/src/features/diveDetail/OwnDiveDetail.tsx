@@ -17,7 +17,7 @@ import { confirmAndDeleteDive, openNextDive, returnToLogbook } from '@/features/
 import { DiveSyncBadge, DiveSyncNotices, SyncNowChip } from '@/features/dives/DiveSyncStatus';
 import { useDiveNumber } from '@/features/dives/useLogbook';
 import { VISIBILITY_ICONS } from '@/features/dives/visibilityIcons';
-import { ReactionSection } from '@/features/feed/Reactions';
+import { ReactionSection } from '@/features/feed/ReactionSection';
 import { useLocalRecord, useSyncEngine } from '@/hooks/useSyncEngine';
 import { joinDetails } from '@/lib/textFormat';
 import { showErrorToast, showToast } from '@/stores/feedbackStore';

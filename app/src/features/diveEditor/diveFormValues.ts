@@ -6,7 +6,7 @@ import type { UnitSystem } from '@shotline/core/units/units';
 import { addMinutes } from 'date-fns/addMinutes';
 import { getTaggedMembers } from '@/sync/dives/logbook';
 import type { LocalDive } from '@/sync/dives/types';
-import { convertErrorLimits, parseFigures, toFigureValues, type FigureValues } from './figureValues';
+import { refineFigureErrors, parseFigures, toFigureValues, type FigureValues } from './figureValues';
 
 type UnconvertedValues = Pick<
   DiveValues,
@@ -111,7 +111,7 @@ export function parseFormValues(values: DiveFormValues, storedDive?: DiveValues)
 
 /** Routes the `startAt` error to the date or time input, and converts limits to the form's units. */
 export function refineFormErrors({ startAt, ...otherErrors }: FieldErrors, values: DiveFormValues): FieldErrors {
-  const fieldErrors = convertErrorLimits(otherErrors, values);
+  const fieldErrors = refineFigureErrors(otherErrors, values);
   if (values.time === '') fieldErrors.time = { code: 'required' };
   if (values.date === '') fieldErrors.date = { code: 'required' };
   else if (startAt && values.time !== '') fieldErrors.date = { code: 'invalid' };

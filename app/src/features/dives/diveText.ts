@@ -50,7 +50,7 @@ export function formatBottomTime(bottomTimeMin: number): string {
 }
 
 /** For example "Air" or "Nitrox 32". */
-export function formatGas({ gas, o2Pct }: Pick<SharedFacts, 'gas' | 'o2Pct'>): string {
+function formatGas({ gas, o2Pct }: Pick<SharedFacts, 'gas' | 'o2Pct'>): string {
   return gas === 'air' ? t('dive.gases.air') : `${t(`dive.gases.${gas}`)} ${o2Pct}`;
 }
 

@@ -1,6 +1,6 @@
 import type { Dive } from '@shotline/core/dives/types';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { findCachedFeedItem } from '@/features/feed/feedCache';
+import { findInitialFeedItem } from '@/features/feed/feedCache';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { fetchDive } from '@/services/dives';
 
@@ -11,9 +11,8 @@ export function useDive(diveId: string, enabled: boolean): UseQueryResult<Dive> 
   const queryKey = ['dives', diveId];
 
   function findFeedDive(): Dive | undefined {
-    const hasFailed = Boolean(queryClient.getQueryState(queryKey)?.errorUpdateCount);
-    const item = findCachedFeedItem(queryClient, { targetType: 'dive', targetId: diveId });
-    return item?.kind === 'dive' && !hasFailed ? item.dive : undefined;
+    const item = findInitialFeedItem(queryClient, queryKey, { targetType: 'dive', targetId: diveId });
+    return item?.kind === 'dive' ? item.dive : undefined;
   }
 
   return useQuery({ queryKey, queryFn: () => fetchDive(http, diveId), initialData: findFeedDive, enabled });

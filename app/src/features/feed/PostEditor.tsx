@@ -1,15 +1,13 @@
-import type { Visibility } from '@shotline/core/common/visibility';
+import { VISIBILITIES } from '@shotline/core/common/visibility';
 import { MAX_POST_PHOTOS, postInputSchema, type Post } from '@shotline/core/feed/posts';
 import { randomUUID } from 'expo-crypto';
-import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { ChoiceField, TextField } from '@/components/form/fields';
 import { Form } from '@/components/form/Form';
 import { FormScreen } from '@/components/form/FormScreen';
+import { VISIBILITY_ICONS } from '@/features/dives/visibilityIcons';
 import { PhotosField } from '@/features/photos/PhotosField';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/stores/feedbackStore';
@@ -57,14 +55,14 @@ export function PostEditor({ post }: { post?: Post }): ReactNode {
           />
         </Card>
         <Card>
-          <ChoiceField<Visibility>
+          <ChoiceField
             name="visibility"
             label={t('posts.visibility')}
-            choices={[
-              { value: 'private', label: t('posts.visibilities.private'), icon: Lock },
-              { value: 'followers', label: t('posts.visibilities.followers'), icon: Users },
-              { value: 'public', label: t('posts.visibilities.public'), icon: Globe },
-            ]}
+            choices={VISIBILITIES.map((value) => ({
+              value,
+              label: t(`posts.visibilities.${value}`),
+              icon: VISIBILITY_ICONS[value],
+            }))}
           />
         </Card>
       </FormScreen>

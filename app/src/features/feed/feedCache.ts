@@ -1,7 +1,7 @@
-import type { Page } from '@shotline/core/common/paging';
 import type { Reactions, ReactionTarget } from '@shotline/core/feed/reactions';
 import { getFeedItemTarget, type FeedItem } from '@shotline/core/feed/types';
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { listPageItems, type PagedData, updatePageItems } from '@/lib/queryData';
 import { FEED_LIST_KEY } from './useFeed';
 
 /** Also the prefix of the target's comment list key. */
@@ -9,28 +9,20 @@ export function getReactionsKey({ targetType, targetId }: ReactionTarget): Query
   return ['feed', 'reactions', targetType, targetId];
 }
 
-/** Replaces the items of each cached page of a usePagedQuery. */
-export function updatePageItems<Item>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  updateItems: (items: Item[], pageIndex: number) => Item[],
-): void {
-  queryClient.setQueryData<InfiniteData<Page<Item>>>(
-    queryKey,
-    (data) =>
-      data && { ...data, pages: data.pages.map((page, index) => ({ ...page, items: updateItems(page.items, index) })) },
-  );
-}
-
 function matchesTarget(item: FeedItem, { targetType, targetId }: ReactionTarget): boolean {
   return item.kind === targetType && getFeedItemTarget(item).targetId === targetId;
 }
 
-export function findCachedFeedItem(queryClient: QueryClient, target: ReactionTarget): FeedItem | undefined {
-  return queryClient
-    .getQueryData<InfiniteData<Page<FeedItem>>>(FEED_LIST_KEY)
-    ?.pages.flatMap((page) => page.items)
-    .find((item) => matchesTarget(item, target));
+/** The cached feed's item, as initial data of the query `detailKey`. A failure of that query makes the item obsolete. */
+export function findInitialFeedItem(
+  queryClient: QueryClient,
+  detailKey: QueryKey,
+  target: ReactionTarget,
+): FeedItem | undefined {
+  if (queryClient.getQueryState(detailKey)?.errorUpdateCount) return undefined;
+  return listPageItems(queryClient.getQueryData<PagedData<FeedItem>>(FEED_LIST_KEY)).find((item) =>
+    matchesTarget(item, target),
+  );
 }
 
 /** Applies `update` to the target's item in the cached feed. */

@@ -8,8 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
+import { updatePageItems } from '@/lib/queryData';
 import { addComment, deleteComment, fetchComments } from '@/services/feed';
-import { getReactionsKey, updatePageItems } from './feedCache';
+import { getReactionsKey } from './feedCache';
 
 function getCommentsKey(target: ReactionTarget): QueryKey {
   return [...getReactionsKey(target), 'comments'];

@@ -8,9 +8,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useHttpClient, useSyncEngine } from '@/hooks/useSyncEngine';
+import { updatePageItems } from '@/lib/queryData';
 import { deletePost, fetchPost, savePost } from '@/services/feed';
-import { buildPhotoAttachOperations, completePhotoUploads } from '@/sync/localPhotos';
-import { findCachedFeedItem, updatePageItems } from './feedCache';
+import { sendWithPhotos } from '@/sync/localPhotos';
+import { findInitialFeedItem } from './feedCache';
 import { FEED_LIST_KEY } from './useFeed';
 
 /** Starts from the cached feed's copy, so that a post opens without a connection. */
@@ -22,9 +23,7 @@ export function usePost(postId: string): UseQueryResult<Post> {
     queryKey,
     queryFn: () => fetchPost(http, postId),
     initialData() {
-      // After a 404 has cleared the query, the feed's copy is obsolete.
-      if (queryClient.getQueryState(queryKey)?.errorUpdateCount) return undefined;
-      const item = findCachedFeedItem(queryClient, { targetType: 'post', targetId: postId });
+      const item = findInitialFeedItem(queryClient, queryKey, { targetType: 'post', targetId: postId });
       return item?.kind === 'post' ? item.post : undefined;
     },
   });
@@ -35,10 +34,8 @@ export function useSavePost(): (postId: string, input: PostInput) => Promise<voi
   const engine = useSyncEngine();
   const queryClient = useQueryClient();
   return async (postId, input) => {
-    const photoKeys = input.photoKeys ?? [];
-    await completePhotoUploads(engine, photoKeys);
-    queryClient.setQueryData(['posts', postId], await savePost(engine.http, postId, input));
-    await engine.store.write((state) => buildPhotoAttachOperations(state, photoKeys));
+    const post = await sendWithPhotos(engine, input.photoKeys ?? [], () => savePost(engine.http, postId, input));
+    queryClient.setQueryData(['posts', postId], post);
     void queryClient.invalidateQueries({ queryKey: FEED_LIST_KEY });
   };
 }

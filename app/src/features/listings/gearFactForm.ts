@@ -9,9 +9,9 @@ import { formatStatedDate, parseStatedDate } from '@shotline/core/listings/state
 import { LISTING_CATEGORIES, type GearAttributes, type ListingCategory } from '@shotline/core/listings/types';
 import { parseDecimal } from '@shotline/core/units/decimal';
 import {
-  convertFromMetric,
+  convertErrorLimits,
   formatQuantityInput,
-  parseQuantityInput,
+  parseEditedQuantity,
   type UnitSystem,
 } from '@shotline/core/units/units';
 
@@ -33,15 +33,18 @@ function formatFactInput(fact: GearFact, value: GearAttributes[string] | undefin
   return typeof value === 'number' ? String(value) : value;
 }
 
-function parseFactInput(fact: GearFact, input: FactInput, unitSystem: UnitSystem): GearAttributes[string] | null {
+function parseFactInput(fact: GearFact, values: GearFactValues): GearAttributes[string] | null {
+  const input = values[fact.name];
   if (typeof input !== 'string') return input;
   switch (fact.kind) {
     case 'date':
       return input.trim() === '' ? null : parseStatedDate(input);
     case 'number':
       return parseDecimal(input);
-    case 'quantity':
-      return parseQuantityInput(input, fact.quantity, unitSystem);
+    case 'quantity': {
+      const storedValue = values.storedAttributes[fact.name] as number | undefined;
+      return parseEditedQuantity(input, storedValue, fact.quantity, values.unitSystem);
+    }
     case 'choice':
       // A size selected under another category may not be an option here.
       return fact.options.find((option) => option === input) ?? null;
@@ -71,10 +74,7 @@ export function toGearFactValues(
 export function toGearAttributes(values: GearFactValues): GearAttributes {
   return Object.fromEntries(
     getGearFacts(values.category).flatMap((fact) => {
-      const storedValue = values.storedAttributes[fact.name];
-      const input = values[fact.name];
-      const isUntouched = fact.kind === 'quantity' && input === formatFactInput(fact, storedValue, values.unitSystem);
-      const value = isUntouched ? storedValue : parseFactInput(fact, input, values.unitSystem);
+      const value = parseFactInput(fact, values);
       return value == null ? [] : [[fact.name, value]];
     }),
   );
@@ -83,11 +83,9 @@ export function toGearAttributes(values: GearFactValues): GearAttributes {
 /** The error of each invalid fact, with its bounds in the typed units. */
 export function findGearFactErrors(values: GearFactValues): FieldErrors {
   const fieldErrors = (values.category && findGearAttributeErrors(values.category, toGearAttributes(values))) ?? {};
-  for (const fact of getGearFacts(values.category)) {
-    const error = fieldErrors[fact.name];
-    if (!error || fact.kind !== 'quantity') continue;
-    error.min = Math.ceil(convertFromMetric(fact.min, fact.quantity, values.unitSystem));
-    error.max = Math.floor(convertFromMetric(fact.max, fact.quantity, values.unitSystem));
-  }
-  return fieldErrors;
+  const quantities = getGearFacts(values.category).map((fact) => [
+    fact.name,
+    fact.kind === 'quantity' ? fact.quantity : null,
+  ]);
+  return convertErrorLimits(fieldErrors, Object.fromEntries(quantities), values.unitSystem);
 }

@@ -1,8 +1,6 @@
-import type { Page } from '@shotline/core/common/paging';
 import type { Listing } from '@shotline/core/listings/types';
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
-
-type ListingPages = InfiniteData<Page<Listing>>;
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { listPageItems, type PagedData, updatePageItems } from '@/lib/queryData';
 
 const LIST_KEYS = ['search', 'member', 'saved'].map((listName) => ['listings', listName]);
 
@@ -11,24 +9,28 @@ export function getListingDetailKey(listingId: string): QueryKey {
 }
 
 /** The loaded lists, most recently fetched first. */
-function getCachedLists(queryClient: QueryClient): { queryKey: QueryKey; data: ListingPages; updatedAt: number }[] {
+function getCachedLists(
+  queryClient: QueryClient,
+): { queryKey: QueryKey; data: PagedData<Listing>; updatedAt: number }[] {
   return LIST_KEYS.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }))
     .filter(({ state }) => state.data !== undefined)
-    .map(({ queryKey, state }) => ({ queryKey, data: state.data as ListingPages, updatedAt: state.dataUpdatedAt }))
+    .map(({ queryKey, state }) => ({
+      queryKey,
+      data: state.data as PagedData<Listing>,
+      updatedAt: state.dataUpdatedAt,
+    }))
     .sort((first, second) => second.updatedAt - first.updatedAt);
 }
 
 export function findCachedListing(queryClient: QueryClient, listingId: string): Listing | undefined {
   return getCachedLists(queryClient)
-    .flatMap(({ data }) => data.pages.flatMap((page) => page.items))
+    .flatMap(({ data }) => listPageItems(data))
     .find((listing) => listing.id === listingId);
 }
 
 export function updateCachedListing(queryClient: QueryClient, listingId: string, changes: Partial<Listing>): void {
   const applyChanges = (listing: Listing): Listing => (listing.id === listingId ? { ...listing, ...changes } : listing);
   queryClient.setQueryData<Listing>(getListingDetailKey(listingId), (listing) => listing && applyChanges(listing));
-  for (const { queryKey, data, updatedAt } of getCachedLists(queryClient)) {
-    const pages = data.pages.map((page) => ({ ...page, items: page.items.map(applyChanges) }));
-    queryClient.setQueryData(queryKey, { ...data, pages }, { updatedAt });
-  }
+  for (const { queryKey, updatedAt } of getCachedLists(queryClient))
+    updatePageItems<Listing>(queryClient, queryKey, (listings) => listings.map(applyChanges), { updatedAt });
 }

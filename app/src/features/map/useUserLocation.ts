@@ -17,7 +17,7 @@ interface LocationState {
   readAt: number;
 }
 
-export interface UserLocation extends Pick<LocationState, 'position' | 'isLocating'> {
+interface UserLocation extends Pick<LocationState, 'position' | 'isLocating'> {
   /** Member-facing text. Null while there is a position or permission has not been requested. */
   unavailableReason: string | null;
   /** Prompts for permission if needed, then reads a current position. Resolves to null on failure. */

@@ -11,3 +11,8 @@ export function getMemberName(member: Member | null): string {
 export function describeMember({ countryCode, agency, certLevel }: MemberSummary): string {
   return joinDetails([countryCode && getCountryName(countryCode), [agency, certLevel].filter(Boolean).join(' ')]);
 }
+
+/** The first word of the member's name. */
+export function getShortName({ displayName }: Member): string {
+  return displayName.replace(/\s.*/s, '');
+}

@@ -26,10 +26,6 @@ export function useFollowList(userId: string, listName: FollowListName): PagedQu
   );
 }
 
-export function useFollowing(userId: string): PagedQuery<MemberSummary> {
-  return useFollowList(userId, 'following');
-}
-
 export function useBlockedMembers(): PagedQuery<MemberSummary> {
   return usePagedQuery(['members', 'blocked'], fetchBlockedMembers);
 }

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { updateAccount } from '@/services/account';
-import { buildPhotoAttachOperations, completePhotoUploads } from '@/sync/localPhotos';
+import { sendWithPhotos } from '@/sync/localPhotos';
 
 /** Returns a function that saves fields of the signed-in account and rejects when the save fails. */
 export function useSaveAccount(): (update: AccountUpdate) => Promise<void> {
@@ -12,9 +12,7 @@ export function useSaveAccount(): (update: AccountUpdate) => Promise<void> {
   const { sessionManager } = useAppServices();
   return async (update) => {
     const photoKeys = update.avatarKey ? [update.avatarKey] : [];
-    await completePhotoUploads(engine, photoKeys);
-    const account = await updateAccount(engine.http, update);
-    await engine.store.write((state) => buildPhotoAttachOperations(state, photoKeys));
+    const account = await sendWithPhotos(engine, photoKeys, () => updateAccount(engine.http, update));
     await sessionManager.updateAccount(account);
     // The member's name and avatar appear in every resource.
     void queryClient.invalidateQueries();

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useHttpClient, useSyncEngine } from '@/hooks/useSyncEngine';
 import { fetchLatestProRequest, submitProRequest } from '@/services/proRequests';
-import { buildPhotoAttachOperations, completePhotoUploads } from '@/sync/localPhotos';
+import { sendWithPhotos } from '@/sync/localPhotos';
 
 const LATEST_REQUEST_KEY = ['pro-requests', 'latest'];
 
@@ -20,9 +20,7 @@ export function useSubmitProRequest(): (input: ProRequestInput) => Promise<void>
   const engine = useSyncEngine();
   const queryClient = useQueryClient();
   return async (input) => {
-    await completePhotoUploads(engine, [input.certPhotoKey]);
-    const request = await submitProRequest(engine.http, input);
-    await engine.store.write((state) => buildPhotoAttachOperations(state, [input.certPhotoKey]));
+    const request = await sendWithPhotos(engine, [input.certPhotoKey], () => submitProRequest(engine.http, input));
     queryClient.setQueryData(LATEST_REQUEST_KEY, request);
   };
 }

@@ -2,6 +2,7 @@ import type { Review, ReviewSummary, ReviewTarget } from '@shotline/core/reviews
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
+import { invalidateResources } from '@/lib/queryData';
 import type { HttpClient } from '@/services/httpClient';
 import { fetchReviews, fetchReviewSummary } from '@/services/reviews';
 
@@ -28,6 +29,6 @@ export function useReviewWriter(): (sendRequest: (http: HttpClient) => Promise<u
   const queryClient = useQueryClient();
   return async (sendRequest) => {
     await sendRequest(http);
-    for (const root of AFFECTED_QUERY_ROOTS) void queryClient.invalidateQueries({ queryKey: [root] });
+    void invalidateResources(queryClient, AFFECTED_QUERY_ROOTS);
   };
 }

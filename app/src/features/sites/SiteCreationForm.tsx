@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useAccount } from '@/hooks/useAccount';
+import { usePrompt } from '@/hooks/usePrompt';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { useIsOnline } from '@/stores/connectionStore';
 import { createSite, queueSiteCreation, type SiteCreation } from '@/sync/sites/siteWrites';
@@ -11,7 +12,6 @@ import { DuplicateSheet, type DuplicateAnswer } from './DuplicateSheet';
 import { SiteForm } from './SiteForm';
 import { SiteFormFields } from './SiteFormFields';
 import type { SiteFormValues } from './siteFormValues';
-import { usePrompt } from './usePrompt';
 
 interface SiteCreationFormProps {
   initialName?: string;

@@ -7,15 +7,15 @@ import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { usePrompt } from '@/hooks/usePrompt';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { hasStatus } from '@/lib/errors';
 import { putSite } from '@/services/sites';
-import { completePhotoUploads } from '@/sync/localPhotos';
+import { sendWithPhotos } from '@/sync/localPhotos';
 import { SiteChanges } from './SiteChanges';
 import { SiteForm } from './SiteForm';
 import { SiteFormFields } from './SiteFormFields';
 import type { SiteFormValues } from './siteFormValues';
-import { usePrompt } from './usePrompt';
 import { useSiteInvalidation } from './useSites';
 
 type ConflictAnswer = 'rebase' | 'discard' | 'cancelled';
@@ -50,7 +50,9 @@ export function SiteEditForm({ site, onDone }: { site: Site; onDone(site: Site):
   /** Resolves to false when the member returns to the form. */
   async function sendEdit(content: SiteContent, baseContent: SiteContent, baseRevision: number): Promise<boolean> {
     try {
-      await putSite(engine.http, site.id, { ...content, baseRevision });
+      await sendWithPhotos(engine, content.photoKeys, () =>
+        putSite(engine.http, site.id, { ...content, baseRevision }),
+      );
       return true;
     } catch (error) {
       if (!hasStatus(error, 409) || error.code !== 'site_revision_conflict') throw error;
@@ -64,7 +66,6 @@ export function SiteEditForm({ site, onDone }: { site: Site; onDone(site: Site):
   }
 
   async function saveSite(content: SiteContent, { baseContent, baseRevision }: SiteFormValues): Promise<boolean> {
-    await completePhotoUploads(engine, content.photoKeys);
     if (!(await sendEdit(content, baseContent ?? getSiteContent(site), baseRevision))) return false;
     invalidateSites();
     onDone(site);

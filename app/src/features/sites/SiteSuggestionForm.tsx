@@ -11,7 +11,7 @@ import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { AppError } from '@/lib/errors';
 import { submitSuggestion } from '@/services/sites';
 import { showToast } from '@/stores/feedbackStore';
-import { completePhotoUploads } from '@/sync/localPhotos';
+import { sendWithPhotos } from '@/sync/localPhotos';
 import { SiteForm } from './SiteForm';
 import { SiteFormFields } from './SiteFormFields';
 import type { SiteFormValues } from './siteFormValues';
@@ -26,8 +26,8 @@ export function SiteSuggestionForm({ site, onDone }: { site: Site; onDone(site: 
   async function sendSuggestion(content: SiteContent, { baseContent, comment }: SiteFormValues): Promise<void> {
     const changes = diffSiteContent({ ...(baseContent ?? getSiteContent(site)), photoKeys: [] }, content);
     if (changes.length === 0) throw new AppError('suggestion_empty', 'fieldChanges is empty');
-    await completePhotoUploads(engine, content.photoKeys);
-    await submitSuggestion(engine.http, site.id, { fieldChanges: toFieldChanges(changes), comment });
+    const input = { fieldChanges: toFieldChanges(changes), comment };
+    await sendWithPhotos(engine, content.photoKeys, () => submitSuggestion(engine.http, site.id, input));
     invalidateSites();
     showToast(t('siteSuggestion.sent'));
     onDone(site);

@@ -4,9 +4,9 @@ import { getSiteContent, normalizeSiteContent } from '@shotline/core/sites/siteC
 import type { Site, SiteContent, SiteFields } from '@shotline/core/sites/types';
 import { parseDecimal } from '@shotline/core/units/decimal';
 import {
-  convertFromMetric,
+  convertErrorLimits,
   formatQuantityInput,
-  parseQuantityInput,
+  parseEditedQuantity,
   type UnitSystem,
 } from '@shotline/core/units/units';
 import {
@@ -16,9 +16,8 @@ import {
   type PositionValues,
 } from '@/features/map/positionForm';
 
-const LENGTH_FIELD_NAMES = ['minDepthM', 'maxDepthM', 'lengthM'] as const;
-
-type LengthFieldName = (typeof LENGTH_FIELD_NAMES)[number];
+const FIELD_QUANTITIES = { minDepthM: 'length', maxDepthM: 'length', lengthM: 'length' } as const;
+type LengthFieldName = keyof typeof FIELD_QUANTITIES;
 type TextFieldName = LengthFieldName | 'name' | 'description' | 'hazards' | 'vesselName' | 'yearSunk' | 'comment';
 
 export interface SiteFormValues
@@ -60,10 +59,8 @@ export function toSiteFormValues(siteId: string, unitSystem: UnitSystem, site?: 
 export function parseSiteFormValues(values: SiteFormValues): SiteContent {
   const { baseContent, unitSystem } = values;
 
-  function parseLength(name: LengthFieldName): number | null | undefined {
-    const isUnchanged = values[name] === formatQuantityInput(baseContent?.[name], 'length', unitSystem);
-    return isUnchanged ? baseContent?.[name] : parseQuantityInput(values[name], 'length', unitSystem);
-  }
+  const parseLength = (name: LengthFieldName): number | null =>
+    parseEditedQuantity(values[name], baseContent?.[name], 'length', unitSystem);
 
   const { lat, lng } =
     baseContent && values.position === formatPositionInput(baseContent)
@@ -82,16 +79,5 @@ export function parseSiteFormValues(values: SiteFormValues): SiteContent {
 }
 
 export function refineSiteErrors(fieldErrors: FieldErrors, values: SiteFormValues): FieldErrors {
-  const errors = refinePositionErrors(fieldErrors, values);
-  const convertLimit = (limitM = 0): number => convertFromMetric(limitM, 'length', values.unitSystem);
-  for (const name of LENGTH_FIELD_NAMES) {
-    const error = errors[name];
-    if (error)
-      errors[name] = {
-        code: error.code,
-        min: Math.ceil(convertLimit(error.min)),
-        max: Math.floor(convertLimit(error.max)),
-      };
-  }
-  return errors;
+  return convertErrorLimits(refinePositionErrors(fieldErrors, values), FIELD_QUANTITIES, values.unitSystem);
 }

@@ -1,8 +1,7 @@
 import type { SiteSummary } from '@shotline/core/sites/types';
 import { useMemo } from 'react';
 import { useLocalCollection, useLocalRecord } from '@/hooks/useSyncEngine';
-import { getSiteEntryId } from '@/sync/dives/diveRequests';
-import { listOutboxEntries } from '@/sync/outbox';
+import { getSiteEntryId, listOutboxEntries } from '@/sync/outbox';
 import { sortKnownSites } from '@/sync/sites/knownSites';
 import type { OutboxEntry } from '@/sync/types';
 

@@ -19,6 +19,7 @@ import type { QueryState } from '@/components/QueryView';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useHttpClient, useSyncEngine } from '@/hooks/useSyncEngine';
 import { hasStatus } from '@/lib/errors';
+import { invalidateResources } from '@/lib/queryData';
 import type { HttpClient } from '@/services/httpClient';
 import {
   fetchMergePreview,
@@ -107,7 +108,7 @@ export function useMergePreview(sourceId: string, targetId: string): UseQueryRes
 /** Returns the function that refetches everything which shows a site. */
 export function useSiteInvalidation(): () => void {
   const queryClient = useQueryClient();
-  return () => SITE_QUERY_ROOTS.forEach((root) => void queryClient.invalidateQueries({ queryKey: [root] }));
+  return () => void invalidateResources(queryClient, SITE_QUERY_ROOTS);
 }
 
 /** A write to a site. It also refetches after a refusal, which usually means that the screen was stale. */

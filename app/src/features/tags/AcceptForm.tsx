@@ -9,10 +9,10 @@ import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SwitchRow } from '@/components/SwitchRow';
-import { getShortName } from '@/features/buddies/buddyText';
 import { FigureRow } from '@/features/diveEditor/FigureRow';
-import { convertErrorLimits } from '@/features/diveEditor/figureValues';
+import { refineFigureErrors } from '@/features/diveEditor/figureValues';
 import { GasChips } from '@/features/diveEditor/GasCard';
+import { getShortName } from '@/features/members/memberText';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { useUnitSystem } from '@/stores/preferenceStore';
 import { acceptTag } from '@/sync/dives/tagResponses';
@@ -54,7 +54,7 @@ export function AcceptForm({ source, onAccepted }: { source: Dive; onAccepted(di
       initialValues={createAcceptValues(source, useUnitSystem())}
       toPayload={(values) => buildCopyFields(source, toCopyOptions(values, source))}
       schema={diveFieldsSchema}
-      refineErrors={convertErrorLimits}
+      refineErrors={refineFigureErrors}
       onSubmit={(_fields, values) => acceptTag(engine, source, toCopyOptions(values, source)).then(onAccepted)}
       draftKey={`tag/${source.id}`}
     >

@@ -9,7 +9,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { describePost } from '@/features/feed/feedText';
-import { ReactionSection } from '@/features/feed/Reactions';
+import { ReactionSection } from '@/features/feed/ReactionSection';
 import { usePostActions } from '@/features/feed/usePostActions';
 import { usePost } from '@/features/feed/usePosts';
 import { MemberRow } from '@/features/members/MemberRow';

@@ -3,10 +3,10 @@ import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
+import { FormIntro } from '@/components/form/FormIntro';
 import { ListRow } from '@/components/ListRow';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { FormIntro } from '@/features/auth/FormIntro';
 import { showErrorToast } from '@/stores/feedbackStore';
 
 const CREDITS = [

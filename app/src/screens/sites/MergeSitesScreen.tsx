@@ -1,21 +1,19 @@
 import { getDistanceKm } from '@shotline/core/geo/coordinates';
 import type { Site, SiteMergePreview } from '@shotline/core/sites/types';
 import { Redirect } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScrollBody } from '@/components/Screen';
+import { StepBackButton } from '@/components/StepBackButton';
 import { formatDistance } from '@/features/map/formatDistance';
 import { MergeCandidateList } from '@/features/sites/MergeCandidateList';
 import { MergeComparison } from '@/features/sites/MergeComparison';
 import { useMergePreview, useSiteMutation } from '@/features/sites/useSites';
 import { useAccount } from '@/hooks/useAccount';
-import { useBackHandler } from '@/hooks/useBackHandler';
 import { mergeSites } from '@/services/sites';
 import { confirmAction, showToast } from '@/stores/feedbackStore';
 import { useUnitSystem } from '@/stores/preferenceStore';
@@ -61,11 +59,11 @@ function MergeReview({
   const [isSwapped, setIsSwapped] = useState(false);
   const { data, error, refetch } = useMergePreview(siteId, otherSiteId);
   const preview = data && isSwapped ? { source: data.target, target: data.source } : data;
-  useBackHandler(onBack);
+
   return (
     <Screen
       title={t('siteMerge.title')}
-      leading={<IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
+      leading={<StepBackButton onBack={onBack} />}
       footer={preview && <MergeButton {...preview} />}
     >
       <QueryView query={{ data: preview, error, refetch }}>

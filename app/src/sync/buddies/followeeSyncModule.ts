@@ -1,5 +1,5 @@
 import type { MemberSummary } from '@shotline/core/members/types';
-import { fetchAllFollowees } from '@/services/buddies';
+import { fetchAllFollowees } from '@/services/members';
 import { getCollection } from '../localStore';
 import type { LocalOperation, SyncContext, SyncModule } from '../types';
 
@@ -10,7 +10,8 @@ declare module '../types' {
 }
 
 async function pullFollowees(context: SyncContext): Promise<void> {
-  const followees = await fetchAllFollowees(context.http, context.accountId);
+  const members = await fetchAllFollowees(context.http, context.accountId);
+  const followees = new Map(members.map((member) => [member.id, member]));
   await context.store.write((state) => {
     const storedFollowees = getCollection(state, 'followees');
     return [...new Set([...storedFollowees.keys(), ...followees.keys()])]

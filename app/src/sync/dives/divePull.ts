@@ -1,5 +1,5 @@
-import type { BuddyTag, DiveChanges } from '@shotline/core/dives/types';
-import { fetchDiveChanges, fetchPendingTags } from '@/services/dives';
+import type { DiveChanges } from '@shotline/core/dives/types';
+import { fetchAllPendingTags, fetchDiveChanges } from '@/services/dives';
 import { getCollection } from '../localStore';
 import type { LocalOperation, LocalState, SyncContext } from '../types';
 import { buildReplicaOperations } from './replica';
@@ -35,19 +35,9 @@ function buildPageOperations(state: LocalState, page: DiveChanges): LocalOperati
   ];
 }
 
-async function fetchAllPendingTags({ http }: SyncContext): Promise<BuddyTag[]> {
-  let page = await fetchPendingTags(http, null);
-  const tags = [...page.items];
-  while (page.nextCursor !== null) {
-    page = await fetchPendingTags(http, page.nextCursor);
-    tags.push(...page.items);
-  }
-  return tags;
-}
-
 async function pullTagInbox(context: SyncContext, hasPendingTags: boolean): Promise<void> {
   const initialInbox = getCollection(context.store.getState(), 'tagInbox');
-  const tags = hasPendingTags ? await fetchAllPendingTags(context) : [];
+  const tags = hasPendingTags ? await fetchAllPendingTags(context.http) : [];
   const fetchedInbox = new Map(tags.map((tag) => [tag.diveId, tag]));
   await context.store.write((state) => {
     const inbox = getCollection(state, 'tagInbox');

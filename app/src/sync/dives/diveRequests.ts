@@ -2,7 +2,7 @@ import { toDiveFields, toDiveValues } from '@shotline/core/dives/diveFields';
 import { MAX_SUPERSEDED_MUTATIONS } from '@shotline/core/dives/limits';
 import type { DiveValues } from '@shotline/core/dives/types';
 import { getCollection } from '../localStore';
-import { buildDequeueOperation, buildEnqueueOperations } from '../outbox';
+import { buildDequeueOperation, buildEnqueueOperations, getSiteEntryId } from '../outbox';
 import type { LocalOperation, LocalState, SyncContext } from '../types';
 import {
   findQueuedWrite,
@@ -15,10 +15,6 @@ import {
 } from './diveEntries';
 import { getLogbook } from './logbook';
 import type { DivePayloads, DiveWrite, LocalDive } from './types';
-
-export function getSiteEntryId(siteId: string): string {
-  return `site:${siteId}`;
-}
 
 /** The request for `write`. It replaces the dive's queued write and runs after the dive's site and photos. */
 export function toWriteRequest(state: LocalState, write: DiveWrite): DiveRequest {
@@ -81,5 +77,8 @@ export function buildRequestOperations(state: LocalState, requests: DiveRequest[
   const deferredEntries = requests
     .filter((request) => request.kind === 'dive')
     .flatMap((request) => listDiveEntries(state, request.payload.diveId).filter(isDeferredEntry));
-  return [...deferredEntries.map((entry) => buildDequeueOperation(entry.id)), ...buildEnqueueOperations(state, requests)];
+  return [
+    ...deferredEntries.map((entry) => buildDequeueOperation(entry.id)),
+    ...buildEnqueueOperations(state, requests),
+  ];
 }

@@ -1,10 +1,11 @@
+import { ignoreNotFound } from '@/lib/errors';
 import { deleteDiveConflict, deleteOwnTag, putSourceBaseline } from '@/services/dives';
 import type { OutboxCommit, SyncContext, SyncModule } from '../types';
 import { pullLogbook } from './divePull';
 import { buildRequestOperations, buildWriteRequest } from './diveRequests';
 import { getLogbook } from './logbook';
 import { sendBuddyTag } from './sendBuddyTag';
-import { commitResponse, ignoreNotFound, sendDiveWrite } from './sendDiveWrite';
+import { commitResponse, sendDiveWrite } from './sendDiveWrite';
 import { sendTagAccept } from './sendTagAccept';
 
 /** Queues the dive as the logbook shows it, which includes the deferred site or photo. */

@@ -10,7 +10,7 @@ import { buildRequestOperations, buildTagRequest, buildWriteRequest } from './di
 import { getLogbook, getTaggedMembers } from './logbook';
 import type { LocalDive } from './types';
 
-export interface DiveSave {
+interface DiveSave {
   diveId: string;
   values: DiveValues;
   /** The complete set of tagged members. Omit it to leave the tags unchanged. */
@@ -37,8 +37,12 @@ export function saveDive(context: SyncContext, { diveId, values, taggedMembers, 
     const nextMembers = taggedMembers ?? previousMembers;
     const operations = buildRequestOperations(state, [
       ...(isUnchanged ? [] : [buildWriteRequest(context, id, values, baseDive)]),
-      ...subtractMembers(previousMembers, nextMembers).map((user) => buildTagRequest(state, { diveId: id, user, isTagged: false })),
-      ...subtractMembers(nextMembers, previousMembers).map((user) => buildTagRequest(state, { diveId: id, user, isTagged: true })),
+      ...subtractMembers(previousMembers, nextMembers).map((user) =>
+        buildTagRequest(state, { diveId: id, user, isTagged: false }),
+      ),
+      ...subtractMembers(nextMembers, previousMembers).map((user) =>
+        buildTagRequest(state, { diveId: id, user, isTagged: true }),
+      ),
     ]);
     if (getCollection(state, 'diveDrafts').has(diveId))
       operations.push({ collection: 'diveDrafts', key: diveId, value: null });

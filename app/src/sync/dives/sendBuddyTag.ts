@@ -1,10 +1,10 @@
+import { ignoreNotFound } from '@/lib/errors';
 import { deleteBuddyTag, putBuddyTag } from '@/services/dives';
 import { buildEnqueueOperations } from '../outbox';
 import type { OutboxCommit, SyncContext } from '../types';
 import { findQueuedWrite } from './diveEntries';
 import { buildWriteRequest } from './diveRequests';
 import { buildResponseOperations } from './replica';
-import { ignoreNotFound } from './sendDiveWrite';
 import type { DivePayloads } from './types';
 
 /** Tags or withdraws, then queues the save that removes `replacedName`. */

@@ -1,19 +1,13 @@
 import { toDiveFields } from '@shotline/core/dives/diveFields';
 import type { DiveValues, DiveVersion, OwnDive } from '@shotline/core/dives/types';
-import { RequestError } from '@/lib/errors';
+import { ignoreNotFound } from '@/lib/errors';
 import { putDive, sendDiveDeletion } from '@/services/dives';
 import { getCollection } from '../localStore';
-import { buildEnqueueOperations, getPhotoEntryId } from '../outbox';
+import { buildEnqueueOperations, getPhotoEntryId, getSiteEntryId } from '../outbox';
 import type { LocalState, OutboxCommit, SyncContext } from '../types';
 import type { DiveRequest } from './diveEntries';
-import { getSiteEntryId } from './diveRequests';
 import { buildResponseOperations } from './replica';
 import type { DiveWrite } from './types';
-
-/** A rejection handler for a request whose dive or tag may no longer exist. */
-export function ignoreNotFound(error: unknown): undefined {
-  if (!(error instanceof RequestError && error.code === 'not_found')) throw error;
-}
 
 /** Stores the response to `request`. A request on a dive that no longer exists counts as done. */
 export async function commitResponse(diveId: string, request: Promise<DiveVersion>): Promise<OutboxCommit | void> {

@@ -1,11 +1,11 @@
 import { areDiveFieldsEqual, getSharedFacts, toDiveFields, toDiveValues } from '@shotline/core/dives/diveFields';
 import type { Dive, DiveVersion } from '@shotline/core/dives/types';
+import { ignoreNotFound } from '@/lib/errors';
 import { postTagAccept, putDive } from '@/services/dives';
 import type { LocalOperation, LocalState, OutboxCommit, SyncContext } from '../types';
 import { findQueuedWrite } from './diveEntries';
 import { buildRequestOperations, toWriteRequest } from './diveRequests';
 import { buildResponseOperations } from './replica';
-import { ignoreNotFound } from './sendDiveWrite';
 import type { DiveCopy, DivePayloads } from './types';
 
 /** Creates the copy with the values that the member previewed, as an ordinary dive when the source is gone. */

@@ -15,11 +15,11 @@ export interface ListingDraft {
 declare module '../types' {
   interface OutboxPayloads {
     listing: ListingDraft;
-    listing_deletion: { listingId: string };
+    listingDeletion: { listingId: string };
   }
 }
 
-export function getListingEntryId(listingId: string): string {
+function getListingEntryId(listingId: string): string {
   return `listing:${listingId}`;
 }
 
@@ -43,7 +43,7 @@ export function discardListingDraft(
   const id = getListingEntryId(listingId);
   return store.write((state) =>
     isNew
-      ? buildEnqueueOperations(state, [{ id, kind: 'listing_deletion', payload: { listingId } }])
+      ? buildEnqueueOperations(state, [{ id, kind: 'listingDeletion', payload: { listingId } }])
       : [buildDequeueOperation(id)],
   );
 }

@@ -1,4 +1,4 @@
-import { hasStatus } from '@/lib/errors';
+import { ignoreNotFound } from '@/lib/errors';
 import { deleteListing, saveListing } from '@/services/listings';
 import type { SyncContext, SyncModule } from '../types';
 import type { ListingDraft } from './listingOutbox';
@@ -9,14 +9,12 @@ async function sendListing(context: SyncContext, { listingId, input }: ListingDr
 }
 
 async function sendListingDeletion(context: SyncContext, { listingId }: { listingId: string }): Promise<void> {
-  await deleteListing(context.http, listingId).catch((error: unknown) => {
-    if (!hasStatus(error, 404)) throw error;
-  });
+  await deleteListing(context.http, listingId).catch(ignoreNotFound);
   context.invalidateQueries(['listings']);
 }
 
 export const listingSyncModule: SyncModule = {
-  handlers: { listing: sendListing, listing_deletion: sendListingDeletion },
+  handlers: { listing: sendListing, listingDeletion: sendListingDeletion },
   subscribe: ({ socketClient, invalidateQueries }) =>
     socketClient.subscribeToEvent('notification:new', ({ targetType }) => {
       if (targetType === 'listing') invalidateQueries(['listings']);

@@ -1,7 +1,7 @@
 import { getDistanceKm } from '@shotline/core/geo/coordinates';
 import type { Site, SiteSummary } from '@shotline/core/sites/types';
-import { getSiteEntryId } from '../dives/diveRequests';
 import { getCollection } from '../localStore';
+import { getSiteEntryId } from '../outbox';
 import type { LocalOperation, LocalState, SyncContext } from '../types';
 
 /** A site that the member viewed, picked or created. `seenAt` is in epoch milliseconds. */

@@ -4,11 +4,10 @@ import { getSiteContent } from '@shotline/core/sites/siteContent';
 import type { Site, SiteSummary } from '@shotline/core/sites/types';
 import { hasStatus, isPermanentRefusal, RequestError } from '@/lib/errors';
 import { fetchSite, putSite } from '@/services/sites';
-import { getSiteEntryId } from '../dives/diveRequests';
 import { reassignDiveSite } from '../dives/diveSites';
-import { completePhotoUploads } from '../localPhotos';
+import { sendWithPhotos } from '../localPhotos';
 import { getCollection } from '../localStore';
-import { buildDequeueOperation, buildEnqueueOperations, listOutboxEntries } from '../outbox';
+import { buildDequeueOperation, buildEnqueueOperations, getSiteEntryId, listOutboxEntries } from '../outbox';
 import type { LocalState, SyncContext } from '../types';
 import { filterNearbySites, storeKnownSite } from './knownSites';
 
@@ -64,8 +63,8 @@ export async function createSite(
 ): Promise<SiteSummary[]> {
   if (isOnline) {
     try {
-      await completePhotoUploads(context, getSiteContent(creation.site).photoKeys);
-      storeKnownSite(context, await sendSiteCreation(context, creation));
+      const { photoKeys } = getSiteContent(creation.site);
+      storeKnownSite(context, await sendWithPhotos(context, photoKeys, () => sendSiteCreation(context, creation)));
       context.invalidateQueries(['sites']);
       return [];
     } catch (error) {

@@ -1,1 +1,1 @@
-export { EditCentreScreen as default } from '@/screens/centres/EditCentreScreen';
+export { EditCentreScreen as default } from '@/screens/businesses/EditCentreScreen';

@@ -1,1 +1,1 @@
-export { CentreDetailScreen as default } from '@/screens/centres/CentreDetailScreen';
+export { CentreDetailScreen as default } from '@/screens/businesses/CentreDetailScreen';

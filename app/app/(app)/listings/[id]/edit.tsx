@@ -1,1 +1,1 @@
-export { EditListingScreen as default } from '@/screens/market/ListingEditorScreen';
+export { EditListingScreen as default } from '@/screens/listings/ListingEditorScreen';

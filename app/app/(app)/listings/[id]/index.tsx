@@ -1,1 +1,1 @@
-export { ListingDetailScreen as default } from '@/screens/market/ListingDetailScreen';
+export { ListingDetailScreen as default } from '@/screens/listings/ListingDetailScreen';

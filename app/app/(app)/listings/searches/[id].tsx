@@ -1,1 +1,1 @@
-export { SavedSearchScreen as default } from '@/screens/market/SavedSearchScreen';
+export { SavedSearchScreen as default } from '@/screens/listings/SavedSearchScreen';

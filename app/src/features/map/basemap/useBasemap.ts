@@ -11,7 +11,7 @@ import lightRasterAsset from '../../../../assets/map/raster-light.zip';
 import vectorAsset from '../../../../assets/map/vector.zip';
 import { openVectorArchive, type VectorArchive } from './vectorArchive';
 
-export interface Basemap extends VectorArchive {
+interface Basemap extends VectorArchive {
   getTileUri: TileUriResolver;
 }
 

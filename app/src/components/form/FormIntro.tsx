@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { IconComponent } from '@/components/Icon';
-import { IconCircle } from '@/components/IconCircle';
-import { Logo } from '@/components/Logo';
-import { Text } from '@/components/Text';
+import type { IconComponent } from '../Icon';
+import { IconCircle } from '../IconCircle';
+import { Logo } from '../Logo';
+import { Text } from '../Text';
 
 interface FormIntroProps {
   /** Without it the logo is shown. */

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from './IconButton';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
 /** Returns to the previous step of the same screen, also on the Android back button. */

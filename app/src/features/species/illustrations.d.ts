@@ -1,3 +1,0 @@
-declare module '*.jpg' {
-  export { default } from '*.png';
-}
