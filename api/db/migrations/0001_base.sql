@@ -83,18 +83,19 @@ END $$;
 
 -- Indexes a table's mercator_x and mercator_y columns and keeps its map_cells rows current.
 -- A row whose mercator_x is null is not on the map.
-CREATE PROCEDURE add_map_layer(table_name text) LANGUAGE plpgsql AS $$
+-- The index includes filter_columns, so that filtered clusters, which cannot use map_cells, read no table rows.
+CREATE PROCEDURE add_map_layer(table_name text, filter_columns text) LANGUAGE plpgsql AS $$
 DECLARE
   added_query text := 'SELECT mercator_x, mercator_y, type, 1 FROM new_rows';
   removed_query text := 'SELECT mercator_x, mercator_y, type, -1 FROM old_rows';
 BEGIN
   EXECUTE format($statements$
-    CREATE INDEX ON %1$I (mercator_x, mercator_y);
+    CREATE INDEX ON %1$I (mercator_x, mercator_y) INCLUDE (%5$s);
     CREATE TRIGGER insert_map_cells AFTER INSERT ON %1$I REFERENCING NEW TABLE AS new_rows
     EXECUTE FUNCTION update_map_cells(%2$L);
     CREATE TRIGGER delete_map_cells AFTER DELETE ON %1$I REFERENCING OLD TABLE AS old_rows
     EXECUTE FUNCTION update_map_cells(%3$L);
     CREATE TRIGGER update_map_cells AFTER UPDATE ON %1$I REFERENCING NEW TABLE AS new_rows OLD TABLE AS old_rows
     EXECUTE FUNCTION update_map_cells(%4$L);
-  $statements$, table_name, added_query, removed_query, added_query || ' UNION ALL ' || removed_query);
+  $statements$, table_name, added_query, removed_query, added_query || ' UNION ALL ' || removed_query, filter_columns);
 END $$;

@@ -38,9 +38,7 @@ CREATE INDEX sites_country_idx ON sites (country_code, sort_name, id);
 CREATE INDEX sites_creator_idx ON sites (creator_id, sort_name, id);
 CREATE INDEX sites_merged_into_idx ON sites (merged_into_id) WHERE merged_into_id IS NOT NULL;
 CREATE INDEX sites_position_idx ON sites USING gist (position);
--- Lets filtered clusters, which cannot use the map_cells roll-up, run as index-only scans.
-CREATE INDEX sites_map_filter_idx ON sites (type, mercator_x, mercator_y) INCLUDE (max_depth_m, country_code);
-CALL add_map_layer('sites');
+CALL add_map_layer('sites', 'type, country_code, max_depth_m');
 CALL enable_text_search('sites');
 CREATE TRIGGER sites_delete_photos AFTER DELETE ON sites
 FOR EACH ROW EXECUTE FUNCTION delete_parent_photos('site');

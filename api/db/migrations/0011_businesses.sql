@@ -27,7 +27,7 @@ CREATE INDEX businesses_position_idx ON businesses USING gist (position);
 CREATE INDEX businesses_creator_idx ON businesses (creator_id);
 CREATE INDEX businesses_owner_idx ON businesses (owner_id);
 CALL enable_text_search('businesses');
-CALL add_map_layer('businesses');
+CALL add_map_layer('businesses', 'type, country_code');
 
 CREATE TABLE business_sites (
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,

@@ -10,12 +10,17 @@ import {
 } from './databaseErrors.ts';
 import { createPool } from './pool.ts';
 
+interface StatementOptions {
+  /** Plans the statement for its values on every call. Set it when the best plan depends on them. */
+  usesCustomPlan?: boolean;
+}
+
 /**
  * Rows have camelCase keys. `numeric` and `bigint` arrive as numbers, `timestamptz` as an ISO string
- * and `date` as YYYY-MM-DD. Every statement is prepared: pass lists as `= ANY(${array})`.
+ * and `date` as YYYY-MM-DD. Statements are prepared: pass lists as `= ANY(${array})`.
  */
 export interface Queryable {
-  queryRows<Row>(statement: Sql): Promise<Row[]>;
+  queryRows<Row>(statement: Sql, options?: StatementOptions): Promise<Row[]>;
   queryOptionalRow<Row>(statement: Sql): Promise<Row | undefined>;
   /** Throws when the statement returns no row. */
   queryRow<Row>(statement: Sql): Promise<Row>;
@@ -71,12 +76,15 @@ function toCamelCase(columnName: string): string {
 }
 
 function createQueryable(sendQuery: QuerySender): Queryable {
-  function runStatement({ text, values }: Sql): Promise<pg.QueryArrayResult> {
-    return sendQuery({ name: getStatementName(text), text, values, rowMode: 'array' });
+  function runStatement(
+    { text, values }: Sql,
+    { usesCustomPlan }: StatementOptions = {},
+  ): Promise<pg.QueryArrayResult> {
+    return sendQuery({ name: usesCustomPlan ? undefined : getStatementName(text), text, values, rowMode: 'array' });
   }
 
-  async function queryRows<Row>(statement: Sql): Promise<Row[]> {
-    const result = await runStatement(statement);
+  async function queryRows<Row>(statement: Sql, options?: StatementOptions): Promise<Row[]> {
+    const result = await runStatement(statement, options);
     const keys = result.fields.map((field) => toCamelCase(field.name));
     return result.rows.map((values) => {
       const row: Record<string, unknown> = {};

@@ -65,11 +65,15 @@ function getCellRange(viewport: Viewport): CellRange {
   return { zoom, xRanges, yRange: [getCellStart(northWest.y), getCellStart(southEast.y) + cellSize] };
 }
 
+function hasRollUp({ conditions, type }: ClusterQuery): boolean {
+  return conditions.length === (type ? 1 : 0);
+}
+
 /** Rows with the columns of map_cells: from the roll-up where it applies, otherwise one for each place. */
-function buildSourceRows({ table, conditions, type }: ClusterQuery, { zoom, xRanges, yRange }: CellRange): Sql {
+function buildSourceRows(query: ClusterQuery, { zoom, xRanges, yRange }: CellRange): Sql {
+  const { table, conditions, type } = query;
   const layer = type ? `${table}/${type}` : table;
-  const rollUpZoom =
-    conditions.length > (type ? 1 : 0) ? undefined : ROLL_UP_ZOOMS.find((candidate) => candidate >= zoom);
+  const rollUpZoom = hasRollUp(query) ? ROLL_UP_ZOOMS.find((candidate) => candidate >= zoom) : undefined;
   const source =
     rollUpZoom === undefined
       ? sql`SELECT mercator_x, mercator_y, 1 AS place_count, mercator_x AS x_sum, mercator_y AS y_sum,
@@ -128,7 +132,7 @@ export async function listClusters<Place extends Coordinates>(
   const range = getCellRange(query.viewport);
   const unitsPerPixel = getGridUnitsPerPixel(range.zoom);
   const cellShift = Math.log2(CELL_PIXELS * unitsPerPixel);
-  const cells = await database.queryRows<Cell<Place>>(sql`
+  const statement = sql`
     SELECT place_count, x_sum::float8 / place_count AS x, y_sum::float8 / place_count AS y,
       (square_sum * place_count - x_sum * x_sum - y_sum * y_sum)::float8 / place_count / place_count AS variance,
       CASE WHEN place_count = 1 THEN (
@@ -141,7 +145,9 @@ export async function listClusters<Place extends Coordinates>(
         sum(place_count) AS place_count, sum(x_sum)::numeric AS x_sum, sum(y_sum)::numeric AS y_sum,
         sum(square_sum) AS square_sum
       FROM (${buildSourceRows(query, range)}) source GROUP BY 1, 2 ORDER BY 1, 2
-    ) cell`);
+    ) cell`;
+  // Either the viewport or a filter can be the selective condition.
+  const cells = await database.queryRows<Cell<Place>>(statement, { usesCustomPlan: !hasRollUp(query) });
   return mergeOverlappingCells(cells, MIN_MARKER_DISTANCE_PIXELS * unitsPerPixel).map(
     ({ x, y, variance, placeCount, place }) => {
       const { lat, lng } = place ?? roundCoordinates(unprojectPoint({ x: x / GRID_SIZE, y: y / GRID_SIZE }));
