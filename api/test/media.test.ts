@@ -54,16 +54,15 @@ test.each([
   expect((await owner.request('POST', '/media', createImageForm(await createFile()))).status).toBe(expectedStatus);
 });
 
-test('cleanup deletes a file after 30 days without a reference', async () => {
+test('cleanup deletes a file after 30 days without a reference or a repeated upload', async () => {
   const [expired, referenced, recent] = await Promise.all([
     owner.uploadPhoto(),
     owner.uploadPhoto(),
     owner.uploadPhoto(),
   ]);
   await replacePhotos(server.database, { type: 'avatar', id: owner.id }, [referenced.storageKey]);
-  await server.database.execute(
-    sql`UPDATE media SET released_at = now() - interval '31 days' WHERE storage_key <> ${recent.storageKey}`,
-  );
+  await server.database.execute(sql`UPDATE media SET released_at = now() - interval '31 days'`);
+  await owner.post('/media', createImageForm(await createTestImage(), recent.storageKey));
   await enqueueJob(server.database, 'delete_unreferenced_media', {});
   const hasFile = ({ storageKey }) => existsSync(server.context.mediaStore.getFilePath(storageKey, 'full'));
   await expect.poll(() => [expired, referenced, recent].map(hasFile)).toEqual([false, true, true]);

@@ -1,6 +1,5 @@
 import type { Queryable } from '@shotline/api/lib/database';
 import { hash } from 'bcryptjs';
-import { v5 as createNamedUuid } from 'uuid';
 import { insertMember, type MemberClient, type MemberOptions } from '../server/apiClient.ts';
 
 export const SAMPLE_PASSWORD = 'shotline-sample';
@@ -62,11 +61,11 @@ export function describeTestLogins(): string {
 
 export async function insertSampleMembers(database: Queryable, baseUrl: string): Promise<SampleMembers> {
   const passwordHash = await hash(SAMPLE_PASSWORD, 10);
-  const entries = Object.entries(SAMPLE_PROFILES).map(async ([memberName, profile]) => [
+  const entries = Object.entries(SAMPLE_PROFILES).map(async ([memberName, profile], index) => [
     memberName,
     await insertMember(database, baseUrl, {
       ...profile,
-      id: createNamedUuid(`mailto:${getSampleEmail(memberName)}`, createNamedUuid.URL),
+      id: `5a3b1e00-0000-4000-8000-${String(index).padStart(12, '0')}`,
       passwordHash,
       email: getSampleEmail(memberName),
     }),

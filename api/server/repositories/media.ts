@@ -26,6 +26,17 @@ export async function insertMedia(database: Queryable, media: MediaRow): Promise
   return rowCount === 1;
 }
 
+/** Restarts the retention period of `ownerId`'s upload. Returns undefined when the upload is another member's. */
+export function renewMedia(
+  database: Queryable,
+  storageKey: string,
+  ownerId: string | null,
+): Promise<Photo | undefined> {
+  return database.queryOptionalRow(sql`
+    UPDATE media SET released_at = now() WHERE storage_key = ${storageKey} AND owner_id IS NOT DISTINCT FROM ${ownerId}
+    RETURNING storage_key, width, height`);
+}
+
 /** Deletes media rows that have had no reference for `retentionDays`. Returns their keys. */
 export async function deleteUnreferencedMedia(database: Queryable, retentionDays: number): Promise<string[]> {
   const rows = await database.queryRows<{ storageKey: string }>(sql`

@@ -4,7 +4,7 @@ import { ApiError, createValidationError } from '../lib/apiError.ts';
 import type { ServerContext } from '../lib/context.ts';
 import type { Transaction } from '../lib/database.ts';
 import { encodeImage } from '../lib/imageEncoder.ts';
-import { findMedia, insertMedia, lockStorageKey } from '../repositories/media.ts';
+import { findMedia, insertMedia, lockStorageKey, renewMedia } from '../repositories/media.ts';
 import { filterAttachableKeys, replacePhotos, type PhotoParent } from '../repositories/photos.ts';
 
 /** Re-encodes and stores an image. Repeating a call with the same `ownerId` and `storageKey` returns the first result. */
@@ -24,10 +24,9 @@ export async function storeMedia(
       });
       return { storageKey, width, height };
     }
-    const existingMedia = await findMedia(transaction, storageKey);
-    if (existingMedia?.ownerId !== ownerId)
-      throw new ApiError(409, 'media_id_conflict', `mediaId ${storageKey} is in use`);
-    return { storageKey, width: existingMedia.width, height: existingMedia.height };
+    const existingPhoto = await renewMedia(transaction, storageKey, ownerId);
+    if (!existingPhoto) throw new ApiError(409, 'media_id_conflict', `mediaId ${storageKey} is in use`);
+    return existingPhoto;
   });
 }
 
