@@ -25,12 +25,14 @@ export async function startServerProcess(
     new Promise((resolve) => lines.once('close', resolve)),
   ]).then(() => child.exitCode);
   const port = await new Promise<number>((resolve, reject) => {
-    let lastLine = '';
-    lines.on('line', (line) => {
-      lastLine = line;
-      if (line.includes('"port":')) resolve(JSON.parse(line).port);
+    let output = '';
+    lines.on('line', function readPort(line) {
+      output += ` ${line}`;
+      if (!line.includes('"port":')) return;
+      lines.off('line', readPort);
+      resolve(JSON.parse(line).port);
     });
-    void exitCode.then((code) => reject(new Error(`${entryUrl.pathname} exited with code ${code}: ${lastLine}`)));
+    void exitCode.then((code) => reject(new Error(`${entryUrl.pathname} exited with code ${code}:${output}`)));
   });
   return { child, port, exitCode };
 }

@@ -1,4 +1,4 @@
-import { EventEmitter, once } from 'node:events';
+import { addAbortListener } from 'node:events';
 import { Logger as WorkerLogger, run, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import type { ServerContext } from '../lib/context.ts';
@@ -20,14 +20,19 @@ function createTaskList(context: ServerContext, handlers: Partial<JobHandlers>):
   );
 }
 
-/** Resolves when `stopSignal` aborts or the database fails, after the running jobs have finished. */
+/** Resolves, after the running jobs, when `stopSignal` aborts or the runner needs a restart. */
 async function runWorkers(options: RunnerOptions, stopSignal: AbortSignal): Promise<void> {
-  const events = new EventEmitter();
-  // A runner whose first poll failed caches that failure and never polls successfully.
-  const pollFailure = once(events, 'worker:getJob:error', { signal: stopSignal }).catch(() => {});
-  const runner = await run({ ...options, events });
-  await Promise.race([runner.promise, pollFailure]);
-  // stop() rejects when the runner has stopped itself.
+  const runner = await run(options);
+  let abortListener: Disposable | undefined;
+  await new Promise((resolve) => {
+    abortListener = addAbortListener(stopSignal, resolve);
+    // The runner stops itself when it cannot record a job's result.
+    runner.promise.then(resolve, resolve);
+    // It caches a failure of its first poll, and then never polls successfully.
+    runner.events.once('worker:getJob:error', resolve);
+    runner.events.once('worker:getJob:empty', () => runner.events.off('worker:getJob:error', resolve));
+  });
+  abortListener?.[Symbol.dispose]();
   await Promise.allSettled([runner.stop()]);
 }
 

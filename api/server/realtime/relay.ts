@@ -29,9 +29,12 @@ export function createRelay(databaseUrl: string, logger: Logger, stream: pg.Pool
   const listenerPool = createPool(databaseUrl, logger, { max: 1, stream });
 
   async function connectListener(): Promise<pg.PoolClient> {
-    // A closed adapter would retry a rejection forever, which keeps the process alive.
-    if (listenerPool.ending) return new Promise(() => {});
-    const client = await listenerPool.connect();
+    const client = listenerPool.ending ? undefined : await listenerPool.connect();
+    if (!client || listenerPool.ending) {
+      client?.release();
+      // A closed adapter would retry a rejection forever, which keeps the process alive.
+      return new Promise(() => {});
+    }
     client.on('notification', () => events.emit('notification'));
     client.once('end', () => {
       // The adapter reconnects without releasing the failed client.
@@ -58,7 +61,7 @@ export function createRelay(databaseUrl: string, logger: Logger, stream: pg.Pool
     adapter: createAdapter(adapterPool, { errorHandler: (error) => logger.warn({ error }, 'Socket relay failed') }),
     events,
     async close() {
-      // Not awaited: the adapter never releases a listener that was still connecting when it closed.
+      // Not awaited: the adapter never releases a listener whose LISTEN was running when it closed.
       void listenerPool.end();
       await publisherPool.end();
     },

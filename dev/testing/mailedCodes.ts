@@ -1,0 +1,18 @@
+import { expect } from 'vitest';
+import type { TestSmtpServer } from './smtpServer.ts';
+
+export function extractCode(text: string | undefined): string | undefined {
+  return text?.match(/ code is (\d+)/)?.[1];
+}
+
+/** Waits for the message with `messageIndex` among those to `email`. */
+export async function waitForMailedCode(
+  smtpServer: TestSmtpServer,
+  email: string,
+  messageIndex = 0,
+): Promise<string | undefined> {
+  const findSource = (): string | undefined =>
+    smtpServer.receivedMail.filter(({ recipients }) => recipients.includes(email))[messageIndex]?.source;
+  await expect.poll(findSource, { timeout: 30_000 }).toBeDefined();
+  return extractCode(findSource());
+}
