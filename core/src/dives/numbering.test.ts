@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { calculateDiveTotals, getDiveNumber, mergeSortedDives } from './numbering.ts';
+import { getDiveNumber, mergeSortedDives } from './numbering.ts';
 
 const divesArbitrary = fc.uniqueArray(
   fc.record({ id: fc.uuid(), startAt: fc.nat(5).map((day) => new Date(day * 86_400_000).toISOString()) }),
@@ -20,13 +20,4 @@ test('numbers follow (startAt, id) order and continue priorDiveCount, however th
       }
     }),
   );
-});
-
-test('totals sum the bottom time and keep the greatest depth', () => {
-  const dives = [
-    { durationMin: 45, maxDepthM: 18 },
-    { durationMin: 30, maxDepthM: 12 },
-  ];
-  expect(calculateDiveTotals(dives)).toEqual({ diveCount: 2, bottomTimeMin: 75, maxDepthM: 18 });
-  expect(calculateDiveTotals([])).toEqual({ diveCount: 0, bottomTimeMin: 0, maxDepthM: null });
 });

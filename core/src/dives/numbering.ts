@@ -1,4 +1,4 @@
-import type { Dive, DiveTotals } from './types.ts';
+import type { Dive } from './types.ts';
 
 export type DiveSortKey = Pick<Dive, 'id' | 'startAt'>;
 
@@ -36,13 +36,4 @@ export function mergeSortedDives<Item extends DiveSortKey>(sortedDives: readonly
     startIndex = endIndex;
   }
   return segments.flat().concat(sortedDives.slice(startIndex));
-}
-
-export function calculateDiveTotals(dives: readonly Pick<Dive, 'durationMin' | 'maxDepthM'>[]): DiveTotals {
-  const totals: DiveTotals = { diveCount: dives.length, bottomTimeMin: 0, maxDepthM: null };
-  for (const { durationMin, maxDepthM } of dives) {
-    totals.bottomTimeMin += durationMin;
-    totals.maxDepthM = Math.max(totals.maxDepthM ?? 0, maxDepthM);
-  }
-  return totals;
 }

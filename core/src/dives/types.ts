@@ -128,10 +128,3 @@ export interface BuddyTag {
   createdAt: string;
   dive: Dive;
 }
-
-export interface DiveTotals {
-  diveCount: number;
-  bottomTimeMin: number;
-  /** Null when `diveCount` is 0. */
-  maxDepthM: number | null;
-}

@@ -1,8 +1,7 @@
 import { object, string } from 'yup';
 import { uuidSchema } from '../common/schemas.ts';
 
-export const MAX_PHOTO_MEGABYTES = 15;
-export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 100_000_000;
 
 export const PHOTO_SIZES = ['thumbnail', 'medium', 'full'] as const;

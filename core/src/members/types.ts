@@ -1,4 +1,4 @@
-import type { DiveTotals } from '../dives/types.ts';
+import type { DiveTotals } from '../dives/totals.ts';
 
 export type MemberRole = 'member' | 'moderator';
 

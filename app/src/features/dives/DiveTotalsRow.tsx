@@ -1,4 +1,4 @@
-import type { DiveTotals } from '@shotline/core/dives/types';
+import type { DiveTotals } from '@shotline/core/dives/totals';
 import { formatQuantity } from '@shotline/core/units/units';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Clock from 'lucide-react-native/icons/clock';

@@ -1,4 +1,4 @@
-import { calculateDiveTotals } from '@shotline/core/dives/numbering';
+import { calculateDiveTotals } from '@shotline/core/dives/totals';
 import { useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { calculateDiveTotals } from '@shotline/core/dives/numbering';
+import { calculateDiveTotals } from '@shotline/core/dives/totals';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';

@@ -1,4 +1,5 @@
-import { calculateDiveTotals, compareNewestFirst, mergeSortedDives } from '@shotline/core/dives/numbering';
+import { compareNewestFirst, mergeSortedDives } from '@shotline/core/dives/numbering';
+import { calculateDiveTotals } from '@shotline/core/dives/totals';
 import type { BuddyTag } from '@shotline/core/dives/types';
 import type { Member } from '@shotline/core/members/types';
 import { shallow } from 'zustand/vanilla/shallow';

@@ -1,11 +1,11 @@
 import type { ErrorPayload } from '@shotline/core/common/errors';
+import type { DiveTotals } from '@shotline/core/dives/totals';
 import type {
   BuddyTag,
   Dive,
   DiveFields,
   DivePhoto,
   DiveTombstone,
-  DiveTotals,
   DiveValues,
   OwnDive,
   SharedFacts,
