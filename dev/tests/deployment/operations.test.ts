@@ -5,6 +5,8 @@ import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 import sql, { raw } from 'sql-template-tag';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { logDive, readLogbook } from '../../../app/test/logbookDevice.ts';
+import { createMemoryRecordStore, openSyncDevice } from '../../../app/test/syncDevice.ts';
 import { loadSampleContent } from '../../seed/index.ts';
 import { SAMPLE_PASSWORD, type SampleMembers } from '../../seed/members.ts';
 import { createApiClient, type ApiClient } from '../../server/apiClient.ts';
@@ -133,10 +135,17 @@ test('the documented backup restores, without a superuser, to a working server w
   const expectedBodies = await fetchBodies(diver, requestPaths);
   expect(requestPaths.filter((_path, index) => expectedBodies[index].items?.length === 0)).toEqual([]);
   await runShellScript(backupScript, original);
+  const expectedStorage = await readStorage(original);
+
+  // This device's cursor is ahead of the backup.
+  const recordStore = createMemoryRecordStore();
+  const device = await openSyncDevice(server.url, diver, recordStore);
+  await logDive(device);
+  await device.syncChanges();
   await server.stop('SIGKILL');
 
   await runShellScript(restoreScript, restored);
-  expect(await readStorage(restored)).toEqual(await readStorage(original));
+  expect(await readStorage(restored)).toEqual(expectedStorage);
   for (const { database } of [original, restored]) {
     expect(
       await database.queryRows(sql`SELECT DISTINCT tableowner FROM pg_tables WHERE schemaname = 'public'`),
@@ -148,6 +157,9 @@ test('the documented backup restores, without a superuser, to a working server w
   expect(await fetchBodies(client, requestPaths)).toEqual(expectedBodies);
   await anonymous.post('/auth/login', { email: diver.account.email, password: SAMPLE_PASSWORD });
   expect(await putNewDive(client)).toBe(200);
+  const reopenedDevice = await openSyncDevice(url, diver, recordStore);
+  await reopenedDevice.syncChanges();
+  expect(readLogbook(reopenedDevice).dives).toHaveLength(readLogbook(device).dives.length + 1);
   await client.uploadImage(await createTestImage());
   const conversation = await client.post('/conversations', { userId: kenji.id });
   expect(await sendMessage(await connectSocket(url, diver.token), conversation.id, 'Restored')).toMatchObject({

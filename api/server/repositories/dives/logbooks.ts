@@ -1,6 +1,9 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 
+/** At least the time in milliseconds, so that a database restored from a backup never reissues a revision. */
+const NEXT_REVISION = sql`greatest(revision + 1, (date_part('epoch', now()) * 1000)::bigint)`;
+
 /**
  * Locks, in id order, the logbooks of `userId`, `otherUserIds`, and every member who is tagged on one of
  * `diveIds` or has a dive in its group. Returns the next revision of `userId`, or undefined for a deleted account.
@@ -22,7 +25,7 @@ export async function lockLogbooks(
         WHERE dive.id = ANY(${diveIds}::uuid[]
           || ARRAY(SELECT dive_id FROM dive_aliases WHERE alias_id = ANY(${diveIds}::uuid[]) AND owner_id = ${userId}))))
       ORDER BY user_id FOR NO KEY UPDATE)
-    UPDATE logbooks SET revision = revision + 1 WHERE user_id = ${userId} AND (SELECT count(*) FROM locked) > 0
+    UPDATE logbooks SET revision = ${NEXT_REVISION} WHERE user_id = ${userId} AND (SELECT count(*) FROM locked) > 0
     RETURNING revision`);
   return row?.revision;
 }
@@ -35,7 +38,7 @@ export async function reviseDives(transaction: Queryable, diveIds: Sql, assignme
   const rows = await transaction.queryRows<{ userId: string }>(sql`
     WITH targets AS (SELECT id, owner_id FROM dives WHERE id = ANY(ARRAY(${diveIds})) AND deleted_at IS NULL),
     revised_logbooks AS (
-      UPDATE logbooks SET revision = revision + 1
+      UPDATE logbooks SET revision = ${NEXT_REVISION}
       WHERE user_id = ANY(ARRAY(
         SELECT user_id FROM logbooks WHERE user_id = ANY(ARRAY(SELECT owner_id FROM targets))
         ORDER BY user_id FOR NO KEY UPDATE))
