@@ -2,6 +2,7 @@ import type { Page } from '@shotline/core/common/paging';
 import { keepPreviousData, useInfiniteQuery, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { listPageItems } from '@/lib/queryData';
 import type { HttpClient } from '@/services/httpClient';
+import { useRefetchOnFocus } from './useScreenQuery';
 import { useHttpClient } from './useSyncEngine';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -16,6 +17,7 @@ export function usePagedQuery<Item>(
   { enabled = true, keepsPreviousData = false }: { enabled?: boolean; keepsPreviousData?: boolean } = {},
 ): PagedQuery<Item> {
   const http = useHttpClient();
+  useRefetchOnFocus(queryKey);
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(http, pageParam),

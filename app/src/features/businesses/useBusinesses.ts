@@ -1,12 +1,13 @@
 import type { Business, BusinessSummary } from '@shotline/core/businesses/types';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { fetchBusiness, fetchBusinesses } from '@/services/businesses';
 
 export function useBusiness(id: string): UseQueryResult<Business> {
   const http = useHttpClient();
-  return useQuery({ queryKey: ['businesses', id], queryFn: () => fetchBusiness(http, id) });
+  return useScreenQuery({ queryKey: ['businesses', id], queryFn: () => fetchBusiness(http, id) });
 }
 
 export function useSiteBusinesses(siteId: string): PagedQuery<BusinessSummary> {

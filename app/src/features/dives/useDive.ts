@@ -1,6 +1,7 @@
 import type { Dive } from '@shotline/core/dives/types';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { findInitialFeedItem } from '@/features/feed/feedCache';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { fetchDive } from '@/services/dives';
 
@@ -15,5 +16,5 @@ export function useDive(diveId: string, enabled: boolean): UseQueryResult<Dive> 
     return item?.kind === 'dive' ? item.dive : undefined;
   }
 
-  return useQuery({ queryKey, queryFn: () => fetchDive(http, diveId), initialData: findFeedDive, enabled });
+  return useScreenQuery({ queryKey, queryFn: () => fetchDive(http, diveId), initialData: findFeedDive, enabled });
 }

@@ -1,12 +1,7 @@
 import type { Post, PostInput } from '@shotline/core/feed/posts';
 import type { FeedItem } from '@shotline/core/feed/types';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient, useSyncEngine } from '@/hooks/useSyncEngine';
 import { updatePageItems } from '@/lib/queryData';
 import { deletePost, fetchPost, savePost } from '@/services/feed';
@@ -19,7 +14,7 @@ export function usePost(postId: string): UseQueryResult<Post> {
   const http = useHttpClient();
   const queryClient = useQueryClient();
   const queryKey = ['posts', postId];
-  return useQuery({
+  return useScreenQuery({
     queryKey,
     queryFn: () => fetchPost(http, postId),
     initialData() {

@@ -1,11 +1,6 @@
 import { applyLike, type Reactions, type ReactionTarget } from '@shotline/core/feed/reactions';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { fetchReactions, setLike } from '@/services/feed';
 import { showErrorToast } from '@/stores/feedbackStore';
@@ -21,7 +16,7 @@ const LIKE_MUTATION_KEY = ['feed', 'like'];
 /** Each result is also copied to the target's feed item. */
 export function useReactions(target: ReactionTarget): UseQueryResult<Reactions> {
   const http = useHttpClient();
-  return useQuery({
+  return useScreenQuery({
     queryKey: getReactionsKey(target),
     async queryFn({ client }) {
       const reactions = await fetchReactions(http, target);

@@ -1,7 +1,8 @@
 import type { Listing, ListingDetail } from '@shotline/core/listings/types';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '@/hooks/useAccount';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { hasStatus } from '@/lib/errors';
 import { fetchListing } from '@/services/listings';
@@ -19,7 +20,7 @@ export function useListingView(listingId: string): ListingViewQuery {
   const http = useHttpClient();
   const queryClient = useQueryClient();
   const draftEntry = useDraftEntry(listingId);
-  const query = useQuery<ListingView>({
+  const query = useScreenQuery<ListingView>({
     queryKey: getListingDetailKey(listingId),
     queryFn: () => fetchListing(http, listingId),
     enabled: !draftEntry?.payload.isNew,

@@ -3,8 +3,9 @@ import { matchesSearch } from '@shotline/core/common/text';
 import type { PlaceCluster } from '@shotline/core/geo/clusters';
 import { getViewport } from '@shotline/core/geo/mercator';
 import type { Coordinates } from '@shotline/core/geo/types';
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import type { NamedPlace, PlaceSource } from './types';
 import type { MapController } from './useMapController';
@@ -41,7 +42,7 @@ export function useClusters<Place>(
 ): UseQueryResult<PlaceCluster<Place>[]> {
   const http = useHttpClient();
   const viewport = size && { ...getViewport(camera, size), zoom: Math.round(camera.zoom) };
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...source.queryKey, 'clusters', q, viewport],
     queryFn: viewport ? () => source.fetchClusters(http, { ...viewport, q }) : skipToken,
     placeholderData: keepPreviousData,

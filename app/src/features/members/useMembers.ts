@@ -1,6 +1,7 @@
 import type { FollowListName, MemberProfile, MemberSummary } from '@shotline/core/members/types';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { fetchBlockedMembers, fetchFollowList, fetchMemberProfile, searchMembers } from '@/services/members';
 
@@ -17,7 +18,7 @@ export function useMemberSearch(searchQuery: string): PagedQuery<MemberSummary> 
 
 export function useMemberProfile(userId: string): UseQueryResult<MemberProfile> {
   const http = useHttpClient();
-  return useQuery({ queryKey: getProfileQueryKey(userId), queryFn: () => fetchMemberProfile(http, userId) });
+  return useScreenQuery({ queryKey: getProfileQueryKey(userId), queryFn: () => fetchMemberProfile(http, userId) });
 }
 
 export function useFollowList(userId: string, listName: FollowListName): PagedQuery<MemberSummary> {

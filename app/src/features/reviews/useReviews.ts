@@ -1,6 +1,7 @@
 import type { Review, ReviewSummary, ReviewTarget } from '@shotline/core/reviews/reviews';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient } from '@/hooks/useSyncEngine';
 import { invalidateResources } from '@/lib/queryData';
 import type { HttpClient } from '@/services/httpClient';
@@ -17,7 +18,7 @@ export function useReviews(target: ReviewTarget): PagedQuery<Review> {
 
 export function useReviewSummary(target: ReviewTarget): UseQueryResult<ReviewSummary> {
   const http = useHttpClient();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['reviews', target.targetType, target.targetId, 'summary'],
     queryFn: () => fetchReviewSummary(http, target),
   });

@@ -10,22 +10,23 @@ import { useLocalCollection } from '@/hooks/useSyncEngine';
 import { joinDetails } from '@/lib/textFormat';
 import { useIsOnline } from '@/stores/connectionStore';
 import { useSessionStore } from '@/stores/sessionStore';
+import { isDiveEntry } from '@/sync/dives/diveEntries';
 
 function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
-  const pendingKinds: string[] = [...useLocalCollection('outbox').values()]
-    .filter((entry) => entry.state === 'pending' && entry.kind !== 'photo')
-    .map((entry) => entry.kind);
-  const diveCount = pendingKinds.filter((kind) => kind === 'dive').length;
+  const pendingEntries = [...useLocalCollection('outbox').values()].filter(
+    (entry) => entry.state === 'pending' && entry.kind !== 'photo',
+  );
+  const diveCount = new Set(pendingEntries.filter(isDiveEntry).map((entry) => entry.payload.diveId)).size;
   const pendingText =
     diveCount > 0
       ? t('shell.divesWaiting', { count: diveCount })
-      : t('shell.changesWaiting', { count: pendingKinds.length });
+      : t('shell.changesWaiting', { count: pendingEntries.length });
   return (
     <View role="status" className="flex-row items-center justify-center gap-2 bg-banner px-4 py-1.5">
       <Icon icon={CloudOff} color="onPrimary" size={15} />
       <Text variant="caption" color="onPrimary" className="shrink">
-        {joinDetails([t('shell.offline'), pendingKinds.length > 0 && pendingText])}
+        {joinDetails([t('shell.offline'), pendingEntries.length > 0 && pendingText])}
       </Text>
     </View>
   );

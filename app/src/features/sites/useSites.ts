@@ -7,16 +7,11 @@ import type {
   SiteSuggestion,
   SiteSummary,
 } from '@shotline/core/sites/types';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { QueryState } from '@/components/QueryView';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useHttpClient, useSyncEngine } from '@/hooks/useSyncEngine';
 import { hasStatus } from '@/lib/errors';
 import { invalidateResources } from '@/lib/queryData';
@@ -63,7 +58,7 @@ export function useNearbySites(origin: Coordinates | undefined, excludedId: stri
 export function useSite(siteId: string): QueryState<Site> {
   const engine = useSyncEngine();
   const queuedSite = useQueuedSite(siteId)?.payload.site;
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch } = useScreenQuery({
     queryKey: ['sites', 'detail', siteId],
     queryFn: () => fetchSite(engine.http, siteId),
     enabled: !queuedSite,
@@ -77,7 +72,10 @@ export function useSite(siteId: string): QueryState<Site> {
 
 export function useSiteConditions(siteId: string): UseQueryResult<SiteConditions> {
   const http = useHttpClient();
-  return useQuery({ queryKey: ['sites', 'conditions', siteId], queryFn: () => fetchSiteConditions(http, siteId) });
+  return useScreenQuery({
+    queryKey: ['sites', 'conditions', siteId],
+    queryFn: () => fetchSiteConditions(http, siteId),
+  });
 }
 
 export function useSiteRevisions(siteId: string): PagedQuery<SiteRevision> {
@@ -90,7 +88,7 @@ export function useSiteSuggestions(siteId: string): PagedQuery<SiteSuggestion> {
 
 export function useSuggestion(suggestionId: string): UseQueryResult<SiteSuggestion> {
   const http = useHttpClient();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['sites', 'suggestion', suggestionId],
     queryFn: () => fetchSuggestion(http, suggestionId),
   });
@@ -98,7 +96,7 @@ export function useSuggestion(suggestionId: string): UseQueryResult<SiteSuggesti
 
 export function useMergePreview(sourceId: string, targetId: string): UseQueryResult<SiteMergePreview> {
   const http = useHttpClient();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['sites', 'mergePreview', sourceId, targetId],
     queryFn: () => fetchMergePreview(http, sourceId, targetId),
     meta: { isTransient: true },

@@ -1,13 +1,13 @@
 import type { SpeciesCatalog } from '@shotline/core/species/species';
-import { useQuery } from '@tanstack/react-query';
 import type { QueryState } from '@/components/QueryView';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useLocalRecord, useSyncEngine } from '@/hooks/useSyncEngine';
 import { pullSpeciesCatalog, SPECIES_CATALOG_KEY } from '@/sync/species/speciesSyncModule';
 
-/** The device's copy of the catalog, refreshed on mount. */
+/** The device's copy of the catalog, refreshed on mount and on focus. */
 export function useSpeciesCatalog(): QueryState<SpeciesCatalog> {
   const engine = useSyncEngine();
-  const { error, refetch } = useQuery({
+  const { error, refetch } = useScreenQuery({
     queryKey: ['species'],
     queryFn: () => pullSpeciesCatalog(engine).then(() => null),
     meta: { isTransient: true },

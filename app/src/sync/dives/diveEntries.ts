@@ -8,7 +8,6 @@ type DiveEntryKind = keyof DivePayloads;
 export type DiveEntry = { [Kind in DiveEntryKind]: OutboxEntry<Kind> }[DiveEntryKind];
 export type DiveRequest = { [Kind in DiveEntryKind]: OutboxRequest<Kind> }[DiveEntryKind];
 
-
 const ENTRY_KINDS: string[] = [
   'tagAccept',
   'dive',
@@ -18,6 +17,10 @@ const ENTRY_KINDS: string[] = [
   'conflictDismissal',
   'sourceReview',
 ] satisfies DiveEntryKind[];
+
+export function isDiveEntry(entry: OutboxEntry): entry is DiveEntry {
+  return ENTRY_KINDS.includes(entry.kind);
+}
 
 export function getDiveEntryId(diveId: string): string {
   return `dive:${diveId}`;
@@ -34,7 +37,7 @@ export function resolveDiveId(state: LocalState, diveId: string): string {
 /** In queue order. With `diveId`, only the entries of that dive and its aliases. */
 export function listDiveEntries(state: LocalState, diveId?: string): DiveEntry[] {
   return [...getCollection(state, 'outbox').values()]
-    .filter((entry): entry is DiveEntry => ENTRY_KINDS.includes(entry.kind))
+    .filter(isDiveEntry)
     .filter((entry) => diveId === undefined || resolveDiveId(state, entry.payload.diveId) === diveId)
     .sort((first, second) => first.position - second.position);
 }
@@ -58,5 +61,7 @@ export function getDiveDependencies(state: LocalState, diveId: string): Pick<Out
     .filter(isCopyEntry)
     .map((entry) => entry.id);
   const entryIds = [getDiveEntryId(diveId), ...copyEntryIds];
-  return getCollection(state, 'dives').get(diveId)?.deletedAt === null ? { runAfter: entryIds } : { requires: entryIds };
+  return getCollection(state, 'dives').get(diveId)?.deletedAt === null
+    ? { runAfter: entryIds }
+    : { requires: entryIds };
 }
