@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { createPost } from '../api/test/feed/feedFixtures.ts';
 import { addPhotos, createPhotoFile, getButton, getTextbox, getVisibleText } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -103,4 +104,20 @@ test('approving a species report opens the editor and then closes the report', a
   await getButton(page.getByRole('dialog'), 'Close report').click();
   await expect(getVisibleText(page, 'All clear')).toBeVisible();
   expect((await member.get(`/species/${species.id}`)).habitat).toBe('Reefs and seagrass');
+});
+
+test('saving a reported site returns to the queue, which offers to close the report', async ({
+  server,
+  openDevice,
+}) => {
+  const member = await server.createMember();
+  const site = await putSite(member);
+  await member.post('/reports', { targetType: 'site', targetId: site.id, reason: 'The ladder is gone' });
+  const { page } = await openDevice({ member: await server.createMember({ role: 'moderator' }), path: '/moderation' });
+  await page.getByRole('radio', { name: 'Reports (1)' }).click();
+  await getButton(page, 'Edit and close').click();
+  await getTextbox(page, 'Hazards').fill('No exit ladder');
+  await getButton(page, 'Save site').click();
+  await getButton(page.getByRole('dialog'), 'Close report').click();
+  await expect(getVisibleText(page, 'All clear')).toBeVisible();
 });

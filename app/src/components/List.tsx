@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { showErrorToast } from '@/stores/feedbackStore';
 import { SCREEN_PADDING } from '@/theme/tokens';
@@ -22,6 +23,8 @@ function RowSeparator(): ReactNode {
 /** A virtualized list with the screen's padding, row spacing and room for a Fab. */
 export function List<Item>({ onRefresh, padding = SCREEN_PADDING, ...props }: ListProps<Item>): ReactNode {
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   function refreshList(): void {
     setIsRefreshing(true);
@@ -32,6 +35,7 @@ export function List<Item>({ onRefresh, padding = SCREEN_PADDING, ...props }: Li
 
   return (
     <FlashList
+      ref={listRef}
       contentContainerStyle={{ padding, paddingBottom: FAB_CLEARANCE }}
       ItemSeparatorComponent={RowSeparator}
       keyboardShouldPersistTaps="handled"

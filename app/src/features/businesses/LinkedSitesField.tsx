@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/form/Field';
 import { SitePicker } from '@/features/sites/SitePicker';
-import { showToast } from '@/stores/feedbackStore';
 
 export interface LinkedSite {
   id: string;
@@ -24,7 +23,6 @@ export function LinkedSitesField(): ReactNode {
   function linkSite({ siteId, siteName }: { siteId: string | null; siteName: string }): void {
     setIsPicking(false);
     if (siteId) void setFieldValue('sites', [...getOtherSites(siteId), { id: siteId, name: siteName }]);
-    else showToast(t('centres.siteNotInGuide'));
   }
 
   return (
@@ -44,7 +42,7 @@ export function LinkedSitesField(): ReactNode {
           <Chip icon={Plus} label={t('centres.linkSite')} onPress={() => setIsPicking(true)} />
         )}
       </ChipRow>
-      {isPicking && <SitePicker onSelect={linkSite} onClose={() => setIsPicking(false)} />}
+      {isPicking && <SitePicker allowsTypedName={false} onSelect={linkSite} onClose={() => setIsPicking(false)} />}
     </Field>
   );
 }

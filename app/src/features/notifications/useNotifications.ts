@@ -1,12 +1,23 @@
-import type { Notification } from '@shotline/core/notifications/types';
+import type { Notification, NotificationTargetType } from '@shotline/core/notifications/types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useHttpClient } from '@/hooks/useSyncEngine';
+import { invalidateResources } from '@/lib/queryData';
 import { fetchNotifications, fetchUnreadNotificationCount, markNotificationsRead } from '@/services/notifications';
 import { useIsOnline } from '@/stores/connectionStore';
+
+/** The query roots that show the change which a notification reports. */
+const TARGET_QUERY_ROOTS: Partial<Record<NotificationTargetType, string[]>> = {
+  business: ['businesses', 'reviews'],
+  listing: ['listings'],
+  pro_reviews: ['members', 'reviews'],
+  site: ['sites'],
+  site_suggestion: ['sites'],
+  user: ['members'],
+};
 
 function useNotificationRefresh(): () => void {
   const queryClient = useQueryClient();
@@ -27,10 +38,14 @@ export function useUnreadNotificationCount(): number {
   return data?.unreadCount ?? 0;
 }
 
-/** Keeps the notification queries current. Mount it once. */
+/** Keeps the queries of notifications and of their targets current. Mount it once. */
 export function useLiveNotifications(): void {
+  const queryClient = useQueryClient();
   const refreshNotifications = useNotificationRefresh();
-  useSocketEvent('notification:new', refreshNotifications);
+  useSocketEvent('notification:new', ({ targetType }) => {
+    refreshNotifications();
+    void invalidateResources(queryClient, TARGET_QUERY_ROOTS[targetType] ?? []);
+  });
   useSocketEvent('notification:changed', refreshNotifications);
 }
 

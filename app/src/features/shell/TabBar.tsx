@@ -28,6 +28,14 @@ export function TabBar({
   badgeCounts,
 }: BottomTabBarProps & { badgeCounts: Record<string, number> }): ReactNode {
   const { t } = useTranslation();
+
+  function selectTab(routeName: string): void {
+    // useScrollToTop listens for this event.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View
       role="tablist"
@@ -44,7 +52,7 @@ export function TabBar({
             role="tab"
             aria-selected={isSelected}
             aria-label={badgeCount > 0 ? `${t(labelKey)} (${badgeCount})` : t(labelKey)}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             className="flex-1 items-center gap-0.5 py-2 active:opacity-70"
           >
             <View

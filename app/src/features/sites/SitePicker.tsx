@@ -36,9 +36,11 @@ function listLogbookSites(store: LocalStore): SiteSelection[] {
 
 /** Picks a site by search, on the map, from the logbook or by a typed name, or creates one. Mount it to open it. */
 export function SitePicker({
+  allowsTypedName = true,
   onSelect,
   onClose,
 }: {
+  allowsTypedName?: boolean;
   onSelect(selection: SiteSelection): void;
   onClose(): void;
 }): ReactNode {
@@ -55,7 +57,9 @@ export function SitePicker({
 
   function renderShortcuts(searchText: string): ReactNode {
     const name = searchText.trim();
-    const matchingSites = logbookSites.filter(({ siteName }) => matchesSearch(siteName, name));
+    const matchingSites = logbookSites.filter(
+      ({ siteId, siteName }) => (allowsTypedName || siteId !== null) && matchesSearch(siteName, name),
+    );
     return (
       <ChipRow className="gap-y-0">
         {matchingSites.slice(0, MAX_LOGBOOK_SITE_COUNT).map((selection) => (
@@ -67,16 +71,14 @@ export function SitePicker({
             onPress={() => onSelect(selection)}
           />
         ))}
-        {name !== '' && (
-          <>
-            <Chip
-              icon={Pencil}
-              label={t('sites.useTypedName', { name })}
-              onPress={() => onSelect({ siteId: null, siteName: name })}
-            />
-            <Chip icon={Plus} label={t('sites.addTypedName')} onPress={() => setNewSiteName(name)} />
-          </>
+        {name !== '' && allowsTypedName && (
+          <Chip
+            icon={Pencil}
+            label={t('sites.useTypedName', { name })}
+            onPress={() => onSelect({ siteId: null, siteName: name })}
+          />
         )}
+        {name !== '' && <Chip icon={Plus} label={t('sites.addTypedName')} onPress={() => setNewSiteName(name)} />}
       </ChipRow>
     );
   }

@@ -15,8 +15,4 @@ async function sendListingDeletion(context: SyncContext, { listingId }: { listin
 
 export const listingSyncModule: SyncModule = {
   handlers: { listing: sendListing, listingDeletion: sendListingDeletion },
-  subscribe: ({ socketClient, invalidateQueries }) =>
-    socketClient.subscribeToEvent('notification:new', ({ targetType }) => {
-      if (targetType === 'listing') invalidateQueries(['listings']);
-    }),
 };

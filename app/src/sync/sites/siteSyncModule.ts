@@ -10,8 +10,4 @@ export const siteSyncModule: SyncModule = {
       return (state) => buildKnownSiteOperations(state, site, context.getServerTime());
     },
   },
-  subscribe: (context) =>
-    context.socketClient.subscribeToEvent('notification:new', ({ targetType }) => {
-      if (targetType === 'site_suggestion') context.invalidateQueries(['sites']);
-    }),
 };
