@@ -6,7 +6,8 @@ function describeSeriousViolations({ violations }) {
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(
-      ({ id, nodes }) => `${id} (${nodes.length} nodes): ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`,
+      ({ id, nodes }) =>
+        `${id} (${nodes.length} nodes): ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 200)} ${nodes[0].failureSummary}`,
     );
 }
 

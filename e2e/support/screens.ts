@@ -11,7 +11,13 @@ export const SHARD_INDEXES = [0, 1, 2, 3];
 
 export async function waitForContent(page: Page) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete || !image.offsetParent));
+  // An image outside the viewport loads lazily.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { top, left, width } = image.getBoundingClientRect();
+      return image.complete || width === 0 || top >= innerHeight || left >= innerWidth;
+    }),
+  );
 }
 
 export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
