@@ -69,7 +69,7 @@ test.each<[string, MemberRole[]]>([
   });
 });
 
-test('chats, offers, saves, suggestions and pending tags are unobservable to third parties', async () => {
+test('chats, offers, saved listings, suggestions and pending tags are unobservable to third parties', async () => {
   const { members, site, listing, publicDive, expectUnobservable } = await createScenario();
   const { follower, stranger } = members;
   await expectUnobservable(['stranger', 'buddy', 'blocked', 'moderator'], async () => {

@@ -1,6 +1,6 @@
 import type { ApiClient } from '@shotline/dev/server/apiClient';
 import type { TestMember, TestServer } from '@shotline/dev/testing/testServer';
-import { createMembers, MEMBER_ROLES, type Members, type Statuses } from './roles.ts';
+import { MEMBER_ROLES, type Members, type Statuses } from './roles.ts';
 
 /** A valid request. It lists the optional fields too, because the bad-input tests replace each listed field. */
 export interface SampleRequest {
@@ -59,11 +59,14 @@ export function isReadCase({ route }: RouteCase) {
   return route.startsWith('GET ');
 }
 
-/** Prepares the request, with new members, for a role that may send it. */
-export async function preparePermittedRequest(server: TestServer, { statuses, prepareRequest }: RouteCase) {
-  const members = await createMembers(server);
+/** Prepares the request for a role that may send it. */
+export async function preparePermittedRequest(
+  server: TestServer,
+  members: Members,
+  { statuses, prepareRequest }: RouteCase,
+) {
   const caller = members[MEMBER_ROLES.find((role) => statuses[role] < 300)!];
-  return { members, caller, request: await prepareRequest({ ...members, server, caller }) };
+  return { caller, request: await prepareRequest({ ...members, server, caller }) };
 }
 
 /** A lone surrogate becomes a percent-encoded sequence that is not valid UTF-8. */

@@ -52,7 +52,8 @@ test('every JSON body refuses the fields that the server assigns', async () => {
     ]),
   );
   for (const [route, routeCase] of writeCases) {
-    const { caller, members, request } = await preparePermittedRequest(server, routeCase);
+    const members = await createMembers(server);
+    const { caller, request } = await preparePermittedRequest(server, members, routeCase);
     if (!request.body || request.body instanceof FormData) continue;
     const { id } = members.follower;
     const assignedFields = {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { encodeCursor } from '../../server/lib/cursor.ts';
 
 /** The number of generated inputs for each field of a sample. */
-export const RUNS_PER_FIELD = Number(process.env.TEST_RUNS_PER_FIELD ?? 5);
+const RUNS_PER_FIELD = Number(process.env.TEST_RUNS_PER_FIELD ?? 5);
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
@@ -11,7 +11,7 @@ class ExistingId {
   constructor(readonly index: number) {}
 }
 
-export interface Mutation {
+interface Mutation {
   path: string[];
   /** Undefined removes the field. */
   value: unknown;

@@ -65,6 +65,12 @@ test.each([
   ['objects nested 40,000 deep', 422, () => putDiveJson(`{"notes":${'{"a":'.repeat(4e4)}1${'}'.repeat(4e4)}}`)],
   ['a list of 120,000 invalid items', 422, () => putDiveJson(JSON.stringify({ photoKeys: Array(120_000).fill(1) }))],
   ['20,000 unknown fields', 422, () => putDiveJson(JSON.stringify({ ...Array(20_000).fill(1) }))],
+  ['a repeated query parameter', 422, () => member.request('GET', '/sites?countryCode=MT&countryCode=EG')],
+  [
+    'a field that shadows toString',
+    422,
+    () => member.request('PUT', `/posts/${randomUUID()}`, { text: '', photoKeys: { length: { toString: 1 } } }),
+  ],
   ['a file over the byte limit', 413, () => postImage(Buffer.alloc(MAX_PHOTO_BYTES + 1))],
   ['an image of 2,500 megapixels', 413, async () => postImage(await createOversizedPng(50_000))],
   [
