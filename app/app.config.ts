@@ -3,10 +3,13 @@ import type { ExpoConfig } from 'expo/config';
 import { COLORS } from './src/theme/tokens';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.shotline';
-const { API_URL, APP_VARIANT, GOOGLE_MAPS_API_KEY, SENTRY_DSN } = process.env;
+const { API_URL = 'http://localhost:4000', APP_VARIANT, GOOGLE_MAPS_API_KEY, SENTRY_DSN } = process.env;
 
+// socket.io would read a path as a namespace.
+if (!/^https?:\/\/[^/?#\s]+\/?$/.test(API_URL))
+  throw new Error(`API_URL must be an http(s) origin without a path; received "${API_URL}"`);
 if (APP_VARIANT === 'production') {
-  if (!API_URL?.startsWith('https://')) throw new Error('API_URL must be an https:// URL when APP_VARIANT=production');
+  if (!API_URL.startsWith('https://')) throw new Error('API_URL must be an https:// URL when APP_VARIANT=production');
   if (!GOOGLE_MAPS_API_KEY) throw new Error('GOOGLE_MAPS_API_KEY is required when APP_VARIANT=production');
 }
 
@@ -33,7 +36,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     '@sentry/react-native',
     '@react-native-community/datetimepicker',
@@ -61,12 +64,13 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Shotline uses your position to show dive sites, centres and gear near you.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     ['expo-contacts', { contactsPermission: 'Shotline reads the name of the contact you pick as a dive buddy.' }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
   ],
-  extra: { apiUrl: API_URL ?? 'http://localhost:4000', sentryDsn: SENTRY_DSN },
+  extra: { apiUrl: new URL(API_URL).origin, sentryDsn: SENTRY_DSN },
 };
 
 export default config;

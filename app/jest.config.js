@@ -23,12 +23,12 @@ function createProject(platform) {
     },
     transformIgnorePatterns: [packagePattern.replace('.pnpm', ESM_PACKAGES.join('|')), ...otherPatterns],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/test/support/emptyStylesheet.ts',
+      '\\.css$': '<rootDir>/test/support/nativeStylesheet.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
       // The Node build sends real requests; React Native's XMLHttpRequest needs the native layer.
       '^axios$': require.resolve('axios'),
     },
-    setupFilesAfterEnv: ['<rootDir>/test/support/nativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeMocks.ts', '<rootDir>/test/support/failOnDiagnostics.ts'],
   };
 }
 

@@ -11,15 +11,11 @@ import { DateTimeInput } from '@/adapters/device/DateTimeInput';
 import { photoFileStore } from '@/adapters/device/photoFileStore';
 import { photoPicker } from '@/adapters/device/photoPicker';
 import { NumberField } from '@/components/form/fields';
+import { SearchInput } from '@/components/SearchInput';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
-}));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(),
-  DateTimePickerAndroid: { open: jest.fn() },
 }));
 
 function createCacheFile(fileName) {
@@ -61,6 +57,14 @@ test('the contacts provider returns only the name, after permission', async () =
   expect(await contactsProvider.pickContactName()).toBe('Marta Vella');
 });
 
+test('a contact outside limited access is reported as a denied permission', async () => {
+  jest.mocked(Contacts.requestPermissionsAsync).mockResolvedValue({ granted: true, accessPrivileges: 'limited' });
+  jest
+    .mocked(Contacts.Contact.presentPicker)
+    .mockResolvedValue({ getFullName: () => Promise.reject(new Error('Contact not found')) });
+  await expect(contactsProvider.pickContactName()).rejects.toMatchObject({ code: 'contacts_permission_denied' });
+});
+
 test.each([
   ['date', '2026-08-09'],
   ['time', '02:30'],
@@ -82,4 +86,13 @@ test('a signed number field has a keypad with a minus key', () => {
   expect(screen.getByLabelText('Water').props.keyboardType).toBe(
     Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
   );
+});
+
+test('a search input keeps typed text until its value prop changes', () => {
+  const props = { label: 'Search', onChangeText: jest.fn() };
+  render(<SearchInput {...props} value="Ke" />);
+  fireEvent.changeText(screen.getByLabelText('Search'), 'Ken');
+  expect(screen.getByLabelText('Search')).toHaveProp('value', 'Ken');
+  screen.rerender(<SearchInput {...props} value="" />);
+  expect(screen.getByLabelText('Search')).toHaveProp('value', '');
 });

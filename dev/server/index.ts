@@ -36,7 +36,7 @@ function getLanAddress(): string {
 }
 
 /** Runs Metro until it exits or `cancelSignal` aborts. */
-async function runMetro(cancelSignal: AbortSignal): Promise<void> {
+async function runMetro(apiUrl: string, cancelSignal: AbortSignal): Promise<void> {
   const { failed, isCanceled, isTerminated } = await execa(
     'expo',
     ['start', '--port', String(PREVIEW_PORT), IS_PHONE_MODE ? '--lan' : '--localhost'],
@@ -45,9 +45,7 @@ async function runMetro(cancelSignal: AbortSignal): Promise<void> {
       env: {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        ...(IS_PHONE_MODE
-          ? { API_URL: `http://${getLanAddress()}:${API_PORT}` }
-          : { EXPO_UNSTABLE_HEADLESS: '1', EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` }),
+        ...(IS_PHONE_MODE ? { API_URL: apiUrl } : { EXPO_UNSTABLE_HEADLESS: '1', EXPO_PUBLIC_API_URL: apiUrl }),
       },
       preferLocal: true,
       stdio: [IS_PHONE_MODE ? 'inherit' : 'pipe', 'inherit', 'inherit'],
@@ -62,6 +60,7 @@ async function main(): Promise<void> {
   const shutdown = new AbortController();
   for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, () => shutdown.abort());
 
+  const apiUrl = `http://${IS_PHONE_MODE ? getLanAddress() : '127.0.0.1'}:${API_PORT}`;
   await assertPortIsFree(API_PORT, 'PORT');
   await assertPortIsFree(PREVIEW_PORT, 'PREVIEW_PORT');
   const isNewDatabase = await createDatabaseIfAbsent(DEVELOPMENT_DATABASE_URL);
@@ -92,10 +91,10 @@ async function main(): Promise<void> {
     throw error;
   }
 
-  console.log(`\nAPI: http://127.0.0.1:${API_PORT}`);
+  console.log(`\nAPI: ${apiUrl}`);
   if (!IS_PHONE_MODE) console.log(`Open Shotline at http://localhost:${PREVIEW_PORT}`);
   if (HAS_SAMPLE_CONTENT) console.log(`\n${describeTestLogins()}\n`);
-  await runMetro(shutdown.signal).finally(server.stop);
+  await runMetro(apiUrl, shutdown.signal).finally(server.stop);
 }
 
 await main().catch((error: Error) => {

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Dialog, Snackbar } from 'react-native-paper';
 import { useFeedbackStore } from '@/stores/feedbackStore';
 import { RADII } from '@/theme/tokens';
@@ -13,6 +14,14 @@ const TOAST_DURATION_MS = 4000;
 export function FeedbackHost(): ReactNode {
   const { t } = useTranslation();
   const { toastText, confirmation } = useFeedbackStore();
+
+  useEffect(() => {
+    if (confirmation) Keyboard.dismiss();
+  }, [confirmation]);
+  useEffect(() => {
+    // Snackbar relies on a live region, which iOS lacks.
+    if (toastText !== null && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toastText);
+  }, [toastText]);
   return (
     <>
       {confirmation && (
@@ -34,18 +43,20 @@ export function FeedbackHost(): ReactNode {
         </Dialog>
       )}
       {toastText !== null && (
-        <View pointerEvents="none" className="absolute inset-x-2 bottom-36 top-0">
-          <Snackbar
-            key={toastText}
-            visible
-            pointerEvents="none"
-            duration={TOAST_DURATION_MS}
-            onDismiss={() => useFeedbackStore.setState({ toastText: null })}
-            style={{ borderRadius: RADII.input }}
-          >
-            {toastText}
-          </Snackbar>
-        </View>
+        <KeyboardStickyView pointerEvents="none" style={StyleSheet.absoluteFill}>
+          <View pointerEvents="none" className="absolute inset-x-2 bottom-36 top-0">
+            <Snackbar
+              key={toastText}
+              visible
+              pointerEvents="none"
+              duration={TOAST_DURATION_MS}
+              onDismiss={() => useFeedbackStore.setState({ toastText: null })}
+              style={{ borderRadius: RADII.input }}
+            >
+              {toastText}
+            </Snackbar>
+          </View>
+        </KeyboardStickyView>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { MAX_SEARCH_LENGTH } from '@shotline/core/common/limits';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
@@ -14,11 +14,22 @@ interface SearchInputProps {
   autoFocus?: boolean;
 }
 
-export function SearchInput(props: SearchInputProps): ReactNode {
+export function SearchInput({ value, onChangeText, ...props }: SearchInputProps): ReactNode {
   const { t } = useTranslation();
+  // In an Overlay `value` arrives one commit late; a native input would revert each keystroke and lose its cursor.
+  const [text, setText] = useState(value);
+  useLayoutEffect(() => setText(value), [value]);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChangeText(nextText);
+  }
+
   return (
     <TextInput
       {...props}
+      value={text}
+      onChangeText={changeText}
       icon={Search}
       placeholder={props.label}
       maxLength={MAX_SEARCH_LENGTH}
@@ -26,13 +37,13 @@ export function SearchInput(props: SearchInputProps): ReactNode {
       autoCorrect={false}
       enterKeyHint="search"
       trailing={
-        props.value !== '' && (
+        text !== '' && (
           <IconButton
             icon={X}
             variant="ghost"
             color="textMuted"
             label={t('common.clearSearch')}
-            onPress={() => props.onChangeText('')}
+            onPress={() => changeText('')}
           />
         )
       }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInputScrolling } from '@/hooks/useInputScrolling';
 import { SCREEN_PADDING } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
@@ -30,6 +31,7 @@ function SheetHandle(): ReactNode {
 export function Sheet({ title, subtitle, leading, onClose, children }: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { scrollViewProps, contentRef } = useInputScrolling();
   return (
     <Overlay title={title} onClose={onClose}>
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim opacity-60" />
@@ -45,8 +47,13 @@ export function Sheet({ title, subtitle, leading, onClose, children }: PropsWith
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + SCREEN_PADDING }}>
+            <BottomSheetScrollView {...scrollViewProps}>
+              <View
+                ref={contentRef}
+                collapsable={false}
+                className="gap-3 px-4"
+                style={{ paddingBottom: insets.bottom + SCREEN_PADDING }}
+              >
                 <View className="flex-row items-center gap-3">
                   {leading}
                   <View className="flex-1">

@@ -37,7 +37,7 @@ export function useInputScrolling(): InputScrolling {
     scrollViewProps: {
       ref: scrollViewRef,
       keyboardShouldPersistTaps: 'handled',
-      scrollEventThrottle: 32,
+      scrollEventThrottle: 16,
       onScroll: (event) => (scrollOffsetRef.current = event.nativeEvent.contentOffset.y),
       onLayout: (event) => void revealFocusedInput(event.nativeEvent.layout.height),
     },

@@ -3,7 +3,6 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync as loadFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { Adapters } from '@/adapters/types';
 import { AppServicesContext, type AppServices } from '@/hooks/useAppServices';
@@ -37,7 +36,7 @@ export function RootProvider({ apiUrl, adapters, children }: PropsWithChildren<R
   const [services, setServices] = useState<AppServices | null>(null);
 
   useEffect(() => {
-    void startAppServices({ apiUrl, adapters }).then(setServices).then(SplashScreen.hideAsync);
+    void startAppServices({ apiUrl, adapters }).then(setServices);
   }, [apiUrl, adapters]);
 
   return services && <AppServicesContext value={services}>{children}</AppServicesContext>;

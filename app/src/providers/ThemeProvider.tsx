@@ -1,7 +1,9 @@
 import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { vars } from 'nativewind';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { colorScheme as nativeColorScheme, vars } from 'nativewind';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ColorSchemeContext } from '@/hooks/useColors';
@@ -9,10 +11,11 @@ import { usePreferenceStore } from '@/stores/preferenceStore';
 import { createNavigationTheme, createPaperTheme } from '@/theme/libraryThemes';
 import { COLORS, getColorVariable } from '@/theme/tokens';
 
-/** Feeds the tokens to Tailwind (as CSS variables), Paper and the navigator. */
+/** Feeds the tokens to Tailwind (as CSS variables), Paper and the navigator. Replaces the splash screen. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colorScheme = usePreferenceStore(({ theme }) => (theme === 'system' ? systemScheme : theme));
+  const themePreference = usePreferenceStore((state) => state.theme);
+  const colorScheme = themePreference === 'system' ? systemScheme : themePreference;
   const themes = useMemo(
     () => ({
       paper: createPaperTheme(colorScheme),
@@ -23,6 +26,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     }),
     [colorScheme],
   );
+
+  // The keyboard, pickers and share sheet follow the native appearance.
+  useEffect(() => nativeColorScheme.set(themePreference), [themePreference]);
+  useEffect(() => void setBackgroundColorAsync(COLORS[colorScheme].background), [colorScheme]);
+  useEffect(() => SplashScreen.hide(), []);
+
   return (
     <ColorSchemeContext value={colorScheme}>
       <View style={themes.variables} className="flex-1 overflow-hidden bg-background">

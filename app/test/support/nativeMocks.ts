@@ -11,6 +11,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-contacts', () => ({ Contact: { presentPicker: jest.fn() }, requestPermissionsAsync: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {
@@ -35,6 +41,20 @@ jest.mock('@/adapters/device/mapAssetStore', () => ({
 }));
 
 jest.mock('react-native-maps', () => {
-  const { View } = require('react-native');
-  return { __esModule: true, default: View, Marker: View, Polygon: View, Polyline: View, UrlTile: View };
+  const { Component } = require('react');
+  class MapView extends Component {
+    animateToRegion = jest.fn();
+    getCamera = jest.fn();
+    render() {
+      return this.props.children;
+    }
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: 'Marker',
+    Polygon: 'Polygon',
+    Polyline: 'Polyline',
+    UrlTile: 'UrlTile',
+  };
 });

@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 const MIN_PHONE_DIGITS = 4;
 const WEBSITE_PATTERN = /^(https?:\/\/)?((?:[\p{L}\p{M}\d-]+\.)+\p{L}[\p{L}\p{M}\d-]+)((?::\d{1,5})?(?:[/?#]\S*)?)$/iu;

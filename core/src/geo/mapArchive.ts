@@ -20,6 +20,9 @@ export const WORLD_LEVEL: VectorLevel = { maxZoom: MAX_RASTER_ZOOM + 1, tileZoom
 export const REGION_LEVEL: VectorLevel = { maxZoom: 7, tileZoom: 4 };
 export const DETAIL_LEVEL: VectorLevel = { maxZoom: Infinity, tileZoom: 7 };
 
+/** A ring of countryBorders.json is an EncodedPath of [lng, lat] in these units, joined by spaces. */
+export const BORDER_UNITS_PER_DEGREE = 1000;
+
 export type TilePoint = [x: number, y: number];
 
 /** Alternating x and y, each relative to the previous point. */

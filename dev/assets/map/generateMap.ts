@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { strToU8, zipSync } from 'fflate';
 import { MAP_COLORS } from '../../../app/src/theme/mapColors.ts';
+import { encodeCountryBorders } from './countryBorders.ts';
 import { getCountryCamera } from './countryCameras.ts';
 import { createLabels } from './labels.ts';
 import { renderRasterTiles, sliceRasterPyramid } from './rasterTiles.ts';
@@ -23,6 +24,7 @@ await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 
 const cameraLines = countries.map((country) => `  "${country.code}": [${getCountryCamera(country).join(', ')}]`);
 await writeAsset('countryCameras.json', strToU8(`{\n${cameraLines.sort().join(',\n')}\n}\n`));
+await writeAsset('countryBorders.json', strToU8(`${JSON.stringify(encodeCountryBorders(), null, 2)}\n`));
 
 const labels = createLabels(countries, loadTowns(), land);
 await writeAsset('vector.zip', zipSync(encodeVectorTiles(land, labels), { level: 9, mtime: ENTRY_TIME }));

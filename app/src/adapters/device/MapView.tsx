@@ -17,6 +17,11 @@ function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
   return { lat: latitude, lng: longitude };
 }
 
+/** Android does not percent-decode a `tileCachePath` that is a URI. */
+function toFilePath(fileUri: string): string {
+  return decodeURIComponent(new URL(fileUri).pathname);
+}
+
 /** The region is a thin strip, so that its width alone decides the zoom. */
 function toRegion(camera: Camera, width: number): Region {
   const longitudeDelta = Math.min(359, (360 * width) / (TILE_SIZE * 2 ** camera.zoom));
@@ -106,7 +111,7 @@ export function MapView({ ref, size, getTileUri, isInteractive, ...props }: MapV
     >
       <UrlTile
         urlTemplate={getTileUri('{z}/{x}/{y}')}
-        tileCachePath={getTileUri('')}
+        tileCachePath={toFilePath(getTileUri(''))}
         offlineMode
         shouldReplaceMapContent
         maximumNativeZ={MAX_RASTER_ZOOM}

@@ -17,6 +17,9 @@ interface CandidateSources {
   foundMembers: MemberSummary[];
 }
 
+/** On Hermes, localeCompare creates a native collator for each comparison. */
+const NAME_COLLATOR = new Intl.Collator();
+
 /** Recent and frequent buddies, then followed members, then search results; each buddy once. */
 export function listBuddyCandidates(
   { histories, followees, foundMembers }: CandidateSources,
@@ -31,7 +34,9 @@ export function listBuddyCandidates(
       candidates.set(buddy.key, { section, buddy, history, summary: summaries.get(buddy.key) });
   }
 
-  const followedBuddies = followees.map(toMemberBuddy).sort((first, second) => first.name.localeCompare(second.name));
+  const followedBuddies = followees
+    .map(toMemberBuddy)
+    .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
   for (const history of histories) addCandidate('recent', history, history);
   for (const buddy of followedBuddies) addCandidate('followed', buddy);
   for (const member of foundMembers) addCandidate('found', toMemberBuddy(member));

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { Photo } from '@shotline/core/media/photos';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -30,6 +31,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   return (
     <Overlay title={t('photos.viewerTitle')} onClose={onClose}>
+      <StatusBar style="light" />
       <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <View className="flex-row items-center justify-between px-4 py-2.5">
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />

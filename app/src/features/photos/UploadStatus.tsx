@@ -24,6 +24,7 @@ export function UploadStatus({ storageKey }: { storageKey: string }): ReactNode 
     const percentage = Math.round(progress * 100);
     return (
       <View
+        accessible
         role="progressbar"
         aria-label={t('photos.uploading')}
         aria-valuemin={0}

@@ -11,19 +11,29 @@ import { useAccount } from '@/hooks/useAccount';
 import { cn } from '@/lib/classNames';
 import { AccountProvider } from '@/providers/AccountProvider';
 import { ProfileSetupScreen } from '@/screens/members/ProfileSetupScreen';
+import { useHasOverlay } from '@/stores/overlayStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 const CONNECTION_BANNER = <ConnectionBanner />;
+const SCREEN_STACK = <Stack screenOptions={{ headerShown: false }} />;
 
 function AccountNavigator(): ReactNode {
   const needsProfile = useAccount().displayName === '';
+  const hasOverlay = useHasOverlay();
   useLiveNotifications();
   useLiveChats();
   // The Stack stays mounted under Profile setup: without it the router loses the current path.
   return (
     <>
-      <View collapsable={false} aria-hidden={needsProfile} className={cn('flex-1', needsProfile && 'web:invisible')}>
-        <Stack screenOptions={{ headerShown: false }} />
+      <View
+        collapsable={false}
+        aria-hidden={needsProfile || undefined}
+        // Phones ignore an overlay's aria-modal.
+        accessibilityElementsHidden={hasOverlay}
+        importantForAccessibility={hasOverlay ? 'no-hide-descendants' : 'auto'}
+        className={cn('flex-1', needsProfile && 'web:invisible')}
+      >
+        {SCREEN_STACK}
       </View>
       {needsProfile && (
         <View className="absolute inset-0">

@@ -14,6 +14,7 @@ import { Screen, ScrollBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { PhotoGallery } from '@/features/photos/PhotoGallery';
 import { createReportAction } from '@/features/reports/ReportDialog';
+import { ScientificName } from '@/features/species/ScientificName';
 import { SpeciesActions } from '@/features/species/SpeciesActions';
 import { SpeciesIllustration } from '@/features/species/SpeciesIllustration';
 import { useSpeciesCatalog } from '@/features/species/useSpeciesCatalog';
@@ -52,9 +53,7 @@ function SpeciesCard({ species }: { species: Species }): ReactNode {
           <Text role="heading" variant="title">
             {species.commonName}
           </Text>
-          <Text color="textMuted" className="italic">
-            {species.scientificName}
-          </Text>
+          <ScientificName name={species.scientificName} />
         </View>
         {species.description !== '' && <Text>{species.description}</Text>}
         <FactTable
