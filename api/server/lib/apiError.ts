@@ -30,6 +30,14 @@ export function createForbiddenError(message: string): ApiError {
   return new ApiError(403, 'forbidden', message);
 }
 
+export function createAccountDeletedError(): ApiError {
+  return new ApiError(401, 'account_deleted', "The caller's account was deleted");
+}
+
+export function createAccountSuspendedError(): ApiError {
+  return new ApiError(401, 'account_suspended', "The caller's account is suspended");
+}
+
 /** Converts any thrown value to the refusal that the client receives. */
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;

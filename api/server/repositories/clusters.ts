@@ -4,7 +4,7 @@ import { MAX_MAP_ZOOM, projectCoordinates, TILE_SIZE, unprojectPoint } from '@sh
 import type { Coordinates, Viewport } from '@shotline/core/geo/types';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../lib/database.ts';
-import { joinConditions } from './places.ts';
+import { joinConditions } from '../lib/sqlFragments.ts';
 
 // GRID_SIZE, CELL_PIXELS and ROLL_UP_ZOOMS match to_mercator_x and update_map_cells in the schema.
 const GRID_SIZE = 2 ** 30;

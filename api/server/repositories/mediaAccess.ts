@@ -1,6 +1,7 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Viewer } from '../lib/context.ts';
 import type { Queryable } from '../lib/database.ts';
+import { buildMembershipCondition, buildMessageAccessCondition } from './chat/chatAccess.ts';
 import { buildListingAccessCondition } from './listings/listingAccess.ts';
 import type { PhotoParentType } from './photos.ts';
 import { buildSuggestionAccessCondition } from './sites/suggestions.ts';
@@ -26,11 +27,10 @@ function buildParentConditions(viewer: Viewer): Record<PhotoParentType, Sql> {
 
     listing: sql`EXISTS (SELECT FROM listings WHERE listings.id = photos.parent_id AND ${buildListingAccessCondition(viewer.id, 'listings')})`,
 
-    conversation: sql`EXISTS (SELECT FROM conversation_members WHERE conversation_id = photos.parent_id AND user_id = ${viewer.id})`,
+    conversation: buildMembershipCondition(viewer.id, sql`photos.parent_id`),
 
     message: sql`EXISTS (
-      SELECT FROM messages JOIN conversation_members USING (conversation_id)
-      WHERE messages.id = photos.parent_id AND messages.hidden_at IS NULL AND conversation_members.user_id = ${viewer.id})`,
+      SELECT FROM messages WHERE messages.id = photos.parent_id AND ${buildMessageAccessCondition(viewer.id)})`,
 
     site: sql`TRUE`,
 

@@ -1,6 +1,6 @@
 import type { Account } from '@shotline/core/members/types';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { ApiError } from '../lib/apiError.ts';
+import { createAccountDeletedError } from '../lib/apiError.ts';
 import type { Queryable } from '../lib/database.ts';
 
 /** The `MemberSummary` columns of the row named `users`. */
@@ -25,7 +25,7 @@ export async function getAccount(database: Queryable, userId: string): Promise<A
     SELECT ${MEMBER_SUMMARY_COLUMNS}, email, phone, phone_confirmed_at IS NOT NULL AS is_phone_confirmed,
       prior_dive_count, role, pro_role, reviews_enabled, rating_avg, rating_count, created_at
     FROM users WHERE id = ${userId}`);
-  if (!account) throw new ApiError(401, 'account_deleted', `Account ${userId} was deleted`);
+  if (!account) throw createAccountDeletedError();
   return account;
 }
 

@@ -16,7 +16,8 @@ export interface NotificationDraft extends Pick<Notification, 'type' | 'targetTy
 
 const NOTIFICATION_COLUMNS = sql`id, type, ${buildMemberSubquery(sql`actor_id`)} AS actor, target_type, target_id, details, created_at, read_at`;
 
-function buildRecipientCondition(userId: string): Sql {
+/** True for the notifications rows that `userId` may see. */
+export function buildRecipientCondition(userId: string): Sql {
   return sql`user_id = ${userId} AND ${buildNotBlockedCondition(userId, sql`actor_id`)}`;
 }
 

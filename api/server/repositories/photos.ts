@@ -22,6 +22,9 @@ export interface PhotoParent {
 
 const PHOTO_JSON_FIELDS = sql`'storageKey', media.storage_key, 'width', media.width, 'height', media.height`;
 
+/** A `Photo` JSON value for the row named `media`. */
+export const PHOTO_JSON = sql`json_build_object(${PHOTO_JSON_FIELDS})`;
+
 function buildPhotoSource(parentType: PhotoParentType, parentId: Sql): Sql {
   return sql`FROM photos JOIN media USING (storage_key)
     WHERE photos.parent_id = ${parentId} AND photos.parent_type = '${raw(parentType)}'`;
@@ -43,7 +46,13 @@ export function buildPhotosSubquery(
 
 /** A subquery that yields the parent's first `Photo`, or NULL. */
 export function buildCoverSubquery(parentType: PhotoParentType, parentId: Sql): Sql {
-  return sql`(SELECT json_build_object(${PHOTO_JSON_FIELDS}) ${buildPhotoSource(parentType, parentId)} ORDER BY photos.position LIMIT 1)`;
+  return sql`(SELECT ${PHOTO_JSON} ${buildPhotoSource(parentType, parentId)} ORDER BY photos.position LIMIT 1)`;
+}
+
+/** A subquery that yields the parent's storage keys in order, as uuid[]. */
+export function buildPhotoKeysSubquery(parentType: PhotoParentType, parentId: Sql): Sql {
+  return sql`ARRAY(SELECT storage_key FROM photos
+    WHERE parent_id = ${parentId} AND parent_type = '${raw(parentType)}' ORDER BY photos.position)`;
 }
 
 /** The distinct keys, in order, that are uploads of `userId` or already on `parent`. */

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@shotline/core/common/paging';
 import { createTextSchema, uuidSchema } from '@shotline/core/common/schemas';
 import { getOrigin } from '@shotline/core/geo/clusters';
 import type { Coordinates } from '@shotline/core/geo/types';
-import sql, { join, raw, type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { tuple } from 'yup';
 import { buildPage, decodeCursor } from '../lib/cursor.ts';
 import type { Queryable } from '../lib/database.ts';
@@ -19,10 +19,6 @@ interface PlaceSource {
 const PROBED_ROWS_PER_MATCH = 40;
 
 const nameCursorSchema = tuple([createTextSchema(MAX_LONG_TEXT_LENGTH).defined(), uuidSchema.required()]).required();
-
-export function joinConditions(conditions: Sql[]): Sql {
-  return join([sql`TRUE`, ...conditions], ' AND ');
-}
 
 /**
  * The ids of the first `rowCount` text search matches by name. Matches are often adjacent in the name index, and the

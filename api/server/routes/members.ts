@@ -32,7 +32,7 @@ export function registerMemberRoutes(router: Router, context: ServerContext): vo
   router.get('/users/:id', async (request, response) => {
     const userId = parseIdParameter(request);
     const profile = await findProfile(database, request.viewer.id, userId);
-    if (!profile) throw createNotFoundError('user', userId);
+    if (!profile) throw createNotFoundError('User', userId);
     response.json(profile);
   });
 

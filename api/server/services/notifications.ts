@@ -13,6 +13,11 @@ export async function sendNotification(
   if (notification) transaction.afterCommit(() => realtime.emitToUser(draft.userId, 'notification:new', notification));
 }
 
+/** Makes the member's devices refetch their notifications after commit. */
+export function emitNotificationChange(transaction: Transaction, realtime: Realtime, userId: string): void {
+  transaction.afterCommit(() => realtime.emitToUser(userId, 'notification:changed', {}));
+}
+
 /** Deletes the grouped notification `groupKey` of `userId` and updates that member's devices after commit. */
 export async function clearNotification(
   transaction: Transaction,
@@ -21,5 +26,5 @@ export async function clearNotification(
   groupKey: string,
 ): Promise<void> {
   const rowCount = await deleteNotificationGroup(transaction, userId, groupKey);
-  if (rowCount > 0) transaction.afterCommit(() => realtime.emitToUser(userId, 'notification:changed', {}));
+  if (rowCount > 0) emitNotificationChange(transaction, realtime, userId);
 }

@@ -1,10 +1,12 @@
 import type { OwnDive } from '@shotline/core/dives/types';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Database, Queryable } from '../../lib/database.ts';
+import { buildOtherUserId } from '../chat/conversationProjection.ts';
 import { listOwnDives } from '../dives/diveReads.ts';
 import { buildMemberSubquery, getAccount } from '../members.ts';
+import { buildRecipientCondition } from '../notifications.ts';
 import { buildPhotosSubquery } from '../photos.ts';
-import { buildNotBlockedCondition } from '../visibility.ts';
+import { buildListedReviewCondition } from '../reviews/reviews.ts';
 
 const DIVE_PAGE_SIZE = 1000;
 
@@ -33,7 +35,7 @@ function buildListQueries(userId: string): Record<string, Sql> {
     savedSearches: sql`SELECT id, filters, created_at FROM saved_searches WHERE user_id = ${userId}`,
     messages: sql`
       SELECT messages.id, messages.conversation_id, conversations.listing_id,
-        ${buildMemberSubquery(sql`CASE first_user_id WHEN ${userId} THEN second_user_id ELSE first_user_id END`)} AS recipient,
+        ${buildMemberSubquery(buildOtherUserId(userId))} AS recipient,
         text, photo_key, offers.price_cents AS offer_price_cents, offers.currency AS offer_currency,
         offers.state AS offer_state, sent_at AS created_at
       FROM messages
@@ -58,14 +60,14 @@ function buildListQueries(userId: string): Record<string, Sql> {
       SELECT id, target_type, target_id, stars, text, reply, created_at FROM reviews
       WHERE (target_type, target_id) IN (
           SELECT 'pro', ${userId}::uuid UNION ALL SELECT 'business', id FROM businesses WHERE owner_id = ${userId})
-        AND hidden_at IS NULL AND ${buildNotBlockedCondition(userId, sql`author_id`)}`,
+        AND ${buildListedReviewCondition(userId)}`,
     proRequests: sql`
       SELECT role, cert_number, ${buildPhotosSubquery('pro_request', sql`pro_requests.id`)} AS photos, state, reason, created_at
       FROM pro_requests WHERE user_id = ${userId}`,
     reports: sql`SELECT target_type, target_id, reason, state, created_at FROM reports WHERE reporter_id = ${userId}`,
     notifications: sql`
       SELECT type, ${buildMemberSubquery(sql`actor_id`)} AS actor, target_type, target_id, details, read_at, created_at
-      FROM notifications WHERE user_id = ${userId} AND ${buildNotBlockedCondition(userId, sql`actor_id`)}`,
+      FROM notifications WHERE ${buildRecipientCondition(userId)}`,
   };
 }
 

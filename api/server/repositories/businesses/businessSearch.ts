@@ -4,8 +4,9 @@ import type { Page } from '@shotline/core/common/paging';
 import type { PlaceCluster } from '@shotline/core/geo/clusters';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { joinConditions } from '../../lib/sqlFragments.ts';
 import { listClusters } from '../clusters.ts';
-import { joinConditions, listPlaces } from '../places.ts';
+import { listPlaces } from '../places.ts';
 import { buildTextSearchCondition } from '../textSearch.ts';
 import { BUSINESS_SUMMARY_COLUMNS, BUSINESS_SUMMARY_JSON } from './businessProjection.ts';
 

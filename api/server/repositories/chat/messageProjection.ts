@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { PHOTO_JSON } from '../photos.ts';
 
 /** An `Offer` for the offers row named `offer`. */
 export const OFFER_JSON = sql`json_build_object(
@@ -11,7 +12,7 @@ export const MESSAGE_JSON = sql`json_build_object(
   'text', CASE WHEN message.hidden_at IS NULL THEN message.text END,
   'photoKey', CASE WHEN message.hidden_at IS NULL THEN message.photo_key END,
   'photos', CASE WHEN message.hidden_at IS NULL AND message.photo_key IS NOT NULL THEN (
-    SELECT json_build_array(json_build_object('storageKey', storage_key, 'width', width, 'height', height))
+    SELECT json_build_array(${PHOTO_JSON})
     FROM media WHERE storage_key = message.photo_key) ELSE '[]' END,
   'offer', CASE WHEN message.offer_id IS NOT NULL THEN (
     SELECT ${OFFER_JSON} FROM offers offer WHERE offer.id = message.offer_id) END,

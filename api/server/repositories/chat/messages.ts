@@ -5,6 +5,7 @@ import sql, { empty } from 'sql-template-tag';
 import { string, tuple } from 'yup';
 import { buildPage, decodeCursor } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { buildMembershipCondition } from './chatAccess.ts';
 import { MESSAGE_JSON } from './messageProjection.ts';
 
 const messageCursorSchema = tuple([
@@ -28,7 +29,7 @@ export async function listMessages(
     SELECT ${MESSAGE_JSON} AS message FROM messages message
     WHERE message.conversation_id = ${conversationId}
       ${sequence === undefined ? empty : sql`AND message.sequence ${operator} ${sequence}`}
-      AND EXISTS (SELECT FROM conversation_members WHERE conversation_id = ${conversationId} AND user_id = ${viewerId})
+      AND ${buildMembershipCondition(viewerId, conversationId)}
     ORDER BY message.sequence ${order} LIMIT ${limit + 1}`);
   return buildPage(
     rows.map((row) => row.message),

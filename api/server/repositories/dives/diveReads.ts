@@ -6,6 +6,7 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import { number, tuple } from 'yup';
 import { buildPage, buildTimeCursorCondition, decodeCursor, encodeCursor } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { buildSurvivingIdSubquery } from '../sites/sites.ts';
 import { buildDiveAccessCondition, buildVisibilityCondition } from '../visibility.ts';
 import { buildResolvedDiveId } from './diveAliases.ts';
 import { buildSharedDiveCondition } from './diveCounts.ts';
@@ -113,7 +114,7 @@ export function listSiteDives(
   siteId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Dive>> {
-  const condition = sql`dive.site_id = (SELECT coalesce(merged_into_id, id) FROM sites WHERE id = ${siteId})
+  const condition = sql`dive.site_id = ${buildSurvivingIdSubquery(siteId)}
     AND ${buildDiveAccessCondition(viewerId, 'dive')}`;
   return listDives(database, { condition, diveJson: buildDiveJson(viewerId, 'dive') }, pageQuery);
 }

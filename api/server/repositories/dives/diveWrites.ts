@@ -1,7 +1,7 @@
 import type { DiveFields, SharedFacts } from '@shotline/core/dives/types';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
-import { replacePhotos } from '../photos.ts';
+import { buildPhotoKeysSubquery, replacePhotos } from '../photos.ts';
 import { buildResolvedDiveId } from './diveAliases.ts';
 import { buildOpenFields } from './diveProjection.ts';
 
@@ -61,17 +61,13 @@ const FIELD_COLUMNS = Object.entries({
   visibility: 'visibility',
 } satisfies Record<string, keyof DiveFields>);
 
-function buildPhotoKeysSubquery(parentType: 'dive' | 'dive_conflict'): Sql {
-  return sql`ARRAY(SELECT storage_key FROM photos WHERE parent_id = dive.id AND parent_type = '${raw(parentType)}' ORDER BY position)`;
-}
-
 function findRecord(database: Queryable, condition: Sql): Promise<DiveRecord | undefined> {
   return database.queryOptionalRow(sql`
     SELECT id, owner_id, group_id, source_dive_id, updated_at, deleted_at, mutation_ids, hidden_at IS NOT NULL AS is_hidden,
       json_build_object(${buildOpenFields(sql`dive`)},
-        'notes', notes, 'buddyNames', buddy_names, 'photoKeys', ${buildPhotoKeysSubquery('dive')}) AS fields,
+        'notes', notes, 'buddyNames', buddy_names, 'photoKeys', ${buildPhotoKeysSubquery('dive', sql`dive.id`)}) AS fields,
       conflict_version ->> 'updatedAt' AS conflict_updated_at,
-      ${buildPhotoKeysSubquery('dive_conflict')} AS conflict_photo_keys,
+      ${buildPhotoKeysSubquery('dive_conflict', sql`dive.id`)} AS conflict_photo_keys,
       EXISTS (SELECT FROM buddy_tags WHERE dive_id = dive.id) AS has_tags,
       ARRAY(SELECT tagged_user_id FROM buddy_tags WHERE dive_id = dive.id AND state = 'pending') AS pending_user_ids
     FROM dives dive WHERE ${condition} ORDER BY deleted_at DESC LIMIT 1`);

@@ -1,5 +1,6 @@
 import type { ListingFilters } from '@shotline/core/listings/schemas';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
+import { joinConditions } from '../../lib/sqlFragments.ts';
 
 type ColumnFilterName = Exclude<keyof ListingFilters, 'q' | 'lat' | 'lng' | 'radiusKm'>;
 
@@ -21,7 +22,7 @@ export function buildColumnFilterCondition(filters: ListingFilters): Sql {
     const value = filters[name as ColumnFilterName];
     return value == null ? [] : [buildCondition(sql`${value}`)];
   });
-  return join([sql`TRUE`, ...conditions], ' AND ');
+  return joinConditions(conditions);
 }
 
 /** Like buildColumnFilterCondition, for filters stored in the jsonb column `filtersColumn`. */

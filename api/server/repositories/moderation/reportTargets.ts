@@ -2,10 +2,12 @@ import type { Photo } from '@shotline/core/media/photos';
 import type { ReportedContent, ReportTarget, ReportTargetType } from '@shotline/core/moderation/reports';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildMessageAccessCondition } from '../chat/chatAccess.ts';
 import { buildCommentAccessCondition } from '../feed/comments.ts';
 import { buildListingAccessCondition } from '../listings/listingAccess.ts';
 import { buildPhotosSubquery, type PhotoParentType } from '../photos.ts';
-import { buildDiveAccessCondition, buildNotBlockedCondition, buildVisibilityCondition } from '../visibility.ts';
+import { buildReviewAccessCondition } from '../reviews/reviewTargets.ts';
+import { buildDiveAccessCondition, buildVisibilityCondition } from '../visibility.ts';
 
 export interface TargetSnapshot {
   authorId: string | null;
@@ -69,8 +71,7 @@ const TARGET_SOURCES: Record<ReportTargetType, TargetSource> = {
     authorId: sql`sender_id`,
     photoParentType: 'message',
     buildContentFields: () => sql`'title', NULL, 'text', text`,
-    buildAccessCondition: (viewerId) => sql`hidden_at IS NULL AND EXISTS (
-      SELECT FROM conversation_members WHERE conversation_id = messages.conversation_id AND user_id = ${viewerId})`,
+    buildAccessCondition: buildMessageAccessCondition,
   },
   site: {
     table: sql`sites`,
@@ -90,9 +91,7 @@ const TARGET_SOURCES: Record<ReportTargetType, TargetSource> = {
         WHEN 'pro' THEN (SELECT display_name FROM users WHERE users.id = reviews.target_id)
         ELSE (SELECT name FROM businesses WHERE businesses.id = reviews.target_id) END,
       'text', text, 'stars', stars, 'reply', reply`,
-    buildAccessCondition: (viewerId) => sql`hidden_at IS NULL AND ${buildNotBlockedCondition(viewerId, sql`author_id`)}
-      AND (target_type = 'business' OR target_id = ${viewerId}
-        OR EXISTS (SELECT FROM users WHERE users.id = reviews.target_id AND reviews_enabled))`,
+    buildAccessCondition: buildReviewAccessCondition,
   },
   species: {
     table: sql`species`,

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { buildMemberSubquery } from '../members.ts';
+import { PHOTO_JSON } from '../photos.ts';
 import { TARGET_DELETED_CONDITION } from './reportTargets.ts';
 
 interface ReportDraft extends ReportInput {
@@ -17,7 +18,7 @@ const REPORT_COLUMNS = sql`
   id, reporter_id, ${buildMemberSubquery(sql`reporter_id`)} AS reporter, target_type, target_id, reason,
   ${buildMemberSubquery(sql`author_id`)} AS author, content,
   ARRAY(
-    SELECT json_build_object('storageKey', storage_key, 'width', width, 'height', height) FROM media
+    SELECT ${PHOTO_JSON} FROM media
     WHERE storage_key = ANY(photo_keys) ORDER BY array_position(photo_keys, storage_key)) AS photos,
   ${TARGET_DELETED_CONDITION} AS is_target_deleted, state, created_at`;
 

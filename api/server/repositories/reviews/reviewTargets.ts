@@ -1,14 +1,16 @@
-import type { Rating, ReviewTarget } from '@shotline/core/reviews/reviews';
-import sql from 'sql-template-tag';
+import { type Rating, REVIEW_TARGET_TYPES, type ReviewTarget } from '@shotline/core/reviews/reviews';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { buildNotBlockedCondition } from '../visibility.ts';
-import { buildTargetCondition } from './reviews.ts';
+import { buildListedReviewCondition, buildTargetCondition } from './reviews.ts';
 
 export interface TargetState extends Rating {
   name: string;
   /** The PRO, or the owner of the business. */
   ownerId: string | null;
   acceptsReviews: boolean;
+  /** Whether the viewer may read the target's reviews. */
+  isReadable: boolean;
   /** Whether a block separates the viewer and `ownerId`. */
   isBlocked: boolean;
 }
@@ -21,15 +23,29 @@ const TARGET_SOURCES = {
   business: { table: sql`businesses`, columns: sql`name, owner_id, TRUE AS accepts_reviews` },
 };
 
+function buildTargetStateQuery(viewerId: string, targetType: ReviewTarget['targetType'], targetId: string | Sql): Sql {
+  const { table, columns } = TARGET_SOURCES[targetType];
+  return sql`
+    SELECT *, accepts_reviews OR owner_id = ${viewerId} AS is_readable,
+      NOT ${buildNotBlockedCondition(viewerId, sql`target.owner_id`)} AS is_blocked
+    FROM (SELECT ${columns}, rating_avg, rating_count FROM ${table} WHERE id = ${targetId}) target`;
+}
+
+/** True when the viewer may see the row named `reviews`. */
+export function buildReviewAccessCondition(viewerId: string): Sql {
+  const branches = REVIEW_TARGET_TYPES.map(
+    (targetType) => sql`WHEN '${raw(targetType)}' THEN (
+      SELECT is_readable FROM (${buildTargetStateQuery(viewerId, targetType, sql`reviews.target_id`)}) target_state)`,
+  );
+  return sql`(${buildListedReviewCondition(viewerId)} AND CASE reviews.target_type ${join(branches, ' ')} END)`;
+}
+
 export function findTargetState(
   database: Queryable,
   viewerId: string,
   { targetType, targetId }: ReviewTarget,
 ): Promise<TargetState | undefined> {
-  const { table, columns } = TARGET_SOURCES[targetType];
-  return database.queryOptionalRow(sql`
-    SELECT *, NOT ${buildNotBlockedCondition(viewerId, sql`target.owner_id`)} AS is_blocked
-    FROM (SELECT ${columns}, rating_avg, rating_count FROM ${table} WHERE id = ${targetId}) target`);
+  return database.queryOptionalRow(buildTargetStateQuery(viewerId, targetType, targetId));
 }
 
 /** Serializes the target's review writes. Statements after it see every earlier writer's commit. */

@@ -13,7 +13,8 @@ export function buildTargetCondition({ targetType, targetId }: ReviewTarget): Sq
   return sql`target_id = ${targetId} AND target_type = ${targetType}`;
 }
 
-function buildVisibleCondition(viewerId: string): Sql {
+/** True when a reviews row is listed for a viewer who may read its target's reviews. */
+export function buildListedReviewCondition(viewerId: string): Sql {
   return sql`hidden_at IS NULL AND ${buildNotBlockedCondition(viewerId, sql`author_id`)}`;
 }
 
@@ -26,7 +27,7 @@ export async function listVisibleReviews(
 ): Promise<Page<Review>> {
   const rows = await database.queryRows<Review>(sql`
     SELECT ${REVIEW_COLUMNS} FROM reviews
-    WHERE ${buildTargetCondition(target)} AND ${buildVisibleCondition(viewerId)}
+    WHERE ${buildTargetCondition(target)} AND ${buildListedReviewCondition(viewerId)}
       AND ${buildTimeCursorCondition(cursor, sql`created_at`, sql`id`)}
     ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`);
   return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
@@ -34,7 +35,7 @@ export async function listVisibleReviews(
 
 export function findVisibleReview(database: Queryable, viewerId: string, id: string): Promise<Review | undefined> {
   return database.queryOptionalRow(
-    sql`SELECT ${REVIEW_COLUMNS} FROM reviews WHERE id = ${id} AND ${buildVisibleCondition(viewerId)}`,
+    sql`SELECT ${REVIEW_COLUMNS} FROM reviews WHERE id = ${id} AND ${buildListedReviewCondition(viewerId)}`,
   );
 }
 

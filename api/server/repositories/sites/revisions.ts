@@ -7,6 +7,7 @@ import { tuple } from 'yup';
 import { buildPage, decodeCursor } from '../../lib/cursor.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import { buildMemberSubquery } from '../members.ts';
+import { buildPhotoKeysSubquery } from '../photos.ts';
 import { SITE_CONTENT_JSON } from './siteProjection.ts';
 
 export interface RevisionDraft {
@@ -44,9 +45,8 @@ export function findRevisionContent(
   revision: number,
 ): Promise<{ content: SiteContent; editorId: string | null } | undefined> {
   return database.queryOptionalRow(sql`
-    SELECT editor_id, content || jsonb_build_object('photoKeys', ARRAY(
-      SELECT storage_key FROM photos WHERE parent_id = site_revisions.id AND parent_type = 'site_revision' ORDER BY position
-    )) AS content
+    SELECT editor_id,
+      content || jsonb_build_object('photoKeys', ${buildPhotoKeysSubquery('site_revision', sql`site_revisions.id`)}) AS content
     FROM site_revisions WHERE site_id = ${siteId} AND revision = ${revision}`);
 }
 

@@ -1,6 +1,7 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
+import { buildJsonSubquery } from '../../lib/sqlFragments.ts';
 import { buildMemberSubquery } from '../members.ts';
-import { buildCoverSubquery } from '../photos.ts';
+import { buildCoverSubquery, buildPhotoKeysSubquery } from '../photos.ts';
 
 // Every fragment here refers to a row named `sites`. Aliases are camelCase because they also become JSON keys.
 
@@ -13,12 +14,8 @@ export const SITE_SUMMARY_COLUMNS = sql`sites.id, ${SHORT_FIELD_COLUMNS}, sites.
   sites.creator_id AS "creatorId", sites.merged_into_id AS "mergedIntoId",
   ${buildCoverSubquery('site', sql`sites.id`)} AS cover, ${buildMemberSubquery(sql`sites.creator_id`)} AS creator`;
 
-function buildJsonSubquery(columns: Sql): Sql {
-  return sql`(SELECT to_json(fields) FROM (SELECT ${columns}) fields)`;
-}
-
 export const SITE_SUMMARY_JSON = buildJsonSubquery(SITE_SUMMARY_COLUMNS);
 
 /** A `SiteContent` JSON value. */
 export const SITE_CONTENT_JSON = buildJsonSubquery(sql`${SHORT_FIELD_COLUMNS}, sites.description, sites.hazards,
-  ARRAY(SELECT storage_key FROM photos WHERE parent_id = sites.id AND parent_type = 'site' ORDER BY photos.position) AS "photoKeys"`);
+  ${buildPhotoKeysSubquery('site', sql`sites.id`)} AS "photoKeys"`);

@@ -5,9 +5,10 @@ import type { SiteClusterQuery, SiteFilters, SiteListQuery } from '@shotline/cor
 import type { SiteCluster, SiteSummary } from '@shotline/core/sites/types';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { joinConditions } from '../../lib/sqlFragments.ts';
 import { listClusters } from '../clusters.ts';
 import { buildDistanceKm, buildRadiusCondition } from '../geo.ts';
-import { joinConditions, listPlaces } from '../places.ts';
+import { listPlaces } from '../places.ts';
 import { buildTextSearchCondition } from '../textSearch.ts';
 import { SITE_SUMMARY_COLUMNS, SITE_SUMMARY_JSON } from './siteProjection.ts';
 

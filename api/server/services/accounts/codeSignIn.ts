@@ -6,10 +6,10 @@ import { hashSecret } from '../../lib/secretHasher.ts';
 import { markEmailConfirmed, setUnconfirmedPhone } from '../../repositories/accounts/credentials.ts';
 import { listIdentifiedUsers, listSignInCodes } from '../../repositories/accounts/oneTimeCodes.ts';
 import { enqueueJob } from '../../repositories/jobQueue.ts';
+import { startSession } from '../sessions.ts';
 import { buildLimitKey, refundPoint, tryConsumePoint } from './attemptLimits.ts';
 import { enqueueCodeDelivery, matchCode, redeemCode } from './oneTimeCodes.ts';
 import { replacePassword } from './passwords.ts';
-import { startSession } from './startSession.ts';
 
 // Each limit is counted twice. The count for the typed identifier answers 429, whether or not an account has it.
 // The count for the account spans its email address and phone number, and a 429 from it would link the two.

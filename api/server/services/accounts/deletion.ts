@@ -16,6 +16,7 @@ import { canSessionResetAccount, listSessionIds } from '../../repositories/sessi
 import { detachMemberChats } from '../chat/chatMaintenance.ts';
 import { detachMemberDives } from '../dives/diveMaintenance.ts';
 import { releaseMemberListings } from '../listings/listingMaintenance.ts';
+import { emitNotificationChange } from '../notifications.ts';
 import { revokeSessions } from '../sessions.ts';
 import { createAccount } from './registration.ts';
 
@@ -29,10 +30,8 @@ async function eraseAccount(transaction: Transaction, realtime: Realtime, userId
   const sessionIds = await listSessionIds(transaction, userId);
   const notifiedUsers = await listNotifiedUsers(transaction, userId);
   await deleteUser(transaction, userId);
-  transaction.afterCommit(() => {
-    realtime.disconnectSessions(sessionIds);
-    for (const recipient of notifiedUsers) realtime.emitToUser(recipient.userId, 'notification:changed', {});
-  });
+  transaction.afterCommit(() => realtime.disconnectSessions(sessionIds));
+  for (const recipient of notifiedUsers) emitNotificationChange(transaction, realtime, recipient.userId);
 }
 
 export function deleteAccount({ database, realtime }: ServerContext, userId: string): Promise<void> {

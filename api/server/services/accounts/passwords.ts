@@ -13,9 +13,8 @@ import {
 } from '../../repositories/accounts/credentials.ts';
 import { deleteCode } from '../../repositories/accounts/oneTimeCodes.ts';
 import { getAccount } from '../../repositories/members.ts';
-import { revokeSessions } from '../sessions.ts';
+import { revokeSessions, startSession } from '../sessions.ts';
 import { assertPointsRemain, buildLimitKey } from './attemptLimits.ts';
-import { startSession } from './startSession.ts';
 
 function createWrongPasswordError(): ApiError {
   return new ApiError(401, 'wrong_password', 'email and password match no account');

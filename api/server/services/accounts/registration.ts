@@ -6,8 +6,8 @@ import type { Transaction } from '../../lib/database.ts';
 import { consumeRateLimit } from '../../lib/rateLimits.ts';
 import { hashSecret } from '../../lib/secretHasher.ts';
 import { insertUser, type Credentials } from '../../repositories/accounts/credentials.ts';
+import { startSession } from '../sessions.ts';
 import { buildLimitKey } from './attemptLimits.ts';
-import { startSession } from './startSession.ts';
 
 /** Inserts an account and starts its first session. Throws 409 when the email address is taken. */
 export async function createAccount(

@@ -16,7 +16,7 @@ function getFollowGroupKey(followerId: string): string {
 async function lockMemberPair(transaction: Transaction, viewerId: string, userId: string): Promise<void> {
   if (userId === viewerId) throw createValidationError({ userId: { code: 'own_account' } });
   const lockedIds = await lockUsers(transaction, [viewerId, userId]);
-  if (lockedIds.length < 2) throw createNotFoundError('user', userId);
+  if (lockedIds.length < 2) throw createNotFoundError('User', userId);
 }
 
 async function removeFollow(

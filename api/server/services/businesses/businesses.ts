@@ -23,7 +23,7 @@ function normalizeInput(input: BusinessInput): BusinessInput {
 
 export async function getBusiness(database: Queryable, viewer: Viewer, id: string): Promise<Business> {
   const business = await findBusiness(database, viewer, id);
-  if (!business) throw createNotFoundError('business', id);
+  if (!business) throw createNotFoundError('Business', id);
   return business;
 }
 

@@ -19,7 +19,7 @@ export function submitClaim(
 ): Promise<BusinessClaim> {
   return database.runTransaction(async (transaction) => {
     const business = await lockBusiness(transaction, businessId);
-    if (!business) throw createNotFoundError('business', businessId);
+    if (!business) throw createNotFoundError('Business', businessId);
     if (business.ownerId) throw new ApiError(409, 'business_already_owned', `business ${businessId} has an owner`);
     return upsertClaim(transaction, businessId, userId, note?.trim() || null);
   });
@@ -45,7 +45,7 @@ export async function decideClaim(
   { isApproved, reason }: Decision,
 ): Promise<BusinessClaim> {
   const claim = await findClaim(transaction, claimId);
-  if (!claim) throw createNotFoundError('business claim', claimId);
+  if (!claim) throw createNotFoundError('Business claim', claimId);
   assertNotOwnItem(moderator, claimId, claim.userId);
   await lockBusiness(transaction, claim.businessId);
   const decidedClaim = await closeClaim(transaction, claimId, isApproved ? 'approved' : 'rejected', reason);

@@ -1,4 +1,4 @@
-import { ApiError, createForbiddenError, createNotFoundError } from '../../lib/apiError.ts';
+import { createAccountDeletedError, createForbiddenError, createNotFoundError } from '../../lib/apiError.ts';
 import type { Realtime, ServerContext } from '../../lib/context.ts';
 import type { Transaction } from '../../lib/database.ts';
 import { findVisibleDive } from '../../repositories/dives/diveReads.ts';
@@ -35,9 +35,13 @@ export function runLogbookWrite<Result>(
 }
 
 /** Locks the logbooks that a change to `diveIds` can affect, and returns the caller's next revision. */
-export async function acquireRevision(write: LogbookWrite, diveIds: string[], otherUserIds?: string[]): Promise<number> {
+export async function acquireRevision(
+  write: LogbookWrite,
+  diveIds: string[],
+  otherUserIds?: string[],
+): Promise<number> {
   const revision = await lockLogbooks(write.transaction, write.userId, diveIds, otherUserIds);
-  if (revision === undefined) throw new ApiError(401, 'account_deleted', `Account ${write.userId} was deleted`);
+  if (revision === undefined) throw createAccountDeletedError();
   return revision;
 }
 

@@ -4,6 +4,7 @@ import type { ReceivedTag } from '../../repositories/dives/buddyTags.ts';
 import { reviseTaggedDive } from '../../repositories/dives/diveRevisions.ts';
 import type { DiveRecord } from '../../repositories/dives/diveWrites.ts';
 import { markTagNotificationRead, recountTagNotifications } from '../../repositories/dives/tagNotifications.ts';
+import { emitNotificationChange } from '../notifications.ts';
 import type { LogbookWrite } from './logbookWrite.ts';
 
 /** Updates the notification that each of `userIds` has from `taggerId`, after tags left or returned to their inbox. */
@@ -15,7 +16,7 @@ export async function refreshTagNotifications(
 ): Promise<void> {
   if (userIds.length === 0) return;
   for (const userId of await recountTagNotifications(transaction, taggerId, userIds))
-    transaction.afterCommit(() => realtime.emitToUser(userId, 'notification:changed', {}));
+    emitNotificationChange(transaction, realtime, userId);
 }
 
 /** Publishes a save or deletion of `record` to the inboxes and copies that show it. */
@@ -33,5 +34,5 @@ export async function publishTagResponse(write: LogbookWrite, tag: ReceivedTag):
   write.addChangedUsers([userId, ...(await reviseTaggedDive(transaction, tag.diveId))]);
   const isLastPendingTag = tag.state === 'pending' && tag.source !== null && tag.pendingTagCount === 1;
   if (isLastPendingTag && (await markTagNotificationRead(transaction, tag.taggerId, userId)))
-    transaction.afterCommit(() => realtime.emitToUser(userId, 'notification:changed', {}));
+    emitNotificationChange(transaction, realtime, userId);
 }

@@ -13,7 +13,7 @@ export function saveReply(
 ): Promise<Review> {
   return database.runTransaction(async (transaction) => {
     const previousReview = await findVisibleReview(transaction, ownerId, reviewId);
-    if (!previousReview) throw createNotFoundError('review', reviewId);
+    if (!previousReview) throw createNotFoundError('Review', reviewId);
     const row = await updateReply(transaction, ownerId, reviewId, reply);
     if (!row) throw createForbiddenError(`Only the owner of the reviewed business can reply to review ${reviewId}`);
     const { businessName, ...review } = row;

@@ -22,6 +22,7 @@ import {
   recomputeRating,
   type TargetState,
 } from '../../repositories/reviews/reviewTargets.ts';
+import { emitAccountChange } from '../accounts/accountChange.ts';
 import { clearNotification, sendNotification } from '../notifications.ts';
 
 function getRefusalCode(state: TargetState, viewerId: string): ReviewRefusalCode | null {
@@ -33,7 +34,7 @@ function getRefusalCode(state: TargetState, viewerId: string): ReviewRefusalCode
 /** Throws 404 for an absent target, and for a member whose reviews are off unless the viewer is that member. */
 async function getReadableTarget(database: Queryable, viewerId: string, target: ReviewTarget): Promise<TargetState> {
   const state = await findTargetState(database, viewerId, target);
-  if (state && (state.acceptsReviews || state.ownerId === viewerId)) return state;
+  if (state?.isReadable) return state;
   throw createNotFoundError(`Reviews of ${target.targetType}`, target.targetId);
 }
 
@@ -50,8 +51,7 @@ function changeReviews<Result>(
     if (!state) throw createNotFoundError(target.targetType, target.targetId);
     const result = await operation(transaction, state, await findOwnReview(transaction, authorId, target));
     await recomputeRating(transaction, target);
-    if (target.targetType === 'pro')
-      transaction.afterCommit(() => realtime.emitToUser(target.targetId, 'account:changed', {}));
+    if (target.targetType === 'pro') emitAccountChange(transaction, realtime, target.targetId);
     return result;
   });
 }
