@@ -1,5 +1,5 @@
 import { putSite } from '@shotline/dev/testing/siteFixtures';
-import { createBusiness } from '../api/test/businesses/support.ts';
+import { createBusiness } from '../api/test/businesses/businessFixtures.ts';
 import { confirmDialog, fillFields, getButton, getTextbox, getVisibleText, openTab } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 

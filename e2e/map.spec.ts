@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getDistanceKm, parseCoordinates } from '@shotline/core/geo/coordinates';
-import { createBusiness } from '../api/test/businesses/support.ts';
+import { createBusiness } from '../api/test/businesses/businessFixtures.ts';
 import { fillFields, getButton, getTextbox, getVisibleText, openTab, selectOption } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 

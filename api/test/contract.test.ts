@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient, createImageForm, type ApiClient } from '@shotline/dev/server/apiClient';
 import { createTestImage, waitForEvent } from '@shotline/dev/testing/testServer';
 import { describe, expect, test } from 'vitest';
-import { createAuthSupport, createEmail, PASSWORD } from './accounts/authSupport.ts';
+import { createAccountFixtures, createEmail, PASSWORD } from './accounts/accountFixtures.ts';
 import { expectModel, fetchItems } from './contractModels.ts';
 import { setUpServer } from './setUpServer.ts';
 
@@ -56,7 +56,7 @@ describe.each([
     const credentials = { email: createEmail(), password: PASSWORD };
     expectModel('User', (await anonymous.post('/auth/register', { ...credentials, ...buildOptionals('phone') })).user);
     const identifier = { email: credentials.email, ...buildOptionals('phone') };
-    const [{ code }] = await createAuthSupport(server).requestCodes(identifier);
+    const [{ code }] = await createAccountFixtures(server).requestCodes(identifier);
     const { token, user } = await anonymous.post('/auth/code/verify', {
       ...identifier,
       code,

@@ -1,3 +1,4 @@
+import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { MAX_PHOTO_BYTES } from '@shotline/core/media/photos';
@@ -8,7 +9,6 @@ import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { enqueueJob } from '../server/repositories/jobQueue.ts';
 import { replacePhotos } from '../server/repositories/photos.ts';
-import { waitForJobs } from './listings/listingQueries.ts';
 import { setUpServer } from './setUpServer.ts';
 
 const server = await setUpServer();

@@ -1,3 +1,4 @@
+import { DIVE_FIELDS } from '@shotline/dev/testing/diveFixtures';
 import { randomUUID } from 'node:crypto';
 import { toDiveValues } from '@shotline/core/dives/diveFields';
 import type { DiveValues } from '@shotline/core/dives/types';
@@ -9,8 +10,7 @@ import type { SyncDevice } from './syncDevice';
 /** Dives with different `timeIndex` values are three hours apart. */
 export function buildDiveValues(timeIndex: number, values: Partial<DiveValues> = {}): DiveValues {
   const startAt = new Date(Date.UTC(2026, 7, 9, 3 * timeIndex)).toISOString();
-  const fields = { startAt, utcOffsetMin: 480, maxDepthM: 18, durationMin: 45, gas: 'air', visibility: 'private' } as const;
-  return { ...toDiveValues(fields, []), ...values };
+  return { ...toDiveValues({ ...DIVE_FIELDS, startAt }, []), ...values };
 }
 
 /** Saves a new dive on `device` and resolves to its id. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toDiveValues } from '@shotline/core/dives/diveFields';
 import type { BuddyTagState, DiveBuddy, OwnDive } from '@shotline/core/dives/types';
 import type { MemberSummary } from '@shotline/core/members/types';
+import { DIVE_FIELDS } from './diveFixtures.ts';
 
 export function buildMember(displayName: string): MemberSummary {
   return {
@@ -22,9 +23,8 @@ export function buildBuddy(user: DiveBuddy['user'], state: BuddyTagState = 'acce
 /** A dive for unit tests that need no server. */
 export function buildDive(overrides: Partial<OwnDive> = {}): OwnDive {
   const owner = buildMember('Maya Ellis');
-  const requiredFields = { startAt: '2026-08-08T23:30:00.000Z', utcOffsetMin: 480, maxDepthM: 18, durationMin: 45 };
   return {
-    ...toDiveValues({ ...requiredFields, gas: 'air', visibility: 'private' }, []),
+    ...toDiveValues(DIVE_FIELDS, []),
     id: randomUUID(),
     owner,
     ownerId: owner.id,

@@ -3,6 +3,7 @@ import type { Dive } from '@shotline/core/dives/types';
 import type { SiteInput } from '@shotline/core/sites/schemas';
 import type { Site } from '@shotline/core/sites/types';
 import type { ApiClient } from '../server/apiClient.ts';
+import { saveTestDive } from './diveFixtures.ts';
 
 /** Sets `confirmDuplicate`, so that tests can share one position. */
 export const SITE_INPUT = {
@@ -27,15 +28,11 @@ export function putSite(
 }
 
 export function logSiteDive(member: ApiClient, siteId: string, overrides: object = {}): Promise<Dive> {
-  return member.put(`/dives/${randomUUID()}`, {
+  return saveTestDive(member, {
     siteId,
     startAt: '2025-06-10T08:00:00.000Z',
     utcOffsetMin: 180,
-    maxDepthM: 18,
-    durationMin: 45,
-    gas: 'air',
     visibility: 'public',
-    updatedAt: new Date().toISOString(),
     ...overrides,
   });
 }

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { saveTestDive } from '@shotline/dev/testing/diveFixtures';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DiveInput } from '@shotline/core/dives/schemas';
 import type { OwnDive } from '@shotline/core/dives/types';
@@ -8,21 +8,8 @@ import { fillFields, getButton, getTextbox } from './actions.ts';
 export const REQUIRED_FIGURES = { 'Max depth': '18', Duration: '45' };
 
 /** Defaults to 9 Aug 2025 07:30 at UTC+8. */
-export function putDive(
-  member: ApiClient,
-  fields: Partial<DiveInput> = {},
-  diveId: string = randomUUID(),
-): Promise<OwnDive> {
-  return member.put(`/dives/${diveId}`, {
-    startAt: '2025-08-08T23:30:00.000Z',
-    utcOffsetMin: 480,
-    maxDepthM: 18,
-    durationMin: 45,
-    gas: 'air',
-    visibility: 'private',
-    updatedAt: new Date().toISOString(),
-    ...fields,
-  });
+export function putDive(member: ApiClient, fields: Partial<DiveInput> = {}, diveId?: string) {
+  return saveTestDive(member, { startAt: '2025-08-08T23:30:00.000Z', ...fields }, diveId);
 }
 
 export async function fetchLogbook(member: ApiClient): Promise<OwnDive[]> {

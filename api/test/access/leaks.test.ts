@@ -1,10 +1,10 @@
+import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import { randomUUID } from 'node:crypto';
 import { makeOffer, sendMessage } from '@shotline/dev/server/chatClient';
 import { createListing } from '@shotline/dev/testing/listingFixtures';
 import { logSiteDive } from '@shotline/dev/testing/siteFixtures';
 import { expect, test } from 'vitest';
 import { acceptTag } from '../dives/diveRequests.ts';
-import { waitForJobs } from '../listings/listingQueries.ts';
 import { setUpServer } from '../setUpServer.ts';
 import {
   createOwnerDive,

@@ -3,7 +3,7 @@ import { sendMessage } from '@shotline/dev/server/chatClient';
 import { createListing } from '@shotline/dev/testing/listingFixtures';
 import { putSite } from '@shotline/dev/testing/siteFixtures';
 import type { TestMember } from '@shotline/dev/testing/testServer';
-import { createBusiness, grantOwnership } from '../businesses/support.ts';
+import { createBusiness, grantOwnership } from '../businesses/businessFixtures.ts';
 import { putTaggedDive } from '../dives/diveRequests.ts';
 import { createPost } from '../feed/feedFixtures.ts';
 import { MEMBER_ROLES, PRIVATE_TEXT, type MemberRole, type Members } from './roles.ts';

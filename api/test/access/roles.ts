@@ -1,7 +1,7 @@
 import type { TestMember, TestServer } from '@shotline/dev/testing/testServer';
 import { hashSync } from 'bcryptjs';
 import { insertBlock, insertFollow } from '../../server/repositories/accounts/relationships.ts';
-import { PASSWORD } from '../accounts/authSupport.ts';
+import { PASSWORD } from '../accounts/accountFixtures.ts';
 
 /** Each role is a relation to `owner`, who holds the resource under test and tags `buddy` on each dive. */
 export const MEMBER_ROLES = ['stranger', 'follower', 'buddy', 'blocked', 'owner', 'moderator'] as const;

@@ -3,10 +3,10 @@ import { connectSocket, waitForEvent } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
-import { createAuthSupport, createEmail, getWrongCode, PASSWORD } from './authSupport.ts';
+import { createAccountFixtures, createEmail, getWrongCode, PASSWORD } from './accountFixtures.ts';
 
 const server = await setUpServer();
-const { registerMember, postAuth, collectMessages, requestCodes, confirmPhone } = createAuthSupport(server);
+const { registerMember, postAuth, collectMessages, requestCodes, confirmPhone } = createAccountFixtures(server);
 
 let phoneCount = 0;
 

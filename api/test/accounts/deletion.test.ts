@@ -1,3 +1,4 @@
+import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { fetchThread, makeOffer, sendMessage } from '@shotline/dev/server/chatClient';
@@ -6,15 +7,14 @@ import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { waitForEvent } from '@shotline/dev/testing/testServer';
 import sql, { raw } from 'sql-template-tag';
 import { expect, test, vi } from 'vitest';
-import { createBusiness, grantOwnership } from '../businesses/support.ts';
+import { createBusiness, grantOwnership } from '../businesses/businessFixtures.ts';
 import { acceptTag, buildDiveInput, captureChanges, getStatus, putDive, putTaggedDive } from '../dives/diveRequests.ts';
 import { createPost } from '../feed/feedFixtures.ts';
-import { waitForJobs } from '../listings/listingQueries.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { createAuthSupport } from './authSupport.ts';
+import { createAccountFixtures } from './accountFixtures.ts';
 
 const server = await setUpServer();
-const { confirmPhone, requestCodes } = createAuthSupport(server);
+const { confirmPhone, requestCodes } = createAccountFixtures(server);
 
 /** Appears in every value that the deletion must remove. */
 const MARKER = 'Erasable';

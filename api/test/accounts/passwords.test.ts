@@ -5,10 +5,10 @@ import { expect, test } from 'vitest';
 import { verifySecret } from '../../server/lib/secretHasher.ts';
 import { buildLimitKey } from '../../server/services/accounts/attemptLimits.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { createAuthSupport, createEmail, PASSWORD } from './authSupport.ts';
+import { createAccountFixtures, createEmail, PASSWORD } from './accountFixtures.ts';
 
 const server = await setUpServer();
-const { registerMember, postAuth } = createAuthSupport(server);
+const { registerMember, postAuth } = createAccountFixtures(server);
 
 test('registration normalizes contact details, stores a bcrypt hash and leaves the profile empty', async () => {
   const member = await registerMember({ email: ' Ana.Diver@Example.COM ', phone: '00356 7912-3456' });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { TestMember } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
+import { fetchAllItems } from '../paging.ts';
 import { setUpServer } from '../setUpServer.ts';
 
 const server = await setUpServer();
@@ -12,14 +13,8 @@ function createMembers(...displayNames: string[]) {
 
 /** Reads every page, two items at a time. */
 async function listNames(viewer: TestMember, path: string, parameters = {}) {
-  const displayNames: string[] = [];
-  let cursor = '';
-  do {
-    const page = await viewer.get(`${path}?${new URLSearchParams({ ...parameters, limit: '2', cursor })}`);
-    displayNames.push(...page.items.map((member) => member.displayName));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return displayNames;
+  const members = await fetchAllItems(viewer, `${path}?${new URLSearchParams({ ...parameters, limit: '2' })}`);
+  return members.map((member) => member.displayName);
 }
 
 test('a follow is idempotent, notifies once, and can be ended by either member', async () => {

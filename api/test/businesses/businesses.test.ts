@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
-import { BUSINESS_INPUT, createBusiness, grantOwnership } from './support.ts';
+import { BUSINESS_INPUT, createBusiness, grantOwnership } from './businessFixtures.ts';
 
 const server = await setUpServer();
 const creator = await server.createMember();

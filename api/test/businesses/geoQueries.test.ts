@@ -2,8 +2,9 @@ import { getDistanceKm } from '@shotline/core/geo/coordinates';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { beforeEach, expect, test } from 'vitest';
+import { fetchAllItems } from '../paging.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { createBusiness } from './support.ts';
+import { createBusiness } from './businessFixtures.ts';
 
 const WORLD = 'west=-180&south=-90&east=180&north=90';
 
@@ -12,14 +13,8 @@ const member = await server.createMember();
 
 beforeEach(async () => void (await server.database.execute(sql`DELETE FROM businesses`)));
 
-async function listAllPages(query: string) {
-  const items = [];
-  for (let cursor: string | null = ''; cursor !== null;) {
-    const page = await member.get(`/businesses?${query}&limit=3&cursor=${cursor}`);
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return items;
+function listAllPages(query: string) {
+  return fetchAllItems(member, `/businesses?${query}&limit=3`);
 }
 
 async function listNames(query: string) {

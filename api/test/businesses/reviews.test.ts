@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { hideReview } from '../../server/services/reviews/reviewMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { createBusiness, grantOwnership } from './support.ts';
+import { createBusiness, grantOwnership } from './businessFixtures.ts';
 
 const REVIEW_INPUT = { stars: 4, text: 'Good briefing' };
 

@@ -1,3 +1,4 @@
+import { DIVE_FIELDS, saveTestDive } from '@shotline/dev/testing/diveFixtures';
 import { randomUUID } from 'node:crypto';
 import type { MemberClient } from '@shotline/dev/server/apiClient';
 
@@ -7,20 +8,11 @@ export function getStamp(time: string) {
 }
 
 export function buildDiveInput(fields: object = {}) {
-  return {
-    startAt: '2026-08-08T23:30:00.000Z',
-    utcOffsetMin: 480,
-    maxDepthM: 18,
-    durationMin: 45,
-    gas: 'air',
-    visibility: 'private',
-    updatedAt: getStamp('08:00'),
-    ...fields,
-  };
+  return { ...DIVE_FIELDS, updatedAt: getStamp('08:00'), ...fields };
 }
 
-export function putDive(member: MemberClient, fields: object = {}, diveId: string = randomUUID()) {
-  return member.put(`/dives/${diveId}`, buildDiveInput(fields));
+export function putDive(member: MemberClient, fields: object = {}, diveId?: string) {
+  return saveTestDive(member, buildDiveInput(fields), diveId);
 }
 
 /** Creates a dive with a pending tag for each of `buddies`. */

@@ -3,6 +3,7 @@ import type { TestMember } from '@shotline/dev/testing/testServer';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
+import { fetchAllItems } from '../paging.ts';
 import { setUpServer } from '../setUpServer.ts';
 import { createPost, saveSharedDive } from './feedFixtures.ts';
 
@@ -14,10 +15,8 @@ async function createFollowPair() {
   return { viewer, followee };
 }
 
-async function listFeedIds(viewer: TestMember, limit = 20, cursor = ''): Promise<string[]> {
-  const { items, nextCursor } = await viewer.get(`/feed?limit=${limit}&cursor=${cursor}`);
-  const ids = items.map((item) => getFeedItemTarget(item).targetId);
-  return nextCursor ? [...ids, ...(await listFeedIds(viewer, limit, nextCursor))] : ids;
+async function listFeedIds(viewer: TestMember, limit = 20): Promise<string[]> {
+  return (await fetchAllItems(viewer, `/feed?limit=${limit}`)).map((item) => getFeedItemTarget(item).targetId);
 }
 
 test('a page holds the author, site, photo, counts and like state of each item', async () => {

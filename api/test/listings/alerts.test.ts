@@ -1,9 +1,10 @@
+import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import { randomUUID } from 'node:crypto';
 import { createListing } from '@shotline/dev/testing/listingFixtures';
 import type { TestMember } from '@shotline/dev/testing/testServer';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
-import { listTitles, waitForJobs } from './listingQueries.ts';
+import { listTitles } from './listingQueries.ts';
 
 const server = await setUpServer();
 const seller = await server.createMember();

@@ -1,3 +1,4 @@
+import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import { randomUUID } from 'node:crypto';
 import { createListing, createListingInput } from '@shotline/dev/testing/listingFixtures';
 import sql from 'sql-template-tag';
@@ -5,7 +6,7 @@ import { expect, test } from 'vitest';
 import { enqueueJob } from '../../server/repositories/jobQueue.ts';
 import { insertListing } from '../../server/repositories/listings/listingWrites.ts';
 import { setUpServer } from '../setUpServer.ts';
-import { listTitles, waitForJobs } from './listingQueries.ts';
+import { listTitles } from './listingQueries.ts';
 
 const server = await setUpServer();
 const seller = await server.createMember();

@@ -4,6 +4,7 @@ import { createListing, createListingInput } from '@shotline/dev/testing/listing
 import { waitForEvent } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
+import { acceptTag, putTaggedDive } from '../dives/diveRequests.ts';
 import { setUpServer } from '../setUpServer.ts';
 import { listTitles } from './listingQueries.ts';
 
@@ -166,19 +167,7 @@ test("lists a member's listings by status, with chat and unread counts for the s
 test('the detail counts the dives that the viewer and the seller did together', async () => {
   const owner = await server.createMember({ proRole: 'instructor' });
   const { path } = await createListing(owner);
-  const divePath = `/dives/${randomUUID()}`;
-  const startAt = '2026-05-01T09:00:00.000Z';
-  await owner.put(divePath, {
-    startAt,
-    utcOffsetMin: 0,
-    maxDepthM: 18,
-    durationMin: 45,
-    gas: 'air',
-    visibility: 'private',
-    updatedAt: startAt,
-  });
-  await owner.put(`${divePath}/buddies/${buyer.id}`);
-  await buyer.post(`${divePath}/buddies/me/accept`, { copyId: randomUUID() });
+  await acceptTag(buyer, (await putTaggedDive(owner, [buyer])).id);
   expect(await buyer.get(path)).toMatchObject({
     seller: { isPro: true },
     sellerProfile: { memberSince: owner.account.createdAt, sharedDiveCount: 1 },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MODERATION_QUEUES } from '@shotline/core/moderation/decisions';
 import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { expect, test } from 'vitest';
-import { createBusiness } from '../businesses/support.ts';
+import { createBusiness } from '../businesses/businessFixtures.ts';
 import { getStatus } from '../dives/diveRequests.ts';
 import { setUpServer } from '../setUpServer.ts';
 

@@ -6,7 +6,7 @@ import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { waitForEvent, type TestMember } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createBusiness } from '../businesses/support.ts';
+import { createBusiness } from '../businesses/businessFixtures.ts';
 import { getStatus } from '../dives/diveRequests.ts';
 import { createPost, saveSharedDive } from '../feed/feedFixtures.ts';
 import { setUpServer } from '../setUpServer.ts';

@@ -1,6 +1,7 @@
 import { putSite } from '@shotline/dev/testing/siteFixtures';
 import sql from 'sql-template-tag';
 import { expect, onTestFinished, test } from 'vitest';
+import { fetchAllItems } from '../paging.ts';
 import { setUpServer } from '../setUpServer.ts';
 
 const server = await setUpServer();
@@ -50,14 +51,7 @@ test("creatorId lists a member's sites", async () => {
 });
 
 async function listPagedNames(query: string) {
-  const names = [];
-  let cursor = '';
-  do {
-    const page = await member.get(`/sites?${query}&limit=1&cursor=${cursor}`);
-    names.push(page.items[0].name);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return names;
+  return (await fetchAllItems(member, `/sites?${query}&limit=1`)).map((site) => site.name);
 }
 
 test.each(['sort=name', 'sort=distance&lat=36&lng=14'])('pages of %s hold every site once', async (query) => {

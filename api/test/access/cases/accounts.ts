@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createImageForm } from '@shotline/dev/server/apiClient';
 import { createTestImage } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
-import { createAuthSupport, createEmail, PASSWORD } from '../../accounts/authSupport.ts';
+import { createAccountFixtures, createEmail, PASSWORD } from '../../accounts/accountFixtures.ts';
 import { uploadPhotoKey } from '../resources.ts';
 import { buildStatuses } from '../roles.ts';
 import { defineCase, PAGE_QUERY, preparePageRequest, targetResource, type CaseContext } from '../routeCase.ts';
@@ -27,7 +27,7 @@ export const ACCOUNT_CASES = [
   })),
   defineCase('POST /auth/code/verify', PUBLIC_STATUSES, async ({ server, caller }) => {
     const { email } = caller.account;
-    const [{ code }] = await createAuthSupport(server).requestCodes({ email });
+    const [{ code }] = await createAccountFixtures(server).requestCodes({ email });
     return { body: { email, phone: null, code, newPassword: null } };
   }),
   defineCase('POST /auth/logout', buildStatuses(204)),
@@ -55,7 +55,9 @@ export const ACCOUNT_CASES = [
   })),
   defineCase('PUT /me/phone', buildStatuses(200), () => ({ body: { phone: null } })),
   defineCase('POST /me/phone/confirm', buildStatuses(200), async ({ server, caller }) => {
-    const [{ code }] = await createAuthSupport(server).collectMessages(() => caller.put('/me/phone', { phone: PHONE }));
+    const [{ code }] = await createAccountFixtures(server).collectMessages(() =>
+      caller.put('/me/phone', { phone: PHONE }),
+    );
     return { body: { code } };
   }),
 

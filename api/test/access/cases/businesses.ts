@@ -1,5 +1,5 @@
 import { grantProBadge } from '../../../server/repositories/moderation/proRequests.ts';
-import { BUSINESS_INPUT, createBusiness } from '../../businesses/support.ts';
+import { BUSINESS_INPUT, createBusiness } from '../../businesses/businessFixtures.ts';
 import { createOwnerBusiness, createReview, createUnusedId } from '../resources.ts';
 import { buildStatuses } from '../roles.ts';
 import {

@@ -1,4 +1,4 @@
-import { createBusiness } from '../../businesses/support.ts';
+import { createBusiness } from '../../businesses/businessFixtures.ts';
 import {
   createComment,
   createMessage,

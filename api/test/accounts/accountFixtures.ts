@@ -1,7 +1,7 @@
+import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@shotline/dev/server/apiClient';
 import type { TestServer } from '@shotline/dev/testing/testServer';
-import { waitForJobs } from '../listings/listingQueries.ts';
 
 export const PASSWORD = 'correct horse';
 
@@ -13,7 +13,7 @@ export function getWrongCode(code: string) {
   return code === '000000' ? '000001' : '000000';
 }
 
-export function createAuthSupport(server: TestServer) {
+export function createAccountFixtures(server: TestServer) {
   async function registerMember(fields = {}) {
     const { token, user } = await server.anonymous.post('/auth/register', {
       email: createEmail(),
