@@ -14,13 +14,16 @@ export function buildNotBlockedCondition(firstUserId: UserId, secondUserId: User
 /**
  * The visibility rule for a row named `alias` with owner_id, visibility and hidden_at columns.
  * A block deletes and prevents follows in both directions, so it needs no term here.
+ * `isFollower` saves the lookup when the query reads only the viewer's and their followees' rows.
  */
-export function buildVisibilityCondition(viewerId: UserId, alias: string): Sql {
+export function buildVisibilityCondition(viewerId: UserId, alias: string, { isFollower = false } = {}): Sql {
   const item = raw(alias);
+  const followCondition = isFollower
+    ? sql`TRUE`
+    : sql`EXISTS (SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = ${item}.owner_id)`;
   return sql`(${item}.owner_id = ${viewerId} OR (${item}.hidden_at IS NULL AND (
     ${item}.visibility = 'public'
-    OR (${item}.visibility = 'followers'
-      AND EXISTS (SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = ${item}.owner_id)))))`;
+    OR (${item}.visibility = 'followers' AND ${followCondition}))))`;
 }
 
 /** True when a pending or accepted tag lets the viewer open the dives row named `alias`. */

@@ -17,7 +17,7 @@ type FeedRow = Omit<FeedItem, 'dive' | 'post'> & { content: unknown };
 function buildEntryQuery(viewerId: string, cursor: string | undefined, rowCount: number): Sql {
   const buildAuthorEntries = (condition: Sql): Sql => sql`
     SELECT kind, entry.id, shared_at FROM feed_entries entry
-    WHERE entry.owner_id = author.id AND ${condition} AND ${buildVisibilityCondition(viewerId, 'entry')}
+    WHERE entry.owner_id = author.id AND ${condition} AND ${buildVisibilityCondition(viewerId, 'entry', { isFollower: true })}
       AND ${buildTimeCursorCondition(cursor, sql`shared_at`, sql`entry.id`)}
     ORDER BY shared_at DESC, entry.id DESC`;
   return sql`
