@@ -64,7 +64,7 @@ test('a refused dive stays in the logbook until a retry succeeds', async ({ serv
   await expect(getLink(page, '#1')).not.toContainText('Not synced');
 });
 
-test('24 dives with photos outlast a revoked token and a restart', async ({ server, openDevice }) => {
+test('24 dives with photos persist across a revoked token and a restart', async ({ server, openDevice }) => {
   test.slow();
   const member = await createMemberWithPassword(server);
   const { page, setOnline } = await openDevice({ member, path: '/logbook' });

@@ -32,7 +32,7 @@ test.each([
   expect(await response.json()).toEqual({ error: { code: expect.any(String), message: expect.any(String) } });
 });
 
-test('the write limit answers 429 with Retry-After and leaves reads alone', async () => {
+test('the write limit answers 429 with Retry-After and does not limit reads', async () => {
   const member = await server.createMember();
   await server.context.rateLimits.writes.penalty(member.id, 1199);
   expect((await member.request('POST', '/notifications/read')).status).toBe(204);

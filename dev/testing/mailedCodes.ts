@@ -1,9 +1,6 @@
 import { expect } from 'vitest';
+import { extractCode } from './extractCode.ts';
 import type { TestSmtpServer } from './smtpServer.ts';
-
-export function extractCode(text: string | undefined): string | undefined {
-  return text?.match(/ code is (\d+)/)?.[1];
-}
 
 /** Waits for the message with `messageIndex` among those to `email`. */
 export async function waitForMailedCode(

@@ -71,7 +71,7 @@ test('a dive syncs without a refused photo, keeps it on the device, and attaches
   expect(phone.listOutbox()).toEqual([]);
 });
 
-test('24 dives with photos outlast a revoked token, a restart and another account on the device', async () => {
+test('24 dives with photos persist across a revoked token, a restart and another account on the device', async () => {
   const recordStore = createMemoryRecordStore();
   const device = await openSyncDevice(server.url, member, recordStore);
   for (let index = 0; index < 24; index++)

@@ -1,3 +1,4 @@
+import { extractCode } from '@shotline/dev/testing/extractCode';
 import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@shotline/dev/server/apiClient';
@@ -33,7 +34,7 @@ export function createAccountFixtures(server: TestServer) {
     server.sentSms.length = 0;
     await action();
     await waitForJobs(server);
-    return [...server.sentMail, ...server.sentSms].map(({ to, text }) => ({ to, code: text.match(/\b\d{6}\b/)![0] }));
+    return [...server.sentMail, ...server.sentSms].map(({ to, text }) => ({ to, code: extractCode(text) }));
   }
 
   function requestCodes(identifier: object) {

@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { sendMessage } from '@shotline/dev/server/chatClient';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
 import { createBuyer, createPersonalChat, createProductChat } from './chatFixtures.ts';
 
 const server = await setUpServer();
 
 describe('POST /conversations', () => {
-  it('returns one personal conversation when both members open it concurrently', async () => {
+  test('returns one personal conversation when both members open it concurrently', async () => {
     const [first, second] = await Promise.all([server.createMember(), server.createMember()]);
     const conversations = await Promise.all(
       Array.from({ length: 8 }, (_value, index) =>
-        index % 2 ? first.post('/conversations', { userId: second.id }) : second.post('/conversations', { userId: first.id }),
+        index % 2
+          ? first.post('/conversations', { userId: second.id })
+          : second.post('/conversations', { userId: first.id }),
       ),
     );
     expect(new Set(conversations.map(({ id }) => id)).size).toBe(1);
@@ -19,7 +21,7 @@ describe('POST /conversations', () => {
     expect(conversations[0].memberIds.toSorted()).toEqual([first.id, second.id].toSorted());
   });
 
-  it('returns one product conversation for each buyer under concurrent requests', async () => {
+  test('returns one product conversation for each buyer under concurrent requests', async () => {
     const { listing, conversationId, seller } = await createProductChat(server);
     const buyer = await server.createMember();
     const conversations = await Promise.all(
@@ -32,11 +34,17 @@ describe('POST /conversations', () => {
       role: 'buyer',
       otherMember: { id: seller.id },
       listingId: listing.id,
-      listing: { id: listing.id, title: listing.title, priceCents: 15_000, status: 'available', photos: [listing.photos[0]] },
+      listing: {
+        id: listing.id,
+        title: listing.title,
+        priceCents: 15_000,
+        status: 'available',
+        photos: [listing.photos[0]],
+      },
     });
   });
 
-  it('refuses an own listing, oneself, absent targets and an ambiguous body', async () => {
+  test('refuses an own listing, oneself, absent targets and an ambiguous body', async () => {
     const { seller, buyer, listing } = await createProductChat(server);
     for (const [body, expectedStatus] of [
       [{ listingId: listing.id }, 403],
@@ -51,7 +59,7 @@ describe('POST /conversations', () => {
     }
   });
 
-  it('reopens the conversation of a deleted listing but starts no new one', async () => {
+  test('reopens the conversation of a deleted listing but starts no new one', async () => {
     const { seller, buyer, listing, conversationId } = await createProductChat(server);
     await seller.delete(`/listings/${listing.id}`);
     const stranger = await server.createMember();
@@ -61,7 +69,7 @@ describe('POST /conversations', () => {
 });
 
 describe('GET /conversations', () => {
-  it('shows a conversation to the other member from its first message', async () => {
+  test('shows a conversation to the other member from its first message', async () => {
     const { seller, buyer, listing, conversationId } = await createProductChat(server);
     await seller.put(`/listings/${listing.id}/status`, { status: 'reserved' });
     expect((await seller.get('/conversations')).items).toEqual([]);
@@ -74,10 +82,10 @@ describe('GET /conversations', () => {
     expect(await seller.get(`/listings/${listing.id}`)).toMatchObject({ chatCount: 1, unreadCount: 1 });
   });
 
-  it('pages by latest message and filters by role and listing', async () => {
+  test('pages by latest message and filters by role and listing', async () => {
     const { seller, buyer, listing } = await createProductChat(server);
-    const rival = await createBuyer(server, listing.id);
-    await sendMessage(rival.socket, rival.conversationId, 'First');
+    const otherBuyer = await createBuyer(server, listing.id);
+    await sendMessage(otherBuyer.socket, otherBuyer.conversationId, 'First');
     const personalId = (await seller.post('/conversations', { userId: buyer.id })).id;
     await sendMessage(buyer.socket, buyer.conversationId, 'Last');
     const listIds = async (query: string) =>
@@ -85,14 +93,16 @@ describe('GET /conversations', () => {
 
     const { nextCursor } = await seller.get('/conversations?limit=2');
     expect(await listIds('limit=2')).toEqual([buyer.conversationId, personalId]);
-    expect(await listIds(`cursor=${nextCursor}`)).toEqual([rival.conversationId]);
+    expect(await listIds(`cursor=${nextCursor}`)).toEqual([otherBuyer.conversationId]);
     expect(await listIds('role=personal')).toEqual([personalId]);
     expect(await listIds('role=buyer')).toEqual([]);
-    expect(await listIds(`listingId=${listing.id}`)).toEqual([buyer.conversationId, rival.conversationId]);
-    expect((await rival.get(`/conversations?listingId=${listing.id}`)).items).toMatchObject([{ id: rival.conversationId }]);
+    expect(await listIds(`listingId=${listing.id}`)).toEqual([buyer.conversationId, otherBuyer.conversationId]);
+    expect((await otherBuyer.get(`/conversations?listingId=${listing.id}`)).items).toMatchObject([
+      { id: otherBuyer.conversationId },
+    ]);
   });
 
-  it('hides a conversation and its messages from non-members, moderators included', async () => {
+  test('hides a conversation and its messages from non-members, moderators included', async () => {
     const { sender, conversationId } = await createPersonalChat(server);
     await sendMessage(sender.socket, conversationId, 'Private');
     const moderator = await server.createMember({ role: 'moderator' });

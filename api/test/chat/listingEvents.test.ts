@@ -1,38 +1,51 @@
 import { fetchThread, makeOffer, sendMessage } from '@shotline/dev/server/chatClient';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { hideListing } from '../../server/services/listings/listingMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
 import { createBuyer, createProductChat } from './chatFixtures.ts';
 
 const server = await setUpServer();
 
-it('adds price and status changes to every thread without revealing the winner or the agreed price', async () => {
+test('adds price and status changes to every thread without revealing the winner or the agreed price', async () => {
   const { seller, buyer, listing, conversationId } = await createProductChat(server);
-  const rival = await createBuyer(server, listing.id);
-  const rivalPushes: unknown[] = [];
-  rival.socket.onAny((_eventName, payload) => rivalPushes.push(payload));
+  const otherBuyer = await createBuyer(server, listing.id);
+  const otherBuyerPushes: unknown[] = [];
+  otherBuyer.socket.onAny((_eventName, payload) => otherBuyerPushes.push(payload));
 
   await listing.edit({ priceCents: 14_000 });
   const offer = await makeOffer(buyer, conversationId, 13_579);
   await seller.post(`/offers/${offer.id}/accept`);
   await seller.put(`/listings/${listing.id}/status`, { status: 'sold' });
 
-  for (const [member, isForBuyer] of [[buyer, true], [rival, false]] as const) {
+  for (const [member, isForBuyer] of [
+    [buyer, true],
+    [otherBuyer, false],
+  ] as const) {
     expect((await fetchThread(member, member.conversationId)).flatMap(({ event }) => event ?? [])).toMatchObject([
       { type: 'price_changed', previousPrice: { priceCents: 15_000 }, price: { priceCents: 14_000 } },
       { type: 'status_changed', status: 'reserved', isForBuyer },
       { type: 'status_changed', status: 'sold', isForBuyer },
     ]);
-    expect((await member.get('/conversations')).items).toMatchObject([{ listing: { status: 'sold', priceCents: 14_000, isForBuyer } }]);
+    expect((await member.get('/conversations')).items).toMatchObject([
+      { listing: { status: 'sold', priceCents: 14_000, isForBuyer } },
+    ]);
   }
-  await expect.poll(() => JSON.stringify(rivalPushes)).toContain('"sold"');
-  const paths = ['/conversations', `/conversations/${rival.conversationId}/messages`, '/notifications', `/listings/${listing.id}`];
-  const rivalView = JSON.stringify([rivalPushes, await Promise.all(paths.map((path) => rival.get(path)))]);
-  expect(rivalView).not.toContain(buyer.id);
-  expect(rivalView).not.toContain(':13579');
+  await expect.poll(() => JSON.stringify(otherBuyerPushes)).toContain('"sold"');
+  const paths = [
+    '/conversations',
+    `/conversations/${otherBuyer.conversationId}/messages`,
+    '/notifications',
+    `/listings/${listing.id}`,
+  ];
+  const otherBuyerView = JSON.stringify([
+    otherBuyerPushes,
+    await Promise.all(paths.map((path) => otherBuyer.get(path))),
+  ]);
+  expect(otherBuyerView).not.toContain(buyer.id);
+  expect(otherBuyerView).not.toContain(':13579');
 });
 
-it('keeps the thread of a deleted listing, with its latest title and cover', async () => {
+test('keeps the thread of a deleted listing, with its latest title and cover', async () => {
   const { seller, buyer, listing, conversationId } = await createProductChat(server);
   const cover = await seller.uploadPhoto();
   await listing.edit({ title: 'Twin set with bands', photoKeys: [cover.storageKey] });
@@ -55,7 +68,7 @@ it('keeps the thread of a deleted listing, with its latest title and cover', asy
   ]);
 });
 
-it('expires an open offer when the currency changes, but not when the price does', async () => {
+test('expires an open offer when the currency changes, but not when the price does', async () => {
   const { buyer, listing, conversationId } = await createProductChat(server);
   await makeOffer(buyer, conversationId, 100);
   await listing.edit({ priceCents: 200 });
@@ -64,7 +77,7 @@ it('expires an open offer when the currency changes, but not when the price does
   expect((await fetchThread(buyer, conversationId))[0]?.offer).toMatchObject({ state: 'expired', currency: 'EUR' });
 });
 
-it('shows a hidden listing as removed, and passes on none of its later edits', async () => {
+test('shows a hidden listing as removed, and passes on none of its later edits', async () => {
   const { buyer, listing, conversationId } = await createProductChat(server);
   await server.database.runTransaction((transaction) => hideListing(transaction, server.context.realtime, listing.id));
   await listing.edit({ title: 'Edited while hidden', priceCents: 1 });

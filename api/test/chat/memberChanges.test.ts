@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { emitMessage, fetchThread, makeOffer, sendMessage } from '@shotline/dev/server/chatClient';
 import sql from 'sql-template-tag';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
 import { createPersonalChat, createProductChat, getUnreadCount } from './chatFixtures.ts';
 
 const server = await setUpServer();
 
 describe('a block', () => {
-  it.each([
+  test.each([
     ['seller', 'buyer'],
     ['buyer', 'seller'],
   ] as const)(
@@ -44,7 +44,7 @@ describe('a block', () => {
     },
   );
 
-  it("withholds the listing's later changes", async () => {
+  test("withholds the listing's later changes", async () => {
     const { seller, buyer, listing, conversationId } = await createProductChat(server);
     await seller.put(`/blocks/${buyer.id}`);
     await listing.edit({ title: 'New title', priceCents: 1 });
@@ -59,7 +59,7 @@ describe('a block', () => {
     });
   });
 
-  it('still acknowledges the resend of a message stored before it', async () => {
+  test('still acknowledges the resend of a message stored before it', async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
     const message = await sendMessage(sender.socket, conversationId, 'Delivered');
     await recipient.put(`/blocks/${sender.id}`);
@@ -71,7 +71,7 @@ describe('a block', () => {
 });
 
 describe('account deletion', () => {
-  it.each([
+  test.each([
     ['seller', 'buyer'],
     ['buyer', 'seller'],
   ] as const)("removes the %s's messages and leaves the %s's thread readable", async (deleted, remaining) => {

@@ -3,7 +3,7 @@ import type { Message } from '@shotline/core/chat/types';
 import { emitMessage, fetchThread, markRead, sendMessage } from '@shotline/dev/server/chatClient';
 import { waitForEvent } from '@shotline/dev/testing/testServer';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { hideMessage } from '../../server/services/chat/chatMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
 import { createConnectedMember, createPersonalChat, getUnreadCount, recordEvents } from './chatFixtures.ts';
@@ -15,29 +15,40 @@ function createRange(length: number) {
 }
 
 describe('message:send', () => {
-  it("acknowledges, and pushes to the recipient and the sender's other devices only", async () => {
+  test("acknowledges, and pushes to the recipient and the sender's other devices only", async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
-    const echoes = recordEvents(sender.socket, 'message:new');
-    const pushes = [recipient.socket, await sender.connectSocket()].map((socket) => waitForEvent(socket, 'message:new'));
+    const senderPushes = recordEvents(sender.socket, 'message:new');
+    const pushes = [recipient.socket, await sender.connectSocket()].map((socket) =>
+      waitForEvent(socket, 'message:new'),
+    );
     const text = "<b>100%</b> 'sure' 🐙\nمرحبا";
     const message = await sendMessage(sender.socket, conversationId, text);
-    expect(message).toMatchObject({ conversationId, senderId: sender.id, sequence: 1, text, photoKey: null, readAt: null });
+    expect(message).toMatchObject({
+      conversationId,
+      senderId: sender.id,
+      sequence: 1,
+      text,
+      photoKey: null,
+      readAt: null,
+    });
     expect(await Promise.all(pushes)).toEqual([message, message]);
     expect(await fetchThread(recipient, conversationId)).toEqual([message]);
-    expect(echoes).toEqual([]);
+    expect(senderPushes).toEqual([]);
   });
 
-  it("assigns gapless sequences and keeps each socket's order under concurrent sends", async () => {
+  test("assigns gapless sequences and keeps each socket's order under concurrent sends", async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
     const texts = createRange(25).map(String);
-    await Promise.all(texts.flatMap((text) => [sender, recipient].map(({ socket }) => sendMessage(socket, conversationId, text))));
+    await Promise.all(
+      texts.flatMap((text) => [sender, recipient].map(({ socket }) => sendMessage(socket, conversationId, text))),
+    );
     const thread = await fetchThread(sender, conversationId);
     expect(thread.map(({ sequence }) => sequence)).toEqual(createRange(50));
     expect(thread.filter(({ senderId }) => senderId === sender.id).map(({ text }) => text)).toEqual(texts);
     expect(await getUnreadCount(recipient)).toBe(25);
   });
 
-  it('stores and pushes a resent id once, also from concurrent sockets', async () => {
+  test('stores and pushes a resent id once, also from concurrent sockets', async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
     const pushes = recordEvents(recipient.socket, 'message:new');
     const sockets = await Promise.all(createRange(6).map(() => sender.connectSocket()));
@@ -49,7 +60,7 @@ describe('message:send', () => {
     expect(await getUnreadCount(recipient)).toBe(2);
   });
 
-  it("refuses a non-member, and another member's message id", async () => {
+  test("refuses a non-member, and another member's message id", async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
     const { id } = await sendMessage(sender.socket, conversationId, 'Private');
     const stranger = await createConnectedMember(server);
@@ -60,7 +71,7 @@ describe('message:send', () => {
     expect(await fetchThread(sender, conversationId)).toHaveLength(1);
   });
 
-  it("attaches only the sender's upload, which only the two members can read", async () => {
+  test("attaches only the sender's upload, which only the two members can read", async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
     const [photo, stranger] = await Promise.all([sender.uploadPhoto(), server.createMember()]);
     const photoKey = photo.storageKey;
@@ -69,12 +80,16 @@ describe('message:send', () => {
         error: { status: 422, fields: { photoKey: { code: 'photo_unavailable' } } },
       });
     }
-    expect(await sendMessage(sender.socket, conversationId, ' ', photoKey)).toMatchObject({ text: null, photoKey, photos: [photo] });
+    expect(await sendMessage(sender.socket, conversationId, ' ', photoKey)).toMatchObject({
+      text: null,
+      photoKey,
+      photos: [photo],
+    });
     expect((await recipient.request('GET', `/media/${photoKey}`)).status).toBe(200);
     expect((await stranger.request('GET', `/media/${photoKey}`)).status).toBe(404);
   });
 
-  it('accepts 2,000 characters and refuses longer, blank or unstorable text', async () => {
+  test('accepts 2,000 characters and refuses longer, blank or unstorable text', async () => {
     const { sender, conversationId } = await createPersonalChat(server);
     for (const [text, code] of [
       ['a'.repeat(2001), 'too_long'],
@@ -83,15 +98,22 @@ describe('message:send', () => {
       ['a\0', 'invalid_characters'],
       ['\uD83D', 'invalid_characters'],
     ]) {
-      expect(await emitMessage(sender.socket, { conversationId, text })).toMatchObject({ error: { fields: { text: { code } } } });
+      expect(await emitMessage(sender.socket, { conversationId, text })).toMatchObject({
+        error: { fields: { text: { code } } },
+      });
     }
     expect((await sendMessage(sender.socket, conversationId, '🐙'.repeat(2000))).sequence).toBe(1);
   });
 
-  it('refuses arbitrary payloads with a 4xx and keeps the socket usable', async () => {
+  test('refuses arbitrary payloads with a 4xx and keeps the socket usable', async () => {
     const { sender, conversationId } = await createPersonalChat(server);
     const value = fc.oneof(fc.jsonValue(), fc.uint8Array(), fc.constantFrom(1e300, -1, '\0', { toString: 1 }));
-    const fields = { id: value, conversationId: fc.oneof(value, fc.constant(conversationId)), text: value, sequence: value };
+    const fields = {
+      id: value,
+      conversationId: fc.oneof(value, fc.constant(conversationId)),
+      text: value,
+      sequence: value,
+    };
     await fc.assert(
       fc.asyncProperty(fc.oneof(value, fc.record(fields, { requiredKeys: [] })), async (payload) => {
         sender.socket.emit('message:read', payload).emit('message:send', payload);
@@ -103,7 +125,7 @@ describe('message:send', () => {
     expect((await sendMessage(sender.socket, conversationId, 'Still here')).sequence).toBe(1);
   });
 
-  it('refuses the 121st message in a minute with a retry delay', async () => {
+  test('refuses the 121st message in a minute with a retry delay', async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
     await Promise.all(createRange(120).map((index) => sendMessage(sender.socket, conversationId, String(index))));
     expect(await emitMessage(await sender.connectSocket(), { conversationId, text: 'Excess' })).toMatchObject({
@@ -114,14 +136,17 @@ describe('message:send', () => {
 });
 
 describe('GET /conversations/:id/messages', () => {
-  it('pages newest first, and oldest first after a sequence', async () => {
+  test('pages newest first, and oldest first after a sequence', async () => {
     const { sender, conversationId } = await createPersonalChat(server);
     await Promise.all(createRange(5).map((index) => sendMessage(sender.socket, conversationId, String(index))));
     const path = `/conversations/${conversationId}/messages`;
 
     async function listSequences(query: string, cursor = ''): Promise<number[]> {
       const { items, nextCursor } = await sender.get(`${path}?limit=2&cursor=${cursor}&${query}`);
-      return [...items.map((item: Message) => item.sequence), ...(nextCursor ? await listSequences(query, nextCursor) : [])];
+      return [
+        ...items.map((item: Message) => item.sequence),
+        ...(nextCursor ? await listSequences(query, nextCursor) : []),
+      ];
     }
 
     expect(await listSequences('')).toEqual([5, 4, 3, 2, 1]);
@@ -134,7 +159,7 @@ describe('GET /conversations/:id/messages', () => {
 });
 
 describe('message:read', () => {
-  it('updates the unread count and readAt, tells the sender, and clears the one notification', async () => {
+  test('updates the unread count and readAt, tells the sender, and clears the one notification', async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
     const notificationPush = waitForEvent(recipient.socket, 'notification:new');
     const firstMessage = await sendMessage(sender.socket, conversationId, 'One');
@@ -154,7 +179,7 @@ describe('message:read', () => {
     expect((await recipient.get('/notifications')).items).toEqual([]);
   });
 
-  it('never moves backwards or past the last message', async () => {
+  test('never moves backwards or past the last message', async () => {
     const { sender, recipient, conversationId } = await createPersonalChat(server);
     const message = await sendMessage(sender.socket, conversationId, 'One');
     expect((await markRead(recipient.socket, { ...message, sequence: 999 })).sequence).toBe(1);
@@ -165,7 +190,7 @@ describe('message:read', () => {
   });
 });
 
-it("withholds a hidden message's text and photo", async () => {
+test("withholds a hidden message's text and photo", async () => {
   const { sender, recipient, conversationId } = await createPersonalChat(server);
   const { storageKey } = await sender.uploadPhoto();
   const { id } = await sendMessage(sender.socket, conversationId, 'Spam', storageKey);

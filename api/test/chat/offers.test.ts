@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { fetchThread, makeOffer } from '@shotline/dev/server/chatClient';
 import { waitForEvent } from '@shotline/dev/testing/testServer';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
 import { createBuyer, createPersonalChat, createProductChat, getUnreadCount } from './chatFixtures.ts';
 
 const server = await setUpServer();
 
-it('replaces the open offer with a counter-offer, whose acceptance reserves the listing for the buyer', async () => {
+test('replaces the open offer with a counter-offer, whose acceptance reserves the listing for the buyer', async () => {
   const { seller, buyer, listing, conversationId } = await createProductChat(server);
   const offer = await makeOffer(buyer, conversationId, 12_000);
   const changePush = waitForEvent(buyer.socket, 'message:changed');
@@ -16,7 +16,11 @@ it('replaces the open offer with a counter-offer, whose acceptance reserves the 
   expect((await seller.request('POST', `/offers/${offer.id}/accept`)).status).toBe(409);
 
   expect(await buyer.post(`/offers/${counterOffer.id}/accept`)).toEqual({ ...counterOffer, state: 'accepted' });
-  expect(await seller.get(`/listings/${listing.id}`)).toMatchObject({ status: 'reserved', buyerId: buyer.id, priceCents: 15_000 });
+  expect(await seller.get(`/listings/${listing.id}`)).toMatchObject({
+    status: 'reserved',
+    buyerId: buyer.id,
+    priceCents: 15_000,
+  });
   expect(await fetchThread(seller, conversationId)).toMatchObject([
     { offer: { priceCents: 12_000, currency: 'EUR', state: 'replaced' } },
     { offer: { priceCents: 13_500, state: 'accepted' } },
@@ -25,7 +29,7 @@ it('replaces the open offer with a counter-offer, whose acceptance reserves the 
   expect(await getUnreadCount(seller)).toBe(2);
 });
 
-it('makes one reservation when two offers are accepted at the same moment', async () => {
+test('makes one reservation when two offers are accepted at the same moment', async () => {
   const { seller, buyer, listing } = await createProductChat(server);
   const buyers = [buyer, await createBuyer(server, listing.id)];
   for (let roundIndex = 0; roundIndex < 5; roundIndex++) {
@@ -40,17 +44,20 @@ it('makes one reservation when two offers are accepted at the same moment', asyn
   }
 });
 
-it('keeps one open offer when both members offer concurrently', async () => {
+test('keeps one open offer when both members offer concurrently', async () => {
   const { seller, buyer, conversationId } = await createProductChat(server);
   await Promise.all([buyer, seller, buyer, seller].map((member, index) => makeOffer(member, conversationId, index)));
   const thread = await fetchThread(buyer, conversationId);
   expect(thread.map(({ offer }) => offer?.state)).toEqual(['replaced', 'replaced', 'replaced', 'open']);
 });
 
-it('treats a repeated PUT as a replay, and never changes the price of an id', async () => {
+test('treats a repeated PUT as a replay, and never changes the price of an id', async () => {
   const { seller, buyer, conversationId } = await createProductChat(server);
   const path = `/conversations/${conversationId}/offers/${randomUUID()}`;
-  const [offer, replay] = await Promise.all([buyer.put(path, { priceCents: 100 }), buyer.put(path, { priceCents: 100 })]);
+  const [offer, replay] = await Promise.all([
+    buyer.put(path, { priceCents: 100 }),
+    buyer.put(path, { priceCents: 100 }),
+  ]);
   expect(replay).toEqual(offer);
   expect((await buyer.request('PUT', path, { priceCents: 1 })).status).toBe(409);
   expect((await seller.request('PUT', path, { priceCents: 100 })).status).toBe(409);
@@ -59,22 +66,28 @@ it('treats a repeated PUT as a replay, and never changes the price of an id', as
   expect(await fetchThread(buyer, conversationId)).toHaveLength(2);
 });
 
-it.each([
+test.each([
   ['accept', 'accepted', 'seller', 'buyer'],
   ['decline', 'declined', 'seller', 'buyer'],
   ['withdraw', 'withdrawn', 'buyer', 'seller'],
-] as const)("allows %s of a buyer's offer once, giving %s, and only to the %s", async (action, state, allowed, refused) => {
-  const chat = await createProductChat(server);
-  const offer = await makeOffer(chat.buyer, chat.conversationId, 10_000);
-  const path = `/offers/${offer.id}/${action}`;
-  expect((await chat[refused].request('POST', path)).status).toBe(403);
-  expect((await (await server.createMember()).request('POST', path)).status).toBe(404);
-  expect((await chat[allowed].post(path)).state).toBe(state);
-  expect((await chat[allowed].request('POST', path)).status).toBe(409);
-  expect(await fetchThread(chat.buyer, chat.conversationId)).toMatchObject([{ offer: { state } }, { senderId: chat[allowed].id }]);
-});
+] as const)(
+  "allows %s of a buyer's offer once, giving %s, and only to the %s",
+  async (action, state, allowed, refused) => {
+    const chat = await createProductChat(server);
+    const offer = await makeOffer(chat.buyer, chat.conversationId, 10_000);
+    const path = `/offers/${offer.id}/${action}`;
+    expect((await chat[refused].request('POST', path)).status).toBe(403);
+    expect((await (await server.createMember()).request('POST', path)).status).toBe(404);
+    expect((await chat[allowed].post(path)).state).toBe(state);
+    expect((await chat[allowed].request('POST', path)).status).toBe(409);
+    expect(await fetchThread(chat.buyer, chat.conversationId)).toMatchObject([
+      { offer: { state } },
+      { senderId: chat[allowed].id },
+    ]);
+  },
+);
 
-it('refuses an invalid price, an outdated currency, an unavailable listing and a personal conversation', async () => {
+test('refuses an invalid price, an outdated currency, an unavailable listing and a personal conversation', async () => {
   const { seller, buyer, listing, conversationId } = await createProductChat(server);
   const putOffer = async (body: object, member = buyer as typeof seller, id = conversationId) =>
     (await member.request('PUT', `/conversations/${id}/offers/${randomUUID()}`, body)).status;

@@ -59,7 +59,7 @@ test("a public copy of a public copy does not publish a private dive's photo", a
   expect(await getStatus(stranger, 'GET', `/media/${photo.storageKey}`)).toBe(404);
 });
 
-test('an edit on either side leaves the other alone, and a source edit is offered until it is reviewed', async () => {
+test('an edit on either side leaves the other unchanged, and a source edit is offered until it is reviewed', async () => {
   const source = await putSource();
   const { id } = await acceptTag(buddy, source.id);
   await putDive(buddy, { durationMin: 40, updatedAt: getStamp('09:00') }, id);

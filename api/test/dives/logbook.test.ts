@@ -50,12 +50,14 @@ test.each([
 });
 
 test('continues a paper log, and an older dive renumbers without changing updatedAt', async () => {
-  const veteran = await server.createMember({ priorDiveCount: 1500 });
-  const firstDive = await putDive(veteran);
+  const paperLogOwner = await server.createMember({ priorDiveCount: 1500 });
+  const firstDive = await putDive(paperLogOwner);
   expect(firstDive.number).toBe(1501);
-  const changes = await captureChanges(veteran, () => putDive(veteran, { startAt: '2026-01-01T10:00:00Z' }));
+  const changes = await captureChanges(paperLogOwner, () =>
+    putDive(paperLogOwner, { startAt: '2026-01-01T10:00:00Z' }),
+  );
   expect(changes).toHaveLength(1);
-  expect((await veteran.get('/dives')).items).toMatchObject([
+  expect((await paperLogOwner.get('/dives')).items).toMatchObject([
     { id: firstDive.id, number: 1502, updatedAt: firstDive.updatedAt },
     { id: changes[0].id, number: 1501 },
   ]);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getListingEvents, type SaleState } from './listingEvents.ts';
 
 const saleStateArbitrary = fc.record<SaleState>({
@@ -9,7 +9,7 @@ const saleStateArbitrary = fc.record<SaleState>({
   buyerId: fc.constantFrom(null, 'first', 'second'),
 });
 
-it('gives an uninvolved buyer the same events whoever the winner is', () => {
+test('gives an uninvolved buyer the same events whoever the winner is', () => {
   fc.assert(
     fc.property(saleStateArbitrary, saleStateArbitrary, (previous, current) => {
       expect(getListingEvents(previous, current, 'third')).toEqual(
@@ -19,13 +19,19 @@ it('gives an uninvolved buyer the same events whoever the winner is', () => {
   );
 });
 
-it('gives no event for an unchanged sale', () => {
-  fc.assert(fc.property(saleStateArbitrary, (state) => void expect(getListingEvents(state, state, 'first')).toEqual([])));
+test('gives no event for an unchanged sale', () => {
+  fc.assert(
+    fc.property(saleStateArbitrary, (state) => void expect(getListingEvents(state, state, 'first')).toEqual([])),
+  );
 });
 
-it('tells both buyers when a sale moves from one to the other', () => {
+test('tells both buyers when a sale moves from one to the other', () => {
   const previous: SaleState = { status: 'sold', priceCents: 100, currency: 'EUR', buyerId: 'first' };
   const current = { ...previous, buyerId: 'second' };
-  expect(getListingEvents(previous, current, 'first')).toEqual([{ type: 'status_changed', status: 'sold', isForBuyer: false }]);
-  expect(getListingEvents(previous, current, 'second')).toEqual([{ type: 'status_changed', status: 'sold', isForBuyer: true }]);
+  expect(getListingEvents(previous, current, 'first')).toEqual([
+    { type: 'status_changed', status: 'sold', isForBuyer: false },
+  ]);
+  expect(getListingEvents(previous, current, 'second')).toEqual([
+    { type: 'status_changed', status: 'sold', isForBuyer: true },
+  ]);
 });

@@ -100,7 +100,7 @@ export const diveInputSchema = diveFieldsSchema.shape({
 
 export const diveDeletionSchema = object({ updatedAt: instantSchema, mutationId: mutationIdSchema });
 
-/** `updatedAt` identifies the conflict version, so that a late request leaves a newer one alone. */
+/** `updatedAt` identifies the conflict version, so that a late request does not dismiss a newer one. */
 export const conflictDismissalSchema = object({ updatedAt: instantSchema.required() });
 
 export const acceptInputSchema = object({

@@ -6,7 +6,8 @@ import { SAMPLE_EMAIL_DOMAIN, SAMPLE_PASSWORD } from '../../seed/members.ts';
 import { createApiClient } from '../../server/apiClient.ts';
 import { runDuringBlockedWrite } from '../../testing/blockedWrite.ts';
 import { createDeployment, type ApiProcess } from '../../testing/deployment.ts';
-import { extractCode, waitForMailedCode } from '../../testing/mailedCodes.ts';
+import { extractCode } from '../../testing/extractCode.ts';
+import { waitForMailedCode } from '../../testing/mailedCodes.ts';
 import { startSmsWebhook } from '../../testing/smsWebhook.ts';
 import { connectSocket, waitForEvent } from '../../testing/testServer.ts';
 

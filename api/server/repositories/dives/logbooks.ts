@@ -32,7 +32,7 @@ export async function lockLogbooks(
 
 /**
  * Gives the live dives that the SELECT `diveIds` yields a new revision, after applying `assignments`.
- * It leaves updated_at alone. Returns the members whose logbook or tag inbox shows one of those dives.
+ * updated_at is unchanged. Returns the members whose logbook or tag inbox shows one of those dives.
  */
 export async function reviseDives(transaction: Queryable, diveIds: Sql, assignments?: Sql): Promise<string[]> {
   const rows = await transaction.queryRows<{ userId: string }>(sql`

@@ -11,7 +11,7 @@ import { getErrorText, getFieldErrorText } from '@/lib/errorText';
 const LITRES_PER_CUBIC_FOOT = 28.316846592;
 
 /** Below it, whole hours would be too coarse. */
-const MIN_BOTTOM_TIME_IN_HOURS_MIN = 600;
+const HOUR_FORMAT_THRESHOLD_MIN = 600;
 
 export const DIVE_FACT_NAMES = [
   'time',
@@ -44,7 +44,7 @@ export function formatDuration(durationMin: number): string {
 }
 
 export function formatBottomTime(bottomTimeMin: number): string {
-  return bottomTimeMin < MIN_BOTTOM_TIME_IN_HOURS_MIN
+  return bottomTimeMin < HOUR_FORMAT_THRESHOLD_MIN
     ? formatDuration(bottomTimeMin)
     : t('dive.hours', { value: Math.round(bottomTimeMin / minutesInHour) });
 }

@@ -18,7 +18,7 @@ export function EditDiveScreen(): ReactNode {
   const isLoading = useIsLogbookLoading();
   const dive = useLogbook().findDive(id);
   const draftValues = useLocalRecord('diveDrafts', id)?.formValues as DiveFormValues | undefined;
-  // Captured once, so that a sync or a deletion on another device leaves the open form alone.
+  // Captured once, so that a sync or a deletion on another device does not change the open form.
   const [formProps, setFormProps] = useState<DiveFormProps | null>(null);
   if (formProps?.diveId === id) return <DiveForm {...formProps} />;
 

@@ -8,7 +8,7 @@ import { buildRequestOperations, toWriteRequest } from './diveRequests';
 import { buildResponseOperations } from './replica';
 import type { DiveCopy, DivePayloads } from './types';
 
-/** Creates the copy with the values that the member previewed, as an ordinary dive when the source is gone. */
+/** Creates the copy with the values that the member previewed, as an ordinary dive when the accept is 404. */
 async function createCopy({ http }: SyncContext, copyId: string, source: Dive, copy: DiveCopy): Promise<DiveVersion> {
   const { updatedAt } = copy;
   const fields = toDiveFields(copy.values);
