@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { createPool } from './pool.ts';
 import { runRepeatedly } from './runRepeatedly.ts';
 
-export interface ConnectionMonitor {
+interface ConnectionMonitor {
   /** The `stream` option of each pool that the monitor covers. */
   createStream(): Socket;
   /** Destroys the connections that are still open. */
@@ -14,6 +14,10 @@ export interface ConnectionMonitor {
 const PROBE_INTERVAL_MS = 1000;
 const PROBE_TIMEOUT_MS = 4000;
 
+function failSocket(socket: Socket): void {
+  socket.destroy(new Error(`The database did not respond within ${PROBE_TIMEOUT_MS} ms`));
+}
+
 /**
  * Detects a database link that drops traffic without closing its connections, which TCP reports only after minutes.
  * From an unanswered probe until the next answered one, open and new connections fail at once.
@@ -22,7 +26,7 @@ export function startConnectionMonitor(databaseUrl: string, logger: Logger): Con
   const openSockets = new Set<Socket>();
   const stopController = new AbortController();
   const probePool = createPool(databaseUrl, logger, { max: 1, stream: createTrackedSocket });
-  let timeoutError: Error | undefined;
+  let isUnresponsive = false;
 
   function createTrackedSocket(): Socket {
     const socket = new Socket();
@@ -35,9 +39,8 @@ export function startConnectionMonitor(databaseUrl: string, logger: Logger): Con
     const response = Promise.allSettled([probePool.query('')]);
     // setImmediate lets a response that arrived while the event loop was blocked win the race.
     const timeout = setTimeout(PROBE_TIMEOUT_MS, null, { ref: false }).then(() => setImmediate(null));
-    const hasResponded = (await Promise.race([response, timeout])) !== null;
-    timeoutError = hasResponded ? undefined : new Error(`The database did not respond within ${PROBE_TIMEOUT_MS} ms`);
-    if (timeoutError) for (const socket of openSockets) socket.destroy(timeoutError);
+    isUnresponsive = (await Promise.race([response, timeout])) === null;
+    if (isUnresponsive) openSockets.forEach(failSocket);
   }
 
   const probeLoop = runRepeatedly(probeDatabase, PROBE_INTERVAL_MS, stopController.signal, logger);
@@ -46,7 +49,7 @@ export function startConnectionMonitor(databaseUrl: string, logger: Logger): Con
     createStream() {
       const socket = createTrackedSocket();
       // pg calls connect() in this tick, which would reopen a socket that is already destroyed.
-      if (timeoutError) process.nextTick((error: Error) => socket.destroy(error), timeoutError);
+      if (isUnresponsive) process.nextTick(failSocket, socket);
       return socket;
     },
     async stop() {
