@@ -1,5 +1,6 @@
+import { execa } from 'execa';
 import sql from 'sql-template-tag';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { buildDiveValues, logDive } from '../../../app/test/logbookDevice.ts';
 import { openSyncDevice } from '../../../app/test/syncDevice.ts';
 import { SAMPLE_EMAIL_DOMAIN, SAMPLE_PASSWORD } from '../../seed/members.ts';
@@ -82,6 +83,22 @@ test('SIGTERM closes sockets and the port, finishes a running request and exits 
 
   await startServer();
   expect((await createApiClient(server.url, member.token).get('/dives')).items).toHaveLength(1);
+});
+
+test('npm start passes SIGTERM on to the server', async () => {
+  const npmProcess = execa('npm', ['start'], {
+    env: { ...deployment.environment, HOST: '127.0.0.1', PORT: '0' },
+    detached: true,
+    reject: false,
+  });
+  // The output stays open while any process of the group runs.
+  onTestFinished(() => void (npmProcess.stdout.readable && process.kill(-npmProcess.pid, 'SIGKILL')));
+  let output = '';
+  npmProcess.stdout.on('data', (chunk) => (output += chunk));
+  await expect.poll(() => output, { timeout: 40_000 }).toContain('Server listening');
+  process.kill(npmProcess.pid, 'SIGTERM');
+  await expect.poll(() => output).toContain('Server stopped');
+  expect((await npmProcess).exitCode).toBe(0);
 });
 
 test('a missing variable stops start-up with its name', async () => {
