@@ -93,7 +93,7 @@ export async function listScreens({ diver, pro }: SampleMembers): Promise<Screen
       ['/members/[id]/followers', 'Kenji Mori', diver.id],
       ['/members/[id]/following', 'Kenji Mori', diver.id],
       ['/reviews/[targetType]/[targetId]', 'Kenji Mori', 'pro', pro.id],
-      ['/reviews/[targetType]/[targetId]/edit', 'Save review', 'pro', pro.id],
+      ['/reviews/[targetType]/[targetId]/edit', 'Post review', 'pro', pro.id],
       ['/profile/edit', 'Your diving'],
       ['/pro-request', 'Send request'],
       ['/settings', 'Sign-in and privacy'],
