@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import type { ColorName } from '@/theme/tokens';
@@ -13,11 +13,16 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 20, isFilled = false }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+  isFilled = false,
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} fill={isFilled ? colors[color] : 'none'} size={size} />
     </View>
   );
-}
+});

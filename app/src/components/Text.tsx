@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { cn } from '@/lib/classNames';
@@ -23,7 +23,7 @@ const getTextClasses = cva('', {
 type TextProps = NativeTextProps & VariantProps<typeof getTextClasses> & { color?: ColorName };
 
 /** A caption is muted unless `color` is given. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'caption' ? 'textMuted' : 'text',
   className,
@@ -38,4 +38,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextInput as PaperTextInput, type TextInputProps as PaperTextInputProps } from 'react-native-paper';
 import { useColors } from '@/hooks/useColors';
@@ -22,7 +22,15 @@ const INPUT_HEIGHT = 46;
 const INPUT_PADDING = 14;
 const ICON_PADDING = 42;
 
-export function TextInput({ label, icon, unit, trailing, lineCount = 4, ...props }: TextInputProps): ReactNode {
+/** Memoized, because every field of a Form renders on each keystroke. A stable `onChangeText` makes that effective. */
+export const TextInput = memo(function TextInput({
+  label,
+  icon,
+  unit,
+  trailing,
+  lineCount = 4,
+  ...props
+}: TextInputProps): ReactNode {
   const colors = useColors();
   const [trailingWidth, setTrailingWidth] = useState(0);
   const hasTrailing = Boolean(unit || trailing);
@@ -72,4 +80,4 @@ export function TextInput({ label, icon, unit, trailing, lineCount = 4, ...props
       )}
     </View>
   );
-}
+});

@@ -12,6 +12,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { maintainLocalPhotos } from '@/sync/localPhotos';
 import { openSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 import { openQueryCache } from './queryCache';
+import { createResyncListener } from './queryResync';
 
 export interface AccountRuntime {
   engine: SyncEngine;
@@ -72,10 +73,8 @@ export async function openAccountRuntime(
       if (state.token !== previousState.token) updateEngineActivity();
     }),
     // The socket delivers at most once, so missed events are caught up over REST.
-    engine.socketClient.subscribeToResync(() => {
-      refreshAccount();
-      void queryClient.invalidateQueries();
-    }),
+    engine.socketClient.subscribeToResync(refreshAccount),
+    engine.socketClient.subscribeToResync(createResyncListener(queryClient)),
     engine.socketClient.subscribeToEvent('account:changed', refreshAccount),
   ];
   updateEngineActivity();

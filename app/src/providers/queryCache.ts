@@ -1,43 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
 import Constants from 'expo-constants';
 import { hasStatus, RequestError } from '@/lib/errors';
 import { getAccountStorageKey } from '@/stores/accountStorage';
 import { showErrorToast } from '@/stores/feedbackStore';
-
-type DehydratedQuery = DehydratedState['queries'][number];
+import { serializeCache } from './querySerialization';
 
 /** Below the 24.8-day maximum of setTimeout, which gcTime uses. */
 const CACHE_LIFETIME_MS = 21 * millisecondsInDay;
-
-/** Android cannot read an AsyncStorage value over about 2 MB, and a character takes up to 3 bytes. */
-const MAX_PERSISTED_CHARACTERS = 600_000;
-const MAX_PERSISTED_PAGES = 2;
-
-function trimQuery(query: DehydratedQuery): DehydratedQuery {
-  const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
-  const data =
-    pages && pageParams
-      ? { pages: pages.slice(0, MAX_PERSISTED_PAGES), pageParams: pageParams.slice(0, MAX_PERSISTED_PAGES) }
-      : query.state.data;
-  return {
-    ...query,
-    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
-  };
-}
-
-/** Keeps the most recently updated queries that fit in MAX_PERSISTED_CHARACTERS. */
-function serializeCache(client: PersistedClient): string {
-  let remainingCharacters = MAX_PERSISTED_CHARACTERS;
-  const queries = client.clientState.queries
-    .map(trimQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter((query) => remainingCharacters > 0 && (remainingCharacters -= JSON.stringify(query).length) > 0);
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
-}
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -9,7 +9,7 @@ export function compareNewestFirst(first: DiveSortKey, second: DiveSortKey): num
 }
 
 /** The index that `dive` has, or would be inserted at, in newest-first `sortedDives`. */
-function findSortedIndex(sortedDives: readonly DiveSortKey[], dive: DiveSortKey): number {
+export function findSortedIndex(sortedDives: readonly DiveSortKey[], dive: DiveSortKey): number {
   let lowIndex = 0;
   let highIndex = sortedDives.length;
   while (lowIndex < highIndex) {
@@ -28,9 +28,11 @@ export function getDiveNumber(sortedDives: readonly DiveSortKey[], dive: DiveSor
 
 /** Merges `addedDives` into a copy of newest-first `sortedDives`. Only `addedDives` are sorted. */
 export function mergeSortedDives<Item extends DiveSortKey>(sortedDives: readonly Item[], addedDives: Item[]): Item[] {
+  const sortedAddedDives = [...addedDives].sort(compareNewestFirst);
+  if (sortedDives.length === 0) return sortedAddedDives;
   const segments: Item[][] = [];
   let startIndex = 0;
-  for (const dive of [...addedDives].sort(compareNewestFirst)) {
+  for (const dive of sortedAddedDives) {
     const endIndex = findSortedIndex(sortedDives, dive);
     segments.push(sortedDives.slice(startIndex, endIndex), [dive]);
     startIndex = endIndex;

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { findOverlappingDive } from './overlap.ts';
 
 function buildDive(time: string, durationMin: number) {
-  return { startAt: `2026-08-09T${time}:00.000Z`, durationMin };
+  return { id: time, startAt: `2026-08-09T${time}:00.000Z`, durationMin };
 }
 
 test.each([
@@ -21,4 +21,9 @@ test.each([
 test('prefers the longest overlap', () => {
   const candidates = [buildDive('10:40', 30), buildDive('09:58', 40)];
   expect(findOverlappingDive(candidates, buildDive('10:00', 45))).toBe(candidates[1]);
+});
+
+test('finds the overlap among later and earlier dives', () => {
+  const sortedDives = ['22:00', '19:45', '19:10', '17:00', '02:00'].map((time) => buildDive(time, 30));
+  expect(findOverlappingDive(sortedDives, buildDive('19:00', 45))).toBe(sortedDives[2]);
 });

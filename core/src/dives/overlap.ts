@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { DIVE_RANGES } from './limits.ts';
+import { findSortedIndex, type DiveSortKey } from './numbering.ts';
 import type { SharedFacts } from './types.ts';
 
 type DiveInterval = Pick<SharedFacts, 'startAt' | 'durationMin'>;
@@ -14,16 +15,17 @@ function getOverlapMs(first: DiveInterval, second: DiveInterval): number {
   return Math.max(0, Math.min(getEndTime(first), getEndTime(second)) - startTime);
 }
 
-/** The candidate that overlaps `dive` for the longest time. */
-export function findOverlappingDive<Candidate extends DiveInterval>(
-  candidates: readonly Candidate[],
+/** The dive in newest-first `sortedDives` that overlaps `dive` for the longest time. */
+export function findOverlappingDive<Candidate extends DiveInterval & DiveSortKey>(
+  sortedDives: readonly Candidate[],
   dive: DiveInterval,
 ): Candidate | undefined {
-  // Comparing text first avoids parsing every timestamp of a large logbook.
   const maxDurationMs = DIVE_RANGES.durationMin.max * millisecondsInMinute;
   const earliestStartAt = new Date(Date.parse(dive.startAt) - maxDurationMs).toISOString();
   const endAt = new Date(getEndTime(dive)).toISOString();
-  return candidates
-    .filter((other) => other.startAt > earliestStartAt && other.startAt < endAt && getOverlapMs(other, dive) > 0)
+  const findEarlierIndex = (startAt: string): number => findSortedIndex(sortedDives, { startAt, id: '' });
+  return sortedDives
+    .slice(findEarlierIndex(endAt), findEarlierIndex(earliestStartAt))
+    .filter((other) => getOverlapMs(other, dive) > 0)
     .sort((first, second) => getOverlapMs(second, dive) - getOverlapMs(first, dive))[0];
 }

@@ -36,21 +36,26 @@ function RestoredDraftNotice(): ReactNode {
   );
 }
 
-/** A Screen for a Form: scrolling fields above a fixed submit button. Scrolls to the first error and the focused input. */
-export function FormScreen({
-  submitLabel,
-  children,
-  ...screenProps
-}: PropsWithChildren<Omit<ScreenProps, 'footer'> & { submitLabel: string }>): ReactNode {
+/** A separate component, so that FormScreen does not subscribe to the Form and render on each keystroke. */
+function FirstErrorScroller({ scrollToTopmost }: { scrollToTopmost(views: View[]): Promise<void> }): ReactNode {
   const { submitCount, isSubmitting } = useFormikContext();
   const { invalidFieldViews } = useFormState();
-  const { scrollViewProps, contentRef, scrollToTopmost } = useInputScrolling();
   const scrollToFirstError = useEffectEvent(() => scrollToTopmost([...invalidFieldViews]));
 
   useEffect(() => {
     if (!isSubmitting) void scrollToFirstError();
   }, [submitCount, isSubmitting]);
 
+  return null;
+}
+
+/** A Screen for a Form: scrolling fields above a fixed submit button. Scrolls to the first error and the focused input. */
+export function FormScreen({
+  submitLabel,
+  children,
+  ...screenProps
+}: PropsWithChildren<Omit<ScreenProps, 'footer'> & { submitLabel: string }>): ReactNode {
+  const { scrollViewProps, contentRef, scrollToTopmost } = useInputScrolling();
   return (
     <Screen {...screenProps} footer={<SubmitButton label={submitLabel} />}>
       <ScrollView {...scrollViewProps}>
@@ -59,6 +64,7 @@ export function FormScreen({
           {children}
         </View>
       </ScrollView>
+      <FirstErrorScroller scrollToTopmost={scrollToTopmost} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { getInputFrameClasses, SelectInput } from '../SelectInput';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { TextInput, type TextInputProps } from '../TextInput';
 import { Field, type FieldProps } from './Field';
+import { useTextChangeHandler } from './useTextChangeHandler';
 
 export interface NamedFieldProps extends FieldProps {
   /** The key in the enclosing Form's values and errors. */
@@ -20,13 +21,14 @@ export interface NamedFieldProps extends FieldProps {
 export type TextFieldProps = NamedFieldProps & TextInputProps;
 
 export function TextField({ name, label, hint, className, ...inputProps }: TextFieldProps): ReactNode {
-  const [{ value }, { error }, { setValue }] = useField<string>(name);
+  const [{ value }, { error }] = useField<string>(name);
+  const handleChangeText = useTextChangeHandler(name);
   return (
     <Field label={label} hint={hint} errorText={error} className={className}>
       <TextInput
         label={label}
         value={value}
-        onChangeText={(text) => void setValue(text)}
+        onChangeText={handleChangeText}
         error={error !== undefined}
         {...inputProps}
       />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type KeyboardTypeOptions } from 'react-native';
 import { Field } from '@/components/form/Field';
+import { useTextChangeHandler } from '@/components/form/useTextChangeHandler';
 import { TextInput } from '@/components/TextInput';
 import { FIGURE_QUANTITIES, type FigureName, type FigureValues } from './figureValues';
 
@@ -16,7 +17,8 @@ const KEYBOARD_TYPES: Partial<Record<FigureName, KeyboardTypeOptions>> = {
 
 function FigureInput({ name }: { name: FigureName }): ReactNode {
   const { t } = useTranslation();
-  const { values, errors, setFieldValue } = useFormikContext<FigureValues>();
+  const { values, errors } = useFormikContext<FigureValues>();
+  const handleChangeText = useTextChangeHandler(name);
   const label = t(`dive.fields.${name}`);
   const quantity = FIGURE_QUANTITIES[name];
   return (
@@ -25,7 +27,7 @@ function FigureInput({ name }: { name: FigureName }): ReactNode {
         label={label}
         unit={quantity ? getUnitSymbol(quantity, values.unitSystem) : t(`dive.units.${name}`, { defaultValue: '' })}
         value={values[name]}
-        onChangeText={(text) => void setFieldValue(name, text)}
+        onChangeText={handleChangeText}
         error={errors[name] !== undefined}
         keyboardType={KEYBOARD_TYPES[name] ?? 'decimal-pad'}
         autoCorrect={false}

@@ -62,7 +62,7 @@ function buildDiveIndex(state: LocalState, entries: DiveEntry[], sortedReplica: 
     if (!isDeletedCopy) changedDives.set(id, applyQueuedChange(findDive(id), id, entry));
   }
   const dives = mergeSortedDives<LocalDive>(
-    sortedReplica.filter((dive) => !changedDives.has(dive.id)),
+    changedDives.size > 0 ? sortedReplica.filter((dive) => !changedDives.has(dive.id)) : sortedReplica,
     [...changedDives.values()].filter((dive) => dive !== undefined),
   );
   return { dives, totals: calculateDiveTotals(dives), findDive };

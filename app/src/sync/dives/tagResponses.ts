@@ -1,5 +1,6 @@
 import { buildCopyFields, type CopyOptions } from '@shotline/core/dives/diveCopy';
 import { toDiveValues } from '@shotline/core/dives/diveFields';
+import { mergeSortedDives } from '@shotline/core/dives/numbering';
 import { findOverlappingDive } from '@shotline/core/dives/overlap';
 import type { Dive, DiveFields } from '@shotline/core/dives/types';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -11,12 +12,24 @@ import { getLogbook } from './logbook';
 
 type MatchCandidate = Pick<Dive, 'id' | 'groupId' | 'startAt' | 'durationMin'>;
 
-/** The member's dive that is the same dive as `source`: the one in its group, or else one that overlaps in time. */
+/** A dive list keeps its identity until it changes, so the tags of an inbox share one index. */
+const groupIndexes = new WeakMap<readonly MatchCandidate[], Map<string, MatchCandidate>>();
+
+function findGroupDive<Candidate extends MatchCandidate>(
+  dives: readonly Candidate[],
+  groupId: string,
+): Candidate | undefined {
+  const groupIndex = groupIndexes.get(dives) ?? new Map(dives.map((dive) => [dive.groupId, dive]));
+  groupIndexes.set(dives, groupIndex);
+  return groupIndex.get(groupId) as Candidate | undefined;
+}
+
+/** The same dive as `source` in newest-first `dives`: the one in its group, or else one that overlaps in time. */
 export function findMatchingDive<Candidate extends MatchCandidate>(
   dives: readonly Candidate[],
   source: Dive,
 ): Candidate | undefined {
-  return dives.find((dive) => dive.groupId === source.groupId) ?? findOverlappingDive(dives, source);
+  return findGroupDive(dives, source.groupId) ?? findOverlappingDive(dives, source);
 }
 
 /** The id of the dive that a queued accept of `source` creates or links. */
@@ -57,7 +70,7 @@ export async function acceptTag(context: SyncContext, source: Dive, options: Cop
   let { diveId } = copyRequest.payload;
   await context.store.write((state) => {
     const acceptedDiveId = findAcceptedDiveId(state, source);
-    const groupDive = getLogbook(context.store).dives.find((dive) => dive.groupId === source.groupId);
+    const groupDive = findGroupDive(getLogbook(context.store).dives, source.groupId);
     diveId = acceptedDiveId ?? groupDive?.id ?? diveId;
     if (acceptedDiveId) return [];
     return buildEnqueueOperations(state, [groupDive ? buildLinkRequest(state, source, groupDive.id) : copyRequest]);
@@ -77,7 +90,7 @@ export async function acceptAllTags(
   context: SyncContext,
   sources: Dive[],
 ): Promise<{ copiedCount: number; linkedCount: number }> {
-  const copies: (MatchCandidate & { entryId: string })[] = [];
+  let copies: readonly (MatchCandidate & { entryId: string })[] = [];
   const requests: DiveRequest[] = [];
   await context.store.write((state) => {
     const { dives } = getLogbook(context.store);
@@ -91,7 +104,7 @@ export async function acceptAllTags(
       } else {
         const request = buildCopyRequest(context, source, {});
         requests.push(request);
-        copies.push({ ...source, id: request.payload.diveId, entryId: request.id });
+        copies = mergeSortedDives(copies, [{ ...source, id: request.payload.diveId, entryId: request.id }]);
       }
     }
     return buildEnqueueOperations(state, requests);
