@@ -33,11 +33,19 @@ export async function openSyncEngine({
   getDeviceTime,
   ...options
 }: SyncEngineOptions): Promise<SyncEngine> {
+  let isClosed = false;
+
+  /** Requests outlive close(), and the closed store refuses their writes by design. */
+  function reportError(error: unknown): void {
+    if (!isClosed) options.reportError(error);
+  }
+
   const store = await openLocalStore(recordStore, options.accountId);
-  const serverClock = createServerClock(store, getDeviceTime, options.reportError);
+  const serverClock = createServerClock(store, getDeviceTime, reportError);
   const socketClient = createSocketClient(connection);
   const context: SyncContext = {
     ...options,
+    reportError,
     store,
     http: createHttpClient(connection, serverClock.recordServerTime),
     socketClient,
@@ -74,6 +82,7 @@ export async function openSyncEngine({
       await Promise.all(pullers.map((puller) => puller.pullChanges()));
     },
     close() {
+      isClosed = true;
       setActive(false);
       for (const unsubscribe of unsubscribeFunctions) unsubscribe?.();
       store.close();
