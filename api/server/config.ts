@@ -12,7 +12,7 @@ export interface ServerConfig {
   corsOrigins: string[];
 }
 
-export interface ProductionConfig extends ServerConfig {
+interface ProductionConfig extends ServerConfig {
   smtpUrl: string;
   mailFrom: string;
   smsWebhookUrl?: string;

@@ -18,7 +18,7 @@ import { createRealtime, createSocketServer } from './realtime/socketServer.ts';
 
 export type ServerAdapters = Pick<ServerContext, 'logger' | 'mailTransport' | 'smsTransport'>;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   context: ServerContext;
   /** Stops accepting connections, waits for running requests and jobs, then closes the database pools. */

@@ -2,7 +2,7 @@ import { MAX_PHOTO_PIXELS, PHOTO_SIDE_LENGTHS, type PhotoSize } from '@shotline/
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from './apiError.ts';
 
-export interface EncodedImage {
+interface EncodedImage {
   width: number;
   height: number;
   files: Record<PhotoSize, Buffer>;

@@ -2,7 +2,7 @@ import type { Photo } from '@shotline/core/media/photos';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../lib/database.ts';
 
-export interface MediaRow extends Photo {
+interface MediaRow extends Photo {
   ownerId: string | null;
 }
 

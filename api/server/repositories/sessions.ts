@@ -3,7 +3,7 @@ import type { MemberRole } from '@shotline/core/members/types';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../lib/database.ts';
 
-export interface SessionRow {
+interface SessionRow {
   sessionId: string;
   /** Null when the account was deleted. */
   userId: string | null;

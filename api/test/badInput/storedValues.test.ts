@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createListing } from '@shotline/dev/testing/listingFixtures';
 import { logSiteDive, putSite } from '@shotline/dev/testing/siteFixtures';
 import { expect, test } from 'vitest';
-import { createBusiness } from '../businesses/support.ts';
+import { createBusiness } from '../businesses/businessFixtures.ts';
 import { waitForJobs } from '../listings/listingQueries.ts';
 import { setUpServer } from '../setUpServer.ts';
 

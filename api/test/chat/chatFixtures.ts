@@ -7,7 +7,7 @@ export async function createConnectedMember(server: TestServer) {
   return { ...member, socket: await member.connectSocket() };
 }
 
-export type ConnectedMember = Awaited<ReturnType<typeof createConnectedMember>>;
+type ConnectedMember = Awaited<ReturnType<typeof createConnectedMember>>;
 
 export async function createPersonalChat(server: TestServer) {
   const [sender, recipient] = await Promise.all([createConnectedMember(server), createConnectedMember(server)]);

@@ -18,7 +18,7 @@ export interface Reactions {
   isLiked: boolean;
 }
 
-export const MAX_COMMENT_LENGTH = 1000;
+const MAX_COMMENT_LENGTH = 1000;
 
 /** A client `id` makes a retry idempotent. */
 export const commentInputSchema = object({

@@ -7,7 +7,7 @@ export const EARTH_RADIUS_KM = 6371.0088;
 const COORDINATE_FRACTION_DIGITS = 6;
 
 /** Each is also a FieldError code. */
-export type CoordinateErrorCode =
+type CoordinateErrorCode =
   | 'coordinates_format'
   | 'coordinates_hemisphere'
   | 'coordinates_minutes'
@@ -15,7 +15,7 @@ export type CoordinateErrorCode =
   | 'coordinates_latitude'
   | 'coordinates_longitude';
 
-export type CoordinateParseResult =
+type CoordinateParseResult =
   { coordinates: Coordinates; errorCode?: undefined } | { coordinates?: undefined; errorCode: CoordinateErrorCode };
 
 interface Angle {

@@ -22,7 +22,6 @@ const MAX_NAME_LENGTH = 80;
 const MAX_RADIUS_KM = 40_000;
 
 export const LISTING_SORTS = ['newest', 'distance', 'price_asc', 'price_desc'] as const;
-export type ListingSort = (typeof LISTING_SORTS)[number];
 
 const categorySchema = string().oneOf(LISTING_CATEGORIES);
 const conditionSchema = string().oneOf(LISTING_CONDITIONS);

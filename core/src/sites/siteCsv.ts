@@ -58,7 +58,7 @@ export interface SkippedRow {
   reason: string;
 }
 
-export interface SiteCsv {
+interface SiteCsv {
   rows: SiteCsvRow[];
   skippedRows: SkippedRow[];
   ignoredHeaders: string[];

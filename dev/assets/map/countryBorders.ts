@@ -20,7 +20,7 @@ export function encodeCountryBorders(): Record<string, string[]> {
       .map((region) => region.properties.iso1A2 ?? '')
       .find((code) => COUNTRY_CODES.includes(code));
     if (geometry?.type !== 'MultiPolygon' || !countryCode) continue;
-    (ringsByCountry[countryCode] ??= []).push(...geometry.coordinates.flat().map(encodeRing));
+    (ringsByCountry[countryCode] ??= []).push(...(geometry.coordinates as Polygon[]).flat().map(encodeRing));
   }
   return ringsByCountry;
 }

@@ -9,7 +9,7 @@ import { buildPhotosSubquery, type PhotoParentType } from '../photos.ts';
 import { buildReviewAccessCondition } from '../reviews/reviewTargets.ts';
 import { buildDiveAccessCondition, buildVisibilityCondition } from '../visibility.ts';
 
-export interface TargetSnapshot {
+interface TargetSnapshot {
   authorId: string | null;
   content: ReportedContent;
   photos: Photo[];

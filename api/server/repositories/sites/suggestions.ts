@@ -117,7 +117,7 @@ export async function closeSuggestion(
     WHERE id = ${suggestionId}`);
 }
 
-export interface ReviewAssignment {
+interface ReviewAssignment {
   suggestionId: string;
   authorId: string;
   reviewerId: string;

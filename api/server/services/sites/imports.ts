@@ -18,7 +18,7 @@ import { insertSites, lockSiteCreation, type NewSite } from '../../repositories/
 /** Members' site creation waits for the batch in progress. */
 const BATCH_SIZE = 500;
 
-export interface ImportResult {
+interface ImportResult {
   importedCount: number;
   /** Rows that were imported before. */
   existingCount: number;
