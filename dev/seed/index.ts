@@ -1,5 +1,4 @@
 import type { Queryable } from '@shotline/api/lib/database';
-import sql from 'sql-template-tag';
 import { seedBusinesses } from './businesses.ts';
 import { seedChats } from './chats.ts';
 import { seedDives } from './dives.ts';
@@ -9,7 +8,7 @@ import { seedListings } from './listings.ts';
 import { seedModeration } from './moderation.ts';
 import { seedSites } from './sites.ts';
 import type { SeedContext } from './context.ts';
-import { insertSampleMembers, type SampleMembers } from './members.ts';
+import { hasMembers, insertSampleMembers, type SampleMembers } from './members.ts';
 
 /** A step can refer to the records of earlier steps. */
 const SEED_STEPS = [
@@ -25,7 +24,7 @@ const SEED_STEPS = [
 
 /** Loads the sample content into a database without members. Returns null for any other database. */
 export async function loadSampleContent(database: Queryable, baseUrl: string): Promise<SampleMembers | null> {
-  if (await database.queryOptionalRow(sql`SELECT FROM users LIMIT 1`)) return null;
+  if (await hasMembers(database)) return null;
   const context: SeedContext = { database, baseUrl, members: await insertSampleMembers(database, baseUrl) };
   for (const runStep of SEED_STEPS) await runStep(context);
   return context.members;

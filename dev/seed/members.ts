@@ -1,5 +1,6 @@
 import type { Queryable } from '@shotline/api/lib/database';
 import { hash } from 'bcryptjs';
+import sql from 'sql-template-tag';
 import { insertMember, type MemberClient, type MemberOptions } from '../server/apiClient.ts';
 
 export const SAMPLE_PASSWORD = 'shotline-sample';
@@ -57,6 +58,14 @@ function getSampleEmail(memberName: string): string {
 
 export function describeTestLogins(): string {
   return `Test logins (password ${SAMPLE_PASSWORD}): ${['diver', 'pro', 'owner', 'moderator'].map(getSampleEmail).join(', ')}`;
+}
+
+export async function hasMembers(database: Queryable): Promise<boolean> {
+  return Boolean(await database.queryOptionalRow(sql`SELECT FROM users LIMIT 1`));
+}
+
+export async function hasSampleMembers(database: Queryable): Promise<boolean> {
+  return Boolean(await database.queryOptionalRow(sql`SELECT FROM users WHERE email = ${getSampleEmail('diver')}`));
 }
 
 export async function insertSampleMembers(database: Queryable, baseUrl: string): Promise<SampleMembers> {

@@ -8,6 +8,8 @@ if (existsSync(ENVIRONMENT_FILE)) process.loadEnvFile(ENVIRONMENT_FILE);
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL ?? `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/shotline_dev`;
 
+const INCOMPLETE_SETUP_COMMENT = 'Shotline development database: setup incomplete';
+
 /** The URL of another database on the server of DEVELOPMENT_DATABASE_URL. */
 export function getDatabaseUrl(databaseName: string): string {
   return Object.assign(new URL(DEVELOPMENT_DATABASE_URL), { pathname: `/${databaseName}` }).href;
@@ -40,4 +42,27 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<boole
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runAdminStatement(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`);
+}
+
+async function hasIncompleteSetup(databaseUrl: string): Promise<boolean> {
+  const { rowCount } = await runAdminStatement(
+    "SELECT FROM pg_database WHERE datname = $1 AND shobj_description(oid, 'pg_database') = $2",
+    [getDatabaseName(databaseUrl), INCOMPLETE_SETUP_COMMENT],
+  );
+  return rowCount === 1;
+}
+
+async function setDatabaseComment(databaseUrl: string, comment: string): Promise<void> {
+  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await runAdminStatement(`COMMENT ON DATABASE ${identifier} IS ${pg.escapeLiteral(comment)}`);
+}
+
+/** Creates the database if it is absent. Recreates one that it created and that never reached completeDatabaseSetup. */
+export async function beginDatabaseSetup(databaseUrl: string): Promise<void> {
+  if (await hasIncompleteSetup(databaseUrl)) await dropDatabase(databaseUrl);
+  if (await createDatabaseIfAbsent(databaseUrl)) await setDatabaseComment(databaseUrl, INCOMPLETE_SETUP_COMMENT);
+}
+
+export async function completeDatabaseSetup(databaseUrl: string): Promise<void> {
+  if (await hasIncompleteSetup(databaseUrl)) await setDatabaseComment(databaseUrl, '');
 }

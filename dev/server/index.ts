@@ -6,8 +6,8 @@ import { createLogger } from '@shotline/api/lib/logger';
 import { startServer } from '@shotline/api/server';
 import { execa } from 'execa';
 import { loadSampleContent } from '../seed/index.ts';
-import { describeTestLogins } from '../seed/members.ts';
-import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL, dropDatabase } from './databaseServer.ts';
+import { describeTestLogins, hasMembers, hasSampleMembers } from '../seed/members.ts';
+import { beginDatabaseSetup, completeDatabaseSetup, DEVELOPMENT_DATABASE_URL } from './databaseServer.ts';
 
 const IS_PHONE_MODE = process.argv.includes('--phone');
 const HAS_SAMPLE_CONTENT = !process.argv.includes('--empty');
@@ -57,13 +57,10 @@ async function runMetro(apiUrl: string, cancelSignal: AbortSignal): Promise<void
 }
 
 async function main(): Promise<void> {
-  const shutdown = new AbortController();
-  for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, () => shutdown.abort());
-
   const apiUrl = `http://${IS_PHONE_MODE ? getLanAddress() : '127.0.0.1'}:${API_PORT}`;
   await assertPortIsFree(API_PORT, 'PORT');
   await assertPortIsFree(PREVIEW_PORT, 'PREVIEW_PORT');
-  const isNewDatabase = await createDatabaseIfAbsent(DEVELOPMENT_DATABASE_URL);
+  await beginDatabaseSetup(DEVELOPMENT_DATABASE_URL);
   const server = await startServer(
     {
       databaseUrl: DEVELOPMENT_DATABASE_URL,
@@ -83,18 +80,27 @@ async function main(): Promise<void> {
   );
 
   try {
-    if (HAS_SAMPLE_CONTENT) await loadSampleContent(server.context.database, `http://127.0.0.1:${API_PORT}`);
-  } catch (error) {
-    await server.stop();
-    // The next start would otherwise keep the partial content.
-    if (isNewDatabase) await dropDatabase(DEVELOPMENT_DATABASE_URL);
-    throw error;
-  }
+    const { database } = server.context;
+    if (HAS_SAMPLE_CONTENT && !(await hasMembers(database))) {
+      console.log('Loading sample content...');
+      await loadSampleContent(database, `http://127.0.0.1:${API_PORT}`);
+    }
+    await completeDatabaseSetup(DEVELOPMENT_DATABASE_URL);
 
-  console.log(`\nAPI: ${apiUrl}`);
-  if (!IS_PHONE_MODE) console.log(`Open Shotline at http://localhost:${PREVIEW_PORT}`);
-  if (HAS_SAMPLE_CONTENT) console.log(`\n${describeTestLogins()}\n`);
-  await runMetro(apiUrl, shutdown.signal).finally(server.stop);
+    console.log(`\nAPI: ${apiUrl}`);
+    if (!IS_PHONE_MODE)
+      console.log(
+        `Open Shotline at http://localhost:${PREVIEW_PORT} (the first load waits for Metro to bundle the app)`,
+      );
+    if (await hasSampleMembers(database)) console.log(`\n${describeTestLogins()}\n`);
+
+    // Before this point a signal ends the process at once, and the next start repeats an incomplete setup.
+    const shutdown = new AbortController();
+    for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, () => shutdown.abort());
+    await runMetro(apiUrl, shutdown.signal);
+  } finally {
+    await server.stop();
+  }
 }
 
 await main().catch((error: Error) => {
