@@ -54,7 +54,7 @@ export function RevisionCard({ site, siteRevision }: { site: Site; siteRevision:
           icon={RotateCcw}
           label={t('siteHistory.restore', { revision })}
           isLoading={mutation.isPending}
-          onPress={confirmRevert}
+          onPress={() => void confirmRevert()}
         />
       )}
     </Card>

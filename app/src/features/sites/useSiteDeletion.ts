@@ -9,7 +9,7 @@ import { useQueuedSite } from './useLocalSites';
 import { useSiteMutation } from './useSites';
 
 /** Returns the function that asks for confirmation, then deletes a synced or queued site. */
-export function useSiteDeletion({ id, name }: SiteSummary, onDeleted?: () => void): () => Promise<void> {
+export function useSiteDeletion({ id, name }: SiteSummary, onDeleted?: () => void): () => void {
   const { t } = useTranslation();
   const engine = useSyncEngine();
   const isQueued = useQueuedSite(id) !== undefined;
@@ -20,7 +20,7 @@ export function useSiteDeletion({ id, name }: SiteSummary, onDeleted?: () => voi
       onDeleted?.();
     },
   );
-  return async () => {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('sites.deleteTitle', { name }),
       message: t('sites.deleteMessage'),
@@ -28,5 +28,7 @@ export function useSiteDeletion({ id, name }: SiteSummary, onDeleted?: () => voi
       isDestructive: true,
     });
     if (isConfirmed) mutation.mutate();
-  };
+  }
+
+  return () => void confirmDeletion();
 }

@@ -42,7 +42,7 @@ function MergeButton({ source, target }: SiteMergePreview): ReactNode {
     if (isConfirmed) mutation.mutate();
   }
 
-  return <Button label={t('siteMerge.title')} isLoading={mutation.isPending} onPress={confirmMerge} />;
+  return <Button label={t('siteMerge.title')} isLoading={mutation.isPending} onPress={() => void confirmMerge()} />;
 }
 
 function MergeReview({
