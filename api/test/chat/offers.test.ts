@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fetchThread, makeOffer } from '@shotline/dev/server/chatClient';
 import { waitForEvent } from '@shotline/dev/testing/testServer';
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
 import { createBuyer, createPersonalChat, createProductChat, getUnreadCount } from './chatFixtures.ts';
@@ -98,4 +99,11 @@ test('refuses an invalid price, an outdated currency, an unavailable listing and
   const personalChat = await createPersonalChat(server);
   expect(await putOffer({ priceCents: 100 }, personalChat.sender, personalChat.conversationId)).toBe(409);
   expect(await putOffer({ priceCents: 100 }, personalChat.sender)).toBe(404);
+});
+
+test("refuses to accept a suspended seller's offer", async () => {
+  const { seller, buyer, conversationId } = await createProductChat(server);
+  const offer = await makeOffer(seller, conversationId, 13_500);
+  await server.database.execute(sql`UPDATE users SET suspended_at = now() WHERE id = ${seller.id}`);
+  expect((await buyer.request('POST', `/offers/${offer.id}/accept`)).body.error.code).toBe('listing_not_available');
 });

@@ -1,6 +1,7 @@
 import type { ListingStatus } from '@shotline/core/listings/types';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildNotHiddenCondition } from './listingAccess.ts';
 
 export interface ListingState {
   id: string;
@@ -16,7 +17,7 @@ export interface ListingState {
 /** Locks the row until the transaction ends, without an access check. Lock a listing before its conversations. */
 export function lockListing(transaction: Queryable, listingId: string): Promise<ListingState | undefined> {
   return transaction.queryOptionalRow(sql`
-    SELECT id, seller_id, title, status, price_cents, currency, buyer_id, hidden_at IS NOT NULL AS is_hidden
+    SELECT id, seller_id, title, status, price_cents, currency, buyer_id, NOT (${buildNotHiddenCondition('listings')}) AS is_hidden
     FROM listings WHERE id = ${listingId} FOR NO KEY UPDATE`);
 }
 
