@@ -19,6 +19,8 @@ CREATE TABLE dives (
   source_dive_id uuid REFERENCES dives ON DELETE SET NULL,
   -- The id of the dive that this one was copied from, also when that dive no longer exists.
   origin_dive_id uuid,
+  -- True once a tag was accepted as this dive although it is not a copy.
+  is_linked boolean NOT NULL DEFAULT false,
   -- The source's shared facts when the owner accepted or last reviewed them.
   source_baseline jsonb,
   start_at timestamptz(3) NOT NULL,
@@ -40,6 +42,8 @@ CREATE TABLE dives (
   buddy_names text[] NOT NULL DEFAULT '{}',
   -- Sorted and distinct. Species rows are never deleted, and a merge rewrites these ids.
   species_ids uuid[] NOT NULL DEFAULT '{}',
+  -- False when the last save had no photo, so that reads skip the lookup.
+  has_photos boolean NOT NULL DEFAULT false,
   visibility text NOT NULL DEFAULT 'private' CHECK (visibility IN ('private', 'followers', 'public')),
   -- Set while the dive is shared to the feed.
   shared_at timestamptz(3),
@@ -102,15 +106,15 @@ INCLUDE (dive_id, tagger_id, tagged_user_id, removed_at, state) WHERE accepted_d
 
 -- The members shown on a dive: its own tags, then the tagger and the accepted co-buddies of each tag
 -- that was accepted as this dive. The source columns are null for the dive's own tags.
-CREATE VIEW dive_buddies (dive_id, owner_id, user_id, state, source_dive_id, source_tag_state, created_at) AS
-SELECT dive_id, tagger_id, tagged_user_id, state, NULL::uuid, NULL::text, created_at
+CREATE VIEW dive_buddies (dive_id, owner_id, user_id, state, source_dive_id, source_tag_state, created_at, is_inherited) AS
+SELECT dive_id, tagger_id, tagged_user_id, state, NULL::uuid, NULL::text, created_at, false
 FROM buddy_tags WHERE NOT is_withdrawn
 UNION ALL
-SELECT accepted_dive_id, tagged_user_id, tagger_id, 'accepted', dive_id, state, '-infinity'::timestamptz(3)
+SELECT accepted_dive_id, tagged_user_id, tagger_id, 'accepted', dive_id, state, '-infinity'::timestamptz(3), true
 FROM buddy_tags WHERE accepted_dive_id IS NOT NULL
 UNION ALL
 SELECT own_tag.accepted_dive_id, own_tag.tagged_user_id, other_tag.tagged_user_id, 'accepted', own_tag.dive_id,
-  own_tag.state, other_tag.created_at
+  own_tag.state, other_tag.created_at, true
 FROM buddy_tags own_tag
 JOIN buddy_tags other_tag ON other_tag.dive_id = own_tag.dive_id AND other_tag.tagged_user_id <> own_tag.tagged_user_id
 WHERE own_tag.accepted_dive_id IS NOT NULL AND other_tag.state = 'accepted'

@@ -102,6 +102,7 @@ export async function markTagAccepted(
   acceptedDiveId: string,
 ): Promise<void> {
   await database.execute(sql`
+    WITH linked_dive AS (UPDATE dives SET is_linked = TRUE WHERE id = ${acceptedDiveId} AND origin_dive_id IS NULL)
     UPDATE buddy_tags SET state = 'accepted', accepted_dive_id = ${acceptedDiveId},
       accepted_at = coalesce(accepted_at, clock_timestamp())
     WHERE dive_id = ${diveId} AND tagged_user_id = ${userId}`);

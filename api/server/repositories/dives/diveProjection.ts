@@ -33,10 +33,11 @@ function buildRecordFields(dive: Sql, ownerId = sql`${dive}.owner_id`): Sql {
 
 function buildDivePhotosSubquery(parentType: 'dive' | 'dive_conflict', dive: Sql, condition?: Sql): Sql {
   const photographer = sql`CASE WHEN media.owner_id <> ${dive}.owner_id THEN ${buildMemberSubquery(sql`media.owner_id`)} END`;
-  return buildPhotosSubquery(parentType, sql`${dive}.id`, {
+  const photos = buildPhotosSubquery(parentType, sql`${dive}.id`, {
     extraFields: sql`'photographer', ${photographer}`,
     condition,
   });
+  return parentType === 'dive' ? sql`CASE WHEN ${dive}.has_photos THEN ${photos} ELSE '[]' END` : photos;
 }
 
 /** Checks the photographer's dive rather than the source, which can itself be a public copy of a private dive. */
@@ -49,6 +50,7 @@ function buildVisiblePhotoCondition(viewerId: string, dive: Sql): Sql {
 
 /**
  * `DiveBuddy[]` from the dive_buddies rows, named `buddy`, that meet `condition`. min(state) prefers accepted.
+ * Only a copy or a linked dive reads the inherited rows.
  * OFFSET 0 keeps the planner from copying `condition` into each branch of the view.
  */
 function buildBuddiesSubquery(dive: Sql, condition: Sql): Sql {
@@ -58,8 +60,11 @@ function buildBuddiesSubquery(dive: Sql, condition: Sql): Sql {
       ORDER BY buddies.created_at, buddies.user_id), '[]')
     FROM (
       SELECT buddy.user_id, min(buddy.state) AS state, min(buddy.created_at) AS created_at,
-        coalesce(bool_and(buddy.source_dive_id IS NOT NULL) FILTER (WHERE buddy.state <> 'removed'), FALSE) AS is_inherited
-      FROM (SELECT * FROM dive_buddies WHERE dive_id = ${dive}.id OFFSET 0) buddy
+        coalesce(bool_and(buddy.is_inherited) FILTER (WHERE buddy.state <> 'removed'), FALSE) AS is_inherited
+      FROM (
+        SELECT * FROM dive_buddies
+        WHERE dive_id = ${dive}.id AND (NOT is_inherited OR ${dive}.origin_dive_id IS NOT NULL OR ${dive}.is_linked)
+        OFFSET 0) buddy
       WHERE ${condition} GROUP BY buddy.user_id) buddies)`;
 }
 

@@ -101,15 +101,17 @@ export async function upsertDive(database: Queryable, row: DiveRow): Promise<boo
   const rowCount = await database.execute(sql`
     INSERT INTO dives (
       id, owner_id, group_id, source_dive_id, origin_dive_id, source_baseline, revision, updated_at, mutation_ids,
-      shared_at, ${raw(FIELD_COLUMNS.map(([column]) => column).join())})
+      has_photos, shared_at, ${raw(FIELD_COLUMNS.map(([column]) => column).join())})
     VALUES (
       ${row.id}, ${row.ownerId}, coalesce(${row.groupId}, gen_random_uuid()), ${row.sourceDiveId}, ${row.originDiveId},
       ${JSON.stringify(row.sourceBaseline)}, ${row.revision}, ${row.updatedAt}, ${row.mutationIds},
-      CASE WHEN ${fields.sharedToFeed} THEN now() END, ${join(FIELD_COLUMNS.map(([, field]) => fields[field]))})
+      ${fields.photoKeys.length > 0}, CASE WHEN ${fields.sharedToFeed} THEN now() END,
+        ${join(FIELD_COLUMNS.map(([, field]) => fields[field]))})
     ON CONFLICT (id) DO UPDATE SET
       revision = excluded.revision, updated_at = excluded.updated_at, mutation_ids = excluded.mutation_ids,
       shared_at = CASE WHEN excluded.shared_at IS NOT NULL THEN coalesce(dives.shared_at, excluded.shared_at) END,
-      deleted_at = NULL, ${raw(FIELD_COLUMNS.map(([column]) => `${column} = excluded.${column}`).join())}
+      has_photos = excluded.has_photos, deleted_at = NULL,
+      ${raw(FIELD_COLUMNS.map(([column]) => `${column} = excluded.${column}`).join())}
     WHERE dives.owner_id = excluded.owner_id`);
   return rowCount > 0;
 }
