@@ -9,7 +9,12 @@ import { createUnderwaterPicture } from './pictures.ts';
 import { SAMPLE_CHATS, type ChatContent, type SampleChat } from './sampleChats.ts';
 
 /** Reads the thread, then adds `content`. An offer action applies to the last message. */
-async function runStep(member: MemberClient, socket: Socket, conversationId: string, content?: ChatContent): Promise<unknown> {
+async function runStep(
+  member: MemberClient,
+  socket: Socket,
+  conversationId: string,
+  content?: ChatContent,
+): Promise<unknown> {
   const lastMessage = (await fetchThread(member, conversationId)).at(-1);
   if (lastMessage && lastMessage.senderId !== member.id) await markRead(socket, lastMessage);
   if (content === undefined) return;

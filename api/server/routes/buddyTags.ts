@@ -14,7 +14,9 @@ function parseBuddyId(request: Request): string {
 
 export function registerBuddyTagRoutes(router: Router, context: ServerContext): void {
   router.get('/buddy-tags', async (request, response) => {
-    response.json(await listPendingTags(context.database, request.viewer.id, parseQuery(pageQuerySchema, request.query)));
+    response.json(
+      await listPendingTags(context.database, request.viewer.id, parseQuery(pageQuerySchema, request.query)),
+    );
   });
 
   router.put('/dives/:id/buddies/:userId', async (request, response) => {

@@ -17,7 +17,9 @@ export function registerChatRoutes(router: Router, context: ServerContext): void
   const { database } = context;
 
   router.post('/conversations', async (request, response) => {
-    response.json(await openConversation(database, request.viewer.id, parseBody(conversationInputSchema, request.body)));
+    response.json(
+      await openConversation(database, request.viewer.id, parseBody(conversationInputSchema, request.body)),
+    );
   });
 
   router.get('/conversations', async (request, response) => {

@@ -35,7 +35,8 @@ test.each([
   ['b', 'a'],
 ])('the greater mutationId breaks a tie when %s arrives before %s', async (...mutationIds) => {
   const { id } = await putDive(member);
-  for (const mutationId of mutationIds) await putDive(member, buildEdit('09:00', { mutationId, notes: mutationId }), id);
+  for (const mutationId of mutationIds)
+    await putDive(member, buildEdit('09:00', { mutationId, notes: mutationId }), id);
   expect(await member.get(`/dives/${id}`)).toMatchObject({ notes: 'b', conflict: { notes: 'a' } });
 });
 

@@ -36,7 +36,10 @@ test('a site merge reaches the change feed without a new updatedAt, and redirect
 });
 
 test('no dive or copy made during a site merge stays at the merged site', async () => {
-  const [oldSite, newSite] = [await putSite(owner, { name: 'North Wall' }), await putSite(owner, { name: 'South Wall' })];
+  const [oldSite, newSite] = [
+    await putSite(owner, { name: 'North Wall' }),
+    await putSite(owner, { name: 'South Wall' }),
+  ];
   const sources = await Promise.all([1, 2, 3].map(() => putTaggedDive(owner, [buddy], { siteId: oldSite.id })));
   await Promise.all([
     ...sources.flatMap((source) => [acceptTag(buddy, source.id), putDive(buddy, { siteId: oldSite.id })]),
@@ -48,7 +51,9 @@ test('no dive or copy made during a site merge stays at the merged site', async 
 test("a dive follows its site's new name, and keeps it as typed text when the site is deleted", async () => {
   const site = await putSite(owner, { name: 'Typo Reef' });
   await putDive(owner, { siteId: site.id });
-  expect(await captureChanges(owner, () => putSite(owner, { name: 'Turtle Reef' }, site.id))).toMatchObject([{ siteName: 'Turtle Reef' }]);
+  expect(await captureChanges(owner, () => putSite(owner, { name: 'Turtle Reef' }, site.id))).toMatchObject([
+    { siteName: 'Turtle Reef' },
+  ]);
   expect(await captureChanges(owner, () => owner.delete(`/sites/${site.id}`))).toMatchObject([
     { siteId: null, siteName: 'Turtle Reef' },
   ]);
@@ -85,7 +90,8 @@ test('totals count only the live dives that the viewer may see', async () => {
   await putDive(owner, { maxDepthM: 40, durationMin: 20 });
   await owner.delete(`/dives/${(await putDive(owner, { visibility: 'public', maxDepthM: 60 })).id}`);
   const getTotals = async (viewer) =>
-    (await server.database.queryRow(sql`SELECT ${buildDiveTotalsSubquery(viewer.id, sql`${owner.id}`)} AS totals`)).totals;
+    (await server.database.queryRow(sql`SELECT ${buildDiveTotalsSubquery(viewer.id, sql`${owner.id}`)} AS totals`))
+      .totals;
   expect(await getTotals(buddy)).toEqual({ diveCount: 1, bottomTimeMin: 45, maxDepthM: 18 });
   expect(await getTotals(owner)).toEqual({ diveCount: 2, bottomTimeMin: 65, maxDepthM: 40 });
 });

@@ -78,7 +78,8 @@ export interface Conversation {
 }
 
 /** `status` is the HTTP status of the same refusal. */
-export type MessageAck = { id: string; message: Message } | { id: string | null; error: ErrorPayload & { status: number } };
+export type MessageAck =
+  { id: string; message: Message } | { id: string | null; error: ErrorPayload & { status: number } };
 
 export interface ReadReceipt {
   conversationId: string;

@@ -68,7 +68,10 @@ test.each([
   ['maxDepthM', 'length', '60'],
 ] as const)('imperial %s (%s) %s is unchanged after two saves', (fieldName, quantity, text) => {
   const saveAndReopen = (typedText: string) => {
-    const fields = normalizeDiveFields({ ...VALID_FIELDS, [fieldName]: parseQuantityInput(typedText, quantity, 'imperial') });
+    const fields = normalizeDiveFields({
+      ...VALID_FIELDS,
+      [fieldName]: parseQuantityInput(typedText, quantity, 'imperial'),
+    });
     return formatQuantityInput(fields[fieldName], quantity, 'imperial');
   };
   expect(saveAndReopen(saveAndReopen(text))).toBe(text);

@@ -15,5 +15,9 @@ test('lists stored messages oldest first, then queued ones, and a stored entry o
 });
 
 test.each([false, true])('separates days, with hasOlderMessages %s', (hasOlderMessages) => {
-  expect(buildThreadRows(MESSAGES, [], hasOlderMessages).map((row) => row.startsDay)).toEqual([!hasOlderMessages, false, true]);
+  expect(buildThreadRows(MESSAGES, [], hasOlderMessages).map((row) => row.startsDay)).toEqual([
+    !hasOlderMessages,
+    false,
+    true,
+  ]);
 });

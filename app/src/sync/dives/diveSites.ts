@@ -19,13 +19,11 @@ export function reassignDiveSite(
       .map((dive) => buildWriteRequest(context, dive.id, { ...dive, siteId, siteName }));
     const draftOperations = [...getCollection(state, 'diveDrafts').values()]
       .filter(({ formValues }) => 'siteId' in formValues && formValues.siteId === fromSiteId)
-      .map(
-        (draft): LocalOperation => ({
-          collection: 'diveDrafts',
-          key: draft.id,
-          value: { ...draft, formValues: { ...draft.formValues, siteId, siteName } },
-        }),
-      );
+      .map((draft): LocalOperation => ({
+        collection: 'diveDrafts',
+        key: draft.id,
+        value: { ...draft, formValues: { ...draft.formValues, siteId, siteName } },
+      }));
     return [...buildRequestOperations(state, requests), ...draftOperations];
   });
 }

@@ -19,7 +19,8 @@ function needsMemberAction(entry: DiveEntry): boolean {
 /** Stores `version` unless the replica has the same or a later revision: responses arrive in any order. */
 export function buildReplicaOperations(state: LocalState, version: DiveVersion): LocalOperation[] {
   if (version.revision <= (getCollection(state, 'dives').get(version.id)?.revision ?? -1)) return [];
-  const obsoleteEntries = version.deletedAt === null ? [] : listDiveEntries(state, version.id).filter(needsMemberAction);
+  const obsoleteEntries =
+    version.deletedAt === null ? [] : listDiveEntries(state, version.id).filter(needsMemberAction);
   return [
     { collection: 'dives', key: version.id, value: toReplicaRecord(version) },
     ...obsoleteEntries.map((entry) => buildDequeueOperation(entry.id)),
