@@ -60,6 +60,7 @@ test("a copy accepted offline has the buddy's figures and offers the source's la
   await fillFields(page, { 'Max depth': '16,5', 'End pressure': '80' });
   await getButton(page, 'Accept and add').click();
   await expect(page.getByRole('heading', { name: 'Dive #41' })).toBeVisible();
+  await expect(getVisibleText(page, 'Offline · 1 dive waiting to sync')).toBeVisible();
   setOnline(true);
   const ownFigures = { maxDepthM: 16.5, gas: 'nitrox', o2Pct: 32, startBar: 200, endBar: 80, suit: '5 mm' };
   await expect.poll(() => fetchLogbook(buddy)).toMatchObject([{ ...ownFigures, sourceDiveId: source.id }]);
