@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useColors } from '@/hooks/useColors';
 import { cn } from '@/lib/classNames';
 
 interface ComposerInputProps extends Pick<TextInputProps, 'value' | 'onChangeText' | 'readOnly'> {
@@ -11,16 +10,14 @@ interface ComposerInputProps extends Pick<TextInputProps, 'value' | 'onChangeTex
 
 /** A one-line input that grows with its text, for a row with a send button. */
 export function ComposerInput({ label, hasError, ...props }: ComposerInputProps): ReactNode {
-  const colors = useColors();
   return (
     <TextInput
       multiline
       aria-label={label}
       aria-invalid={hasError}
       placeholder={label}
-      placeholderTextColor={colors.textMuted}
       className={cn(
-        'max-h-32 min-h-11 min-w-0 flex-1 rounded-input border px-3.5 py-2.5 font-normal text-base text-text web:[field-sizing:content]',
+        'max-h-32 min-h-11 min-w-0 flex-1 rounded-input border px-3.5 py-2.5 font-normal text-base text-text placeholder:text-text-muted web:[field-sizing:content]',
         hasError ? 'border-error' : 'border-border',
       )}
       {...props}
