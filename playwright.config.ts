@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from '@shotline/dev/testing/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  // Four test servers fit in PostgreSQL's default 100 connections.
+  workers: Math.min(4, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
