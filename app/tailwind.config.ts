@@ -20,6 +20,8 @@ export default {
     fontSize: mapValues(FONT_SIZES, ({ size, lineHeight }): [string, string] => [`${size}px`, `${lineHeight}px`]),
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles take the placeholder colour from gray.400.
+      gray: { 400: `var(${getColorVariable('textMuted')})` },
       ...Object.fromEntries(
         Object.keys(COLORS.light).map((name) => [toKebabCase(name), `var(${getColorVariable(name)})`]),
       ),
