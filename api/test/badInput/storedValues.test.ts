@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createListing } from '@shotline/dev/testing/listingFixtures';
 import { logSiteDive, putSite } from '@shotline/dev/testing/siteFixtures';
+import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import { expect, test } from 'vitest';
 import { createBusiness } from '../businesses/businessFixtures.ts';
-import { waitForJobs } from '../listings/listingQueries.ts';
 import { setUpServer } from '../setUpServer.ts';
 
 // An extreme value that validation accepts must not fail a later query, cursor or job of another member.

@@ -24,12 +24,12 @@ export function useRefetchOnFocus(queryKey: QueryKey): void {
   const queryClient = useQueryClient();
   const queryHash = hashKey(queryKey);
   useEffect(() => {
-    function predicate(query: Query): boolean {
+    function shouldRefetchQuery(query: Query): boolean {
       return query.queryHash === queryHash && getPageCount(query) <= MAX_REFETCHED_PAGE_COUNT;
     }
     return navigation.addListener(
       'focus',
-      () => void queryClient.refetchQueries({ predicate }, { cancelRefetch: false }),
+      () => void queryClient.refetchQueries({ predicate: shouldRefetchQuery }, { cancelRefetch: false }),
     );
   }, [navigation, queryClient, queryHash]);
 }
