@@ -85,6 +85,15 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
+  {
+    files: ['e2e/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'reload', message: 'Use restartApp, which waits for the URL.' },
+      ],
+    },
+  },
   restrictImports(['core/**/*.ts'], [DEV_IMPORTS, API_IMPORTS, APP_IMPORTS, BARREL_IMPORTS]),
   restrictImports(['api/**/*.ts'], [DEV_IMPORTS, APP_IMPORTS]),
   restrictImports(['app/index.ts', 'app/{app,src}/**/*.{ts,tsx}'], [DEV_IMPORTS, API_IMPORTS, BARREL_IMPORTS]),

@@ -10,6 +10,7 @@ import {
   getButton,
   getTextbox,
   getVisibleText,
+  restartApp,
   selectOption,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -42,7 +43,7 @@ test('acceptance 1: sign-up and Profile setup open the empty Feed', async ({ ser
   await expect(getButton(page, 'Remove photo')).toBeVisible();
   await fillFields(page, { 'Display name': 'Maya Ellis', 'Dives before Shotline': '1,500' });
   await selectOption(page, 'Home country', 'Malta');
-  await page.reload();
+  await restartApp(page, '/');
   await page.getByRole('radio', { name: 'Open Water', exact: true }).click();
   await page.getByRole('radio', { name: 'PADI' }).click();
   await getButton(page, 'Save and continue').click();
@@ -80,7 +81,7 @@ test('sign-in shows a wrong password, retries an unreachable server and survives
   await expect(getFeedHeading(page)).toBeVisible();
 
   setOnline(false);
-  await page.reload();
+  await restartApp(page, '/');
   await expect(getVisibleText(page, 'Offline')).toBeVisible();
   await expect(getFeedHeading(page)).toBeVisible();
 });
@@ -131,7 +132,7 @@ test('after an expired session the same account returns to its screen and anothe
 
   async function signInAfterExpiry(email: string) {
     await server.database.execute(sql`DELETE FROM sessions`);
-    await page.reload();
+    await restartApp(page, '/settings');
     await page.getByRole('link', { name: 'Sign in to sync' }).click();
     await expect(getTextbox(page, 'Email')).toHaveValue(EMAIL);
     await fillFields(page, { Email: email, Password: PASSWORD });

@@ -1,5 +1,5 @@
 import type { TestServer } from '@shotline/dev/testing/testServer';
-import { confirmDialog, fillFields, getButton, getTextbox, getVisibleText } from './support/actions.ts';
+import { confirmDialog, fillFields, getButton, getTextbox, getVisibleText, restartApp } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   fetchLogbook,
@@ -49,7 +49,7 @@ test("a copy accepted offline has the buddy's figures and offers the source's la
   const { page, setOnline } = await openDevice({ member: buddy, path: '/logbook' });
   await getLink(page, 'Ana Ribeiro tagged you in a dive').click();
   setOnline(false);
-  await page.reload();
+  await restartApp(page, '/tags');
 
   await getLink(page, 'Temple').click();
   await expect(getFact(page, 'Suit: 5 mm')).toBeVisible();

@@ -10,6 +10,7 @@ import {
   getTextbox,
   getVisibleText,
   openTab,
+  restartApp,
 } from './support/actions.ts';
 import { getMessageRows, getPinnedListing, pressAndConfirm, sendOffer, sendText } from './support/chatActions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -74,7 +75,7 @@ test('a sale with two competing buyers, one of them offline for part of it', asy
     rivalDevice.setOnline(false);
     for (const text of ['Still there?', 'I can pay cash', 'Today even']) await sendText(rival, text);
     await getTextbox(rival, 'Message').fill('Half a thought');
-    await rival.reload();
+    await restartApp(rival, /^\/conversations\//);
     await expect(rival.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
     await expect(getMessageRows(rival, 'Sending…')).toHaveCount(3);
     await expect(getMessageRows(rival, '€119.50')).toBeVisible();
@@ -122,7 +123,7 @@ test('a member reports a message and blocks its sender, who later leaves', async
   await openTab(page, 'Chats');
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Buy my coins'));
   setOnline(false);
-  await page.reload();
+  await restartApp(page, '/chats');
   await page.getByRole('link', { name: /Tom Reed.*Personal/ }).click();
   await expect(getMessageRows(page, 'Buy my coins')).toBeVisible();
   setOnline(true);

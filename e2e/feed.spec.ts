@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '@shotline/dev/testing/testServer';
 import { createPost, saveSharedDive } from '../api/test/feed/feedFixtures.ts';
-import { addPhotos, confirmDialog, createPhotoFile, getButton, getTextbox, getVisibleText } from './support/actions.ts';
+import {
+  addPhotos,
+  confirmDialog,
+  createPhotoFile,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  restartApp,
+} from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
 async function createFollowPair(server: TestServer) {
@@ -72,7 +80,7 @@ test('offline, the cached feed opens, a like is undone and a comment keeps its t
   const { page, setOnline } = await openDevice({ member: viewer });
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(post.id);
   setOnline(false);
-  await page.reload();
+  await restartApp(page, '/');
   await expect(getVisibleText(page, 'Offline')).toBeVisible();
   await getButton(page, 'Like (0)').click();
   await expect(page.getByText("Can't reach Shotline")).toBeVisible();
@@ -83,7 +91,7 @@ test('offline, the cached feed opens, a like is undone and a comment keeps its t
   await getButton(page, 'Send comment').click();
   await expect(getTextbox(page, 'Add a comment')).toHaveAttribute('aria-invalid', 'true');
   setOnline(true);
-  await page.reload();
+  await restartApp(page, `/posts/${post.id}`);
   await expect(getTextbox(page, 'Add a comment')).toHaveValue('Which reef?');
   await getButton(page, 'Send comment').click();
   await expect(page.getByRole('heading', { name: 'Comments (1)' })).toBeVisible();

@@ -1,4 +1,4 @@
-import { addPhotos, createPhotoFile, getButton, getVisibleText } from './support/actions.ts';
+import { addPhotos, createPhotoFile, getButton, getVisibleText, restartApp } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fetchLogbook, getFact, getLink, logDiveSeries, putDive, selectBuddies } from './support/logbook.ts';
 
@@ -21,7 +21,7 @@ test('a week logged offline with six buddies gives a buddy exactly 24 dives', as
   const { page, setOnline } = await openDevice({ member: guide, path: '/logbook', timezoneId: 'Asia/Makassar' });
   await Promise.all([
     page.waitForEvent('requestfinished', (request) => request.url().includes('/following')),
-    page.reload(),
+    restartApp(page, '/logbook'),
   ]);
   await expect(getVisibleText(page, 'Your logbook starts here')).toBeVisible();
 
@@ -32,7 +32,7 @@ test('a week logged offline with six buddies gives a buddy exactly 24 dives', as
       if (diveIndex === 0) await selectBuddies(page, ['Kenji', ...OTHER_BUDDY_NAMES]);
       if (diveIndex % PHOTO_INTERVAL === 1) await addPhotos(page, photoFile);
     });
-    await page.reload();
+    await restartApp(page, '/logbook');
     await expect(getVisibleText(page, 'Offline · 24 dives waiting to sync')).toBeVisible();
     await expect(getLink(page, '#24')).toContainText('Pending');
   });

@@ -5,6 +5,7 @@ import {
   getTextbox,
   getVisibleText,
   openTab,
+  restartApp,
   selectOption,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -54,11 +55,11 @@ test('a draft survives a restart and counts only once it is saved as a dive', as
   const { page, setOnline } = await openDevice({ member, path: '/dives/new?siteName=Temple' });
   setOnline(false);
   await fillFields(page, { 'Max depth': '22' });
-  await page.reload();
+  await restartApp(page, '/dives/new');
   await expect(getTextbox(page, 'Max depth')).toHaveValue('22');
   await getButton(page, 'Save draft').click();
   await expect(getLink(page, 'Temple Draft')).toBeVisible();
-  await page.reload();
+  await restartApp(page, '/logbook');
   await expect(getFact(page, 'Dives: 0')).toBeVisible();
 
   await getLink(page, 'Temple Draft').click();
@@ -76,7 +77,7 @@ test('search and filters work offline', async ({ server, openDevice }) => {
   const rows = getLink(page, /^#\d/);
   await expect(rows).toHaveCount(3);
   setOnline(false);
-  await page.reload();
+  await restartApp(page, '/logbook');
 
   await fillFields(page, { 'Search dives': 'CIRK' });
   await expect(rows).toHaveText([/#1/]);

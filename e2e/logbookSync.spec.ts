@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 import { createTestImage, type TestServer } from '@shotline/dev/testing/testServer';
 import { createApiClient } from '@shotline/dev/server/apiClient';
 import { hash } from 'bcryptjs';
-import { addPhotos, confirmDialog, fillFields, getButton, getVisibleText, openTab } from './support/actions.ts';
+import {
+  addPhotos,
+  confirmDialog,
+  fillFields,
+  getButton,
+  getVisibleText,
+  openTab,
+  restartApp,
+} from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   fetchLogbook,
@@ -76,7 +84,7 @@ test('24 dives with photos persist across a revoked token and a restart', async 
   await createApiClient(server.url, token).post('/auth/logout');
   setOnline(true);
   await expect(getLink(page, 'You were signed out')).toBeVisible();
-  await page.reload();
+  await restartApp(page, '/logbook');
   await expect(getFact(page, 'Dives: 24')).toBeVisible();
   expect(await fetchLogbook(member)).toEqual([]);
 

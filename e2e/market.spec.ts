@@ -8,6 +8,8 @@ import {
   getButton,
   getTextbox,
   getVisibleText,
+  restartApp,
+  submitEditor,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -136,7 +138,7 @@ test('distance controls work with a position, and are off with the reason withou
 
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
-  await page.reload();
+  await restartApp(page, '/market');
   await getButton(page, 'Filters').click();
   await expect(page.getByText(/Location is off/)).toBeVisible();
   await expect(getChoice(page, 'Nearest')).toBeDisabled();
@@ -152,7 +154,7 @@ test('offline, the Market is cached and a new listing stays pending across a res
   const { page, setOnline } = await openDevice({ member: seller, path: '/market' });
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Cached wing'));
   setOnline(false);
-  await page.reload();
+  await restartApp(page, '/market');
   await expect(getVisibleText(page, 'Offline')).toBeVisible();
   await getListingLinks(page).click();
   await expect(getVisibleText(page, 'New webbing')).toBeVisible();
@@ -161,7 +163,7 @@ test('offline, the Market is cached and a new listing stays pending across a res
   await getButton(page, 'Sell gear').click();
   await addPhotos(page, await createPhotoFile());
   await fillRequiredFields(page, 'Pony bottle', '1.250');
-  await getButton(page, 'Publish listing').click();
+  await submitEditor(page, 'Publish listing');
   await expect(page.getByText('Saved on this phone')).toBeVisible();
   await page.goto('/listings/own');
   await expectListings(page, [/^€1,250PendingPony bottle/]);
@@ -180,7 +182,7 @@ test('a listing whose upload failed keeps its draft, and is published by Retry',
   await addPhotos(page, await createPhotoFile());
   await fillRequiredFields(page, 'Stage tank', '19,99');
   await expect(getButton(page, 'Retry upload')).toBeVisible();
-  await page.reload();
+  await restartApp(page, '/listings/new');
   await expect(getTextbox(page, 'Title')).toHaveValue('Stage tank');
   await getButton(page, 'Publish listing').click();
   await expect(page.getByText("A photo didn't upload")).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { createPost } from '../api/test/feed/feedFixtures.ts';
-import { addPhotos, createPhotoFile, getButton, getTextbox, getVisibleText } from './support/actions.ts';
+import { addPhotos, createPhotoFile, getButton, getTextbox, getVisibleText, restartApp } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
 async function decideItem(page: Page, buttonName: string, reason?: string) {
@@ -86,7 +86,7 @@ test('a member reports a post and a moderator hides it', async ({ server, openDe
   await expect(getVisibleText(moderatorPage, post.text)).toBeVisible();
   await decideItem(moderatorPage, 'Hide');
 
-  await page.reload();
+  await restartApp(page, `/posts/${post.id}`);
   await expect(getVisibleText(page, 'No longer here')).toBeVisible();
   await page.goto('/moderation');
   await expect(getVisibleText(page, 'Moderators only')).toBeVisible();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { confirmDialog, fillFields, getButton, getVisibleText } from './support/actions.ts';
+import { confirmDialog, fillFields, getButton, getVisibleText, restartApp } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { putDive, REQUIRED_FIGURES, selectBuddies, submitDive } from './support/logbook.ts';
 
@@ -30,7 +30,7 @@ test('acceptance 12: a block removes the Message button and makes tags fail', as
   await getButton(page, 'Unblock Kenji Mori').click();
   await confirmDialog(page, 'Unblock');
   await expect(getVisibleText(page, "You haven't blocked anyone")).toBeVisible();
-  await blockedPage.reload();
+  await restartApp(blockedPage, `/members/${blocker.id}`);
   await getButton(blockedPage, 'Message').click();
   await expect(blockedPage).toHaveURL(/\/conversations\//);
 });

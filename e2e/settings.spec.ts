@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { confirmDialog, fillFields, getButton, getVisibleText } from './support/actions.ts';
+import { confirmDialog, fillFields, getButton, getVisibleText, restartApp } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { putDive, REQUIRED_FIGURES, submitDive } from './support/logbook.ts';
 import { takeCode } from './support/sentCodes.ts';
@@ -31,7 +31,7 @@ test('Settings confirms a phone number, keeps preferences and exports data', asy
 
   await page.getByRole('radio', { name: 'Imperial' }).click();
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await page.reload();
+  await restartApp(page, '/settings');
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   expect(await downloadText(page, 'Export logbook')).toContain(`"'=1+1",60,45`);
   expect(JSON.parse(await downloadText(page, 'Export all my data'))).toMatchObject({

@@ -14,6 +14,7 @@ import {
   getTextbox,
   getVisibleText,
   openTab,
+  submitEditor,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -179,8 +180,7 @@ for (const [answer, expectedSiteName, expectedSiteCount] of [
     await getButton(page, 'Add site').click();
     await saveNewSite(page, 'Thistlegorm wreck', '27,8143; 33,9201');
     await expect(getButton(page, 'Site: Thistlegorm wreck')).toBeVisible();
-    await getButton(page, 'Save dive').click();
-    await expect(getButton(page, 'Save dive')).toBeHidden();
+    await submitEditor(page, 'Save dive');
     await page.goto('/logbook');
 
     setOnline(true);

@@ -7,6 +7,7 @@ import {
   getButton,
   getVisibleText,
   openTab,
+  restartApp,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fetchLogbook, getFact, getLink, putDive, REQUIRED_FIGURES, submitDive } from './support/logbook.ts';
@@ -31,7 +32,7 @@ test('a card is found by its scientific name, and its species is logged offline'
 
   setOnline(false);
   await openTab(page, 'Logbook');
-  await page.reload();
+  await restartApp(page, '/logbook');
   await getButton(page, 'Log dive').click();
   await getButton(page, 'Add species').click();
   await fillFields(page, { 'Search species': 'green turtle' });

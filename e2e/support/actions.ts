@@ -1,4 +1,4 @@
-import type { FileChooser, Locator, Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 import { createUnderwaterPicture } from '@shotline/dev/seed/pictures';
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
@@ -20,6 +20,21 @@ export async function fillFields(scope: Page | Locator, valuesByLabel: Record<st
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
+}
+
+/** Reloads at `expectedPath`. The browser's URL changes later than the screen, because history traversal is asynchronous. */
+export async function restartApp(page: Page, expectedPath: string | RegExp) {
+  await expect(page).toHaveURL(({ pathname }) =>
+    typeof expectedPath === 'string' ? pathname === expectedPath : expectedPath.test(pathname),
+  );
+  await page.reload();
+}
+
+/** Presses the editor's `buttonName`, and waits until both the screen and the browser's URL have left the editor. */
+export async function submitEditor(page: Page, buttonName: string) {
+  await getButton(page, buttonName).click();
+  await expect(getButton(page, buttonName)).toBeHidden();
+  await expect(page).not.toHaveURL(/\/(new|edit)(\?|$)/);
 }
 
 /** Chooses `optionLabel` in the SelectInput labelled `label`. */

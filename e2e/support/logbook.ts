@@ -1,9 +1,9 @@
 import { saveTestDive } from '@shotline/dev/testing/diveFixtures';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { DiveInput } from '@shotline/core/dives/schemas';
 import type { OwnDive } from '@shotline/core/dives/types';
 import type { ApiClient } from '@shotline/dev/server/apiClient';
-import { fillFields, getButton, getTextbox } from './actions.ts';
+import { fillFields, getButton, getTextbox, submitEditor } from './actions.ts';
 
 export const REQUIRED_FIGURES = { 'Max depth': '18', Duration: '45' };
 
@@ -28,8 +28,7 @@ export function getFact(page: Page, name: string) {
 /** Fills the open editor, saves, and waits until it has closed. */
 export async function submitDive(page: Page, valuesByLabel: Record<string, string> = {}) {
   await fillFields(page, valuesByLabel);
-  await getButton(page, 'Save dive').click();
-  await expect(getButton(page, 'Save dive')).toBeHidden();
+  await submitEditor(page, 'Save dive');
 }
 
 /** Selects members in the open editor's buddy picker. */
