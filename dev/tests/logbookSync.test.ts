@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { saveDiveDraft } from '@/sync/dives/diveDrafts';
 import { getFirstSyncProgress, hasPulledLogbook } from '@/sync/dives/divePull';
-import { dismissConflict, restoreConflict } from '@/sync/dives/diveReviews';
+import { dismissConflict, getOfferedConflictValues, restoreConflict } from '@/sync/dives/diveReviews';
 import { deleteDive, retryDive, saveDive, updateDive } from '@/sync/dives/diveWrites';
 import { buildDiveValues, logDive, readLogbook, syncDevices } from '../../app/test/logbookDevice.ts';
 import { createMemoryRecordStore, openSyncDevice, type SyncDevice } from '../../app/test/syncDevice.ts';
@@ -104,12 +104,38 @@ test.each([
   await syncDevices(phone, tablet);
   await saveDive(tablet.engine, { diveId, values: { ...baseDive, notes: 'Tablet' }, baseDive });
   await syncDevices(tablet, phone);
-  expect(readLogbook(phone).dives).toMatchObject([{ notes: 'Tablet', conflict: { notes: 'Phone' } }]);
+  expect(readLogbook(phone).dives).toMatchObject([{ notes: 'Tablet', conflict: { versions: [{ notes: 'Phone' }] } }]);
 
-  await resolveConflict(phone.engine, diveId);
+  await resolveConflict(phone.engine, readLogbook(phone).findDive(diveId));
   expect(readLogbook(phone).dives).toMatchObject([{ notes: expectedNotes, conflict: null }]);
   await syncDevices(phone, tablet);
   expect(readLogbook(tablet).dives).toMatchObject([{ notes: expectedNotes, conflict: null }]);
+});
+
+test('three losing edits are offered in turn while offline, and a repeated dismissal skips none', async () => {
+  const diveId = await logDive(phone);
+  const devices = [phone, tablet, ...(await Promise.all([0, 1].map(() => openSyncDevice(server.url, member))))];
+  await syncDevices(...devices);
+  const photo = await tablet.addPhoto();
+  for (const [index, device] of devices.entries()) {
+    await updateDive(device.engine, diveId, { notes: `Device ${index}`, photos: device === tablet ? [photo] : [] });
+    await device.syncChanges();
+  }
+  await phone.syncChanges();
+  const readDive = () => readLogbook(phone).findDive(diveId);
+
+  const displayedDive = readDive();
+  expect(getOfferedConflictValues(displayedDive)).toMatchObject({ notes: 'Device 0', photos: [] });
+  await Promise.all([0, 1].map(() => dismissConflict(phone.engine, displayedDive)));
+  expect(getOfferedConflictValues(readDive())).toMatchObject({ notes: 'Device 1', photos: [photo] });
+  await restoreConflict(phone.engine, readDive());
+  expect(getOfferedConflictValues(readDive())).toMatchObject({ notes: 'Device 2' });
+  await phone.syncChanges();
+  expect(await member.get(`/dives/${diveId}`)).toMatchObject({
+    notes: 'Device 1',
+    photos: [photo],
+    conflict: { versions: [{ notes: 'Device 2' }] },
+  });
 });
 
 test.each(['offline', 'responses_lost'] as const)(

@@ -52,8 +52,8 @@ CREATE TABLE dives (
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   -- The latest mutationId values, newest first. The first belongs to the stored version.
   mutation_ids text[] NOT NULL DEFAULT '{}',
-  -- The fields and updatedAt of the version that lost a conflict. Its photos have parent_type dive_conflict.
-  conflict_version jsonb,
+  -- The ConflictVersion array, or null when it is empty. Its photos have parent_type dive_conflict.
+  conflict_versions jsonb,
   deleted_at timestamptz(3),
   CHECK (gas <> 'nitrox' OR coalesce(o2_pct, 0) BETWEEN 22 AND 40),
   CHECK (gas <> 'trimix' OR coalesce(o2_pct, 0) BETWEEN 10 AND 40)
@@ -71,7 +71,7 @@ WHERE species_ids <> '{}';
 CREATE TRIGGER dives_delete_photos AFTER DELETE ON dives
 FOR EACH ROW EXECUTE FUNCTION delete_parent_photos('dive');
 CREATE TRIGGER dives_delete_conflict_photos AFTER DELETE ON dives
-FOR EACH ROW WHEN (OLD.conflict_version IS NOT NULL) EXECUTE FUNCTION delete_parent_photos('dive_conflict');
+FOR EACH ROW WHEN (OLD.conflict_versions IS NOT NULL) EXECUTE FUNCTION delete_parent_photos('dive_conflict');
 
 -- A copyId whose accept resolved to an existing dive.
 CREATE TABLE dive_aliases (

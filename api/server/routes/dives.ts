@@ -73,9 +73,9 @@ export function registerDiveRoutes(router: Router, context: ServerContext): void
 
   router.delete('/dives/:id/conflict', async (request, response) => {
     const diveId = parseIdParameter(request);
-    const { updatedAt } = parseQuery(conflictDismissalSchema, request.query);
+    const { versionId } = parseQuery(conflictDismissalSchema, request.query);
     response.json(
-      await runLogbookWrite(context, request.viewer.id, (write) => dismissConflict(write, diveId, updatedAt)),
+      await runLogbookWrite(context, request.viewer.id, (write) => dismissConflict(write, diveId, versionId)),
     );
   });
 

@@ -34,8 +34,8 @@ export function sendDiveDeletion(http: HttpClient, diveId: string, deletion: Div
   return http.delete(`/dives/${diveId}`, deletion);
 }
 
-export function deleteDiveConflict(http: HttpClient, diveId: string, updatedAt: string): Promise<DiveVersion> {
-  return http.delete(`/dives/${diveId}/conflict`, { updatedAt });
+export function deleteDiveConflict(http: HttpClient, diveId: string, versionId: string): Promise<DiveVersion> {
+  return http.delete(`/dives/${diveId}/conflict`, { versionId });
 }
 
 export function putSourceBaseline(http: HttpClient, diveId: string, baseline: SharedFacts): Promise<DiveVersion> {

@@ -100,8 +100,7 @@ export const diveInputSchema = diveFieldsSchema.shape({
 
 export const diveDeletionSchema = object({ updatedAt: instantSchema, mutationId: mutationIdSchema });
 
-/** `updatedAt` identifies the conflict version, so that a late request does not dismiss a newer one. */
-export const conflictDismissalSchema = object({ updatedAt: instantSchema.required() });
+export const conflictDismissalSchema = object({ versionId: mutationIdSchema.required() });
 
 export const acceptInputSchema = object({
   copyId: uuidSchema.nullable().test('required', (copyId, { parent }) => (copyId ?? parent.existingDiveId) != null),

@@ -77,9 +77,17 @@ export interface Dive extends Omit<DiveValues, 'buddyNames'> {
   buddyNames?: string[];
 }
 
-/** The version that lost a conflict between two devices. */
-interface DiveConflict extends DiveValues {
+/** An edit that lost a conflict between two devices. `id` is its `mutationId`, when it had one. */
+export interface ConflictVersion extends DiveFields {
+  id: string;
   updatedAt: string;
+}
+
+interface DiveConflict {
+  /** At least one, in the order in which they lost. */
+  versions: ConflictVersion[];
+  /** The existing photos among the `photoKeys` of `versions`. */
+  photos: DivePhoto[];
 }
 
 /** The source's shared facts when the copy's owner last reviewed them, and now. */

@@ -108,8 +108,8 @@ export function buildDiveVersionJson(ownerId: string, diveNumber?: Sql): Sql {
       'sourceDiveId', dive.source_dive_id, 'notes', dive.notes, 'photos', ${buildDivePhotosSubquery('dive', dive)},
       'buddies', ${buildBuddiesSubquery(dive, sql`TRUE`)}, 'buddyNames', dive.buddy_names, 'revision', dive.revision,
       'mutationId', nullif(dive.mutation_ids[1], ''), 'isHidden', dive.hidden_at IS NOT NULL,
-      'conflict', CASE WHEN dive.conflict_version IS NOT NULL
-        THEN dive.conflict_version || jsonb_build_object('photos', ${buildDivePhotosSubquery('dive_conflict', dive)}) END,
+      'conflict', CASE WHEN dive.conflict_versions IS NOT NULL
+        THEN json_build_object('versions', dive.conflict_versions, 'photos', ${buildDivePhotosSubquery('dive_conflict', dive)}) END,
       'sourceUpdate', CASE WHEN dive.source_dive_id IS NOT NULL THEN ${SOURCE_UPDATE_SUBQUERY} END)
     ELSE json_build_object('id', dive.id, 'revision', dive.revision,
       'updatedAt', format_timestamp(dive.updated_at), 'deletedAt', format_timestamp(dive.deleted_at)) END`;

@@ -1,4 +1,4 @@
-import type { DiveFields, SharedFacts } from '@shotline/core/dives/types';
+import type { ConflictVersion, DiveFields, SharedFacts } from '@shotline/core/dives/types';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { buildPhotoKeysSubquery, replacePhotos } from '../photos.ts';
@@ -15,7 +15,8 @@ export interface DiveRecord {
   deletedAt: string | null;
   mutationIds: string[];
   fields: DiveFields;
-  conflictUpdatedAt: string | null;
+  conflictVersions: ConflictVersion[];
+  /** The existing photos of `conflictVersions`. */
   conflictPhotoKeys: string[];
   isHidden: boolean;
   hasTags: boolean;
@@ -66,7 +67,7 @@ function findRecord(database: Queryable, condition: Sql): Promise<DiveRecord | u
     SELECT id, owner_id, group_id, source_dive_id, updated_at, deleted_at, mutation_ids, hidden_at IS NOT NULL AS is_hidden,
       json_build_object(${buildOpenFields(sql`dive`)},
         'notes', notes, 'buddyNames', buddy_names, 'photoKeys', ${buildPhotoKeysSubquery('dive', sql`dive.id`)}) AS fields,
-      conflict_version ->> 'updatedAt' AS conflict_updated_at,
+      coalesce(conflict_versions, '[]') AS conflict_versions,
       ${buildPhotoKeysSubquery('dive_conflict', sql`dive.id`)} AS conflict_photo_keys,
       EXISTS (SELECT FROM buddy_tags WHERE dive_id = dive.id) AS has_tags,
       ARRAY(SELECT tagged_user_id FROM buddy_tags WHERE dive_id = dive.id AND state = 'pending') AS pending_user_ids
@@ -122,7 +123,7 @@ export async function markDiveDeleted(database: Queryable, diveId: string, stamp
     WITH removed_photos AS (DELETE FROM photos WHERE parent_id = ${diveId} AND parent_type IN ('dive', 'dive_conflict'))
     UPDATE dives SET revision = ${stamp.revision}, updated_at = ${stamp.updatedAt}, deleted_at = ${stamp.updatedAt},
       mutation_ids = ${stamp.mutationIds}, site_id = NULL, site_name = NULL, suit = NULL, notes = '', buddy_names = '{}',
-      species_ids = '{}', shared_at = NULL, conflict_version = NULL
+      species_ids = '{}', shared_at = NULL, conflict_versions = NULL
     WHERE id = ${diveId}`);
 }
 
@@ -131,19 +132,23 @@ export async function updateMutationIds(database: Queryable, diveId: string, mut
   await database.execute(sql`UPDATE dives SET mutation_ids = ${mutationIds} WHERE id = ${diveId}`);
 }
 
-/** Replaces the dive's conflict version and its photo references. Null removes them. */
-export async function updateConflictVersion(
+/** Replaces the dive's conflict versions, and references their photos that are among `existingPhotoKeys`. */
+export async function updateConflictVersions(
   database: Queryable,
   diveId: string,
   revision: number,
-  version: Pick<DiveRecord, 'fields' | 'updatedAt'> | null,
+  versions: ConflictVersion[],
+  existingPhotoKeys: string[],
 ): Promise<void> {
-  const versionJson =
-    version && JSON.stringify({ ...version.fields, photoKeys: undefined, updatedAt: version.updatedAt });
-  await database.execute(
-    sql`UPDATE dives SET conflict_version = ${versionJson}, revision = ${revision} WHERE id = ${diveId}`,
+  const photoKeys = [...new Set(versions.flatMap((version) => version.photoKeys))].filter((key) =>
+    existingPhotoKeys.includes(key),
   );
-  await replacePhotos(database, { type: 'dive_conflict', id: diveId }, version?.fields.photoKeys ?? []);
+  await Promise.all([
+    database.execute(sql`
+      UPDATE dives SET conflict_versions = nullif(${JSON.stringify(versions)}::jsonb, '[]'), revision = ${revision}
+      WHERE id = ${diveId}`),
+    replacePhotos(database, { type: 'dive_conflict', id: diveId }, photoKeys),
+  ]);
 }
 
 export async function updateSourceBaseline(

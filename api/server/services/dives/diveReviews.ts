@@ -2,19 +2,16 @@ import { getSharedFacts } from '@shotline/core/dives/diveFields';
 import type { SharedFactsInput } from '@shotline/core/dives/schemas';
 import type { DiveVersion } from '@shotline/core/dives/types';
 import { getDiveVersion } from '../../repositories/dives/diveReads.ts';
-import { updateConflictVersion, updateSourceBaseline } from '../../repositories/dives/diveWrites.ts';
+import { updateConflictVersions, updateSourceBaseline } from '../../repositories/dives/diveWrites.ts';
 import { acquireRevision, getOwnLiveRecord, type LogbookWrite } from './logbookWrite.ts';
 
-/** Discards the dive's conflict version if its `updatedAt` is `conflictUpdatedAt`. */
-export async function dismissConflict(
-  write: LogbookWrite,
-  diveId: string,
-  conflictUpdatedAt: string,
-): Promise<DiveVersion> {
+/** Discards the dive's conflict version `versionId`, if it has one. */
+export async function dismissConflict(write: LogbookWrite, diveId: string, versionId: string): Promise<DiveVersion> {
   const revision = await acquireRevision(write, [diveId]);
   const record = await getOwnLiveRecord(write, diveId);
-  if (record.conflictUpdatedAt === new Date(conflictUpdatedAt).toISOString()) {
-    await updateConflictVersion(write.transaction, record.id, revision, null);
+  const versions = record.conflictVersions.filter((version) => version.id !== versionId);
+  if (versions.length < record.conflictVersions.length) {
+    await updateConflictVersions(write.transaction, record.id, revision, versions, record.conflictPhotoKeys);
     write.addChangedUsers([write.userId]);
   }
   return getDiveVersion(write.transaction, write.userId, record.id);

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { areDiveFieldsEqual, normalizeDiveFields } from '@shotline/core/dives/diveFields';
+import { normalizeDiveFields } from '@shotline/core/dives/diveFields';
 import type { DiveInput } from '@shotline/core/dives/schemas';
 import type { DiveFields, DiveVersion } from '@shotline/core/dives/types';
 import { createNotFoundError } from '../../lib/apiError.ts';
@@ -8,17 +8,18 @@ import { findVisibleDive, getDiveVersion } from '../../repositories/dives/diveRe
 import {
   findCopyRecord,
   findGroupRecord,
-  updateConflictVersion,
+  updateConflictVersions,
   updateMutationIds,
   upsertDive,
   type DiveRecord,
   type DiveRow,
 } from '../../repositories/dives/diveWrites.ts';
 import { replacePhotos } from '../../repositories/photos.ts';
+import { buildConflictVersions } from './conflictVersions.ts';
 import { resolvePhotos, resolveSiteAndSpecies } from './diveReferences.ts';
 import { acquireRevision, findOwnRecord, type LogbookWrite } from './logbookWrite.ts';
 import { publishSourceChange } from './tagEvents.ts';
-import { addMutationIds, clampUpdatedAt, isConcurrent, isReplay, isWinningSave } from './writeOrder.ts';
+import { addMutationIds, clampUpdatedAt, isReplay, isWinningSave } from './writeOrder.ts';
 
 interface DiveSave {
   diveId: string;
@@ -44,19 +45,23 @@ async function listHeldPhotoKeys({ transaction, userId }: LogbookWrite, record: 
   return source?.photos.map((photo) => photo.storageKey) ?? [];
 }
 
-/** Stores the later of `save` and `record`, and keeps the other as the conflict version when neither includes it. */
+/** Stores the later of `save` and `record`, and keeps the other as a conflict version when neither includes it. */
 async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord | undefined): Promise<void> {
   const { transaction, userId } = write;
   const { input, revision } = save;
   const id = record?.id ?? save.diveId;
   const updatedAt = clampUpdatedAt(input.updatedAt, record);
-  const fields = await resolvePhotos(write, id, save.fields, record ? await listHeldPhotoKeys(write, record) : []);
+  const heldPhotoKeys = record ? await listHeldPhotoKeys(write, record) : [];
+  const fields = await resolvePhotos(write, id, save.fields, heldPhotoKeys);
   const isWinner = !record || isWinningSave(record, updatedAt, input);
   const mutationIds = addMutationIds(record, input, isWinner);
 
-  if (record?.deletedAt === null && isConcurrent(record, input) && !areDiveFieldsEqual(record.fields, fields)) {
-    await updateConflictVersion(transaction, id, revision, isWinner ? record : { fields, updatedAt });
-    write.addChangedUsers([userId]);
+  if (record?.deletedAt === null) {
+    const versions = buildConflictVersions(record, input, { fields, updatedAt }, isWinner);
+    if (!isDeepStrictEqual(versions, record.conflictVersions)) {
+      await updateConflictVersions(transaction, id, revision, versions, [...heldPhotoKeys, ...fields.photoKeys]);
+      write.addChangedUsers([userId]);
+    }
   }
   if (isWinner) {
     const row = { id, ownerId: userId, fields, revision, updatedAt, mutationIds, originDiveId: input.originDiveId };

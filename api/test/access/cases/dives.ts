@@ -66,7 +66,7 @@ export const DIVE_CASES = [
   defineCase(
     'DELETE /dives/:id/conflict',
     buildWriteStatuses(),
-    targetResource(createOwnerDive, { query: { updatedAt: getStamp('07:00') } }),
+    targetResource(createOwnerDive, { query: { versionId: 'absent' } }),
   ),
   defineCase(
     'PUT /dives/:id/source-baseline',

@@ -13,13 +13,14 @@ import { SpeciesChips } from '@/features/species/SpeciesChips';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { showErrorToast } from '@/stores/feedbackStore';
 import { useUnitSystem } from '@/stores/preferenceStore';
-import { applySourceUpdate, dismissConflict, dismissSourceUpdate, restoreConflict } from '@/sync/dives/diveReviews';
+import {
+  applySourceUpdate,
+  dismissConflict,
+  dismissSourceUpdate,
+  getOfferedConflictValues,
+  restoreConflict,
+} from '@/sync/dives/diveReviews';
 import type { LocalDive } from '@/sync/dives/types';
-
-const REVIEW_ACTIONS = {
-  conflict: { apply: restoreConflict, dismiss: dismissConflict },
-  source: { apply: applySourceUpdate, dismiss: dismissSourceUpdate },
-};
 
 interface ComparisonProps {
   dive: LocalDive;
@@ -82,14 +83,19 @@ function ChangeList({ dive, proposedValues }: ComparisonProps): ReactNode {
   );
 }
 
-function ReviewCard({ kind, ...props }: ComparisonProps & { kind: keyof typeof REVIEW_ACTIONS }): ReactNode {
+interface ReviewCardProps extends ComparisonProps {
+  kind: 'conflict' | 'source';
+  onApply(): Promise<void>;
+  onDismiss(): Promise<void>;
+}
+
+function ReviewCard({ kind, onApply, onDismiss, ...props }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
-  const engine = useSyncEngine();
-  const { id, sourceUpdate } = props.dive;
+  const { conflict, sourceUpdate } = props.dive;
   return (
     <Card title={t(`diveDetail.${kind}.title`, { name: sourceUpdate?.owner.displayName })} className="border-chart">
       <Text variant="caption" className="-mt-2">
-        {t(`diveDetail.${kind}.message`)}
+        {t(`diveDetail.${kind}.message`, { count: conflict?.versions.length })}
       </Text>
       <ChangeList {...props} />
       <View className="flex-row gap-2">
@@ -98,26 +104,44 @@ function ReviewCard({ kind, ...props }: ComparisonProps & { kind: keyof typeof R
           size="small"
           className="flex-1"
           label={t(`diveDetail.${kind}.dismiss`)}
-          onPress={() => void REVIEW_ACTIONS[kind].dismiss(engine, id).catch(showErrorToast)}
+          onPress={() => void onDismiss().catch(showErrorToast)}
         />
         <Button
           size="small"
           className="flex-1"
           label={t(`diveDetail.${kind}.apply`)}
-          onPress={() => void REVIEW_ACTIONS[kind].apply(engine, id).catch(showErrorToast)}
+          onPress={() => void onApply().catch(showErrorToast)}
         />
       </View>
     </Card>
   );
 }
 
-/** Offers the edit that lost a conflict, and the source dive's later changes. */
+/** Offers the edits that lost a conflict, one at a time, and the source dive's later changes. */
 export function ChangeReviews({ dive }: { dive: LocalDive }): ReactNode {
+  const engine = useSyncEngine();
+  const conflictValues = getOfferedConflictValues(dive);
   const difference = getSourceDifference(dive);
   return (
     <>
-      {dive.conflict && <ReviewCard kind="conflict" dive={dive} proposedValues={dive.conflict} />}
-      {difference && <ReviewCard kind="source" dive={dive} proposedValues={{ ...dive, ...difference.changes }} />}
+      {conflictValues && (
+        <ReviewCard
+          kind="conflict"
+          dive={dive}
+          proposedValues={conflictValues}
+          onApply={() => restoreConflict(engine, dive)}
+          onDismiss={() => dismissConflict(engine, dive)}
+        />
+      )}
+      {difference && (
+        <ReviewCard
+          kind="source"
+          dive={dive}
+          proposedValues={{ ...dive, ...difference.changes }}
+          onApply={() => applySourceUpdate(engine, dive.id)}
+          onDismiss={() => dismissSourceUpdate(engine, dive.id)}
+        />
+      )}
     </>
   );
 }

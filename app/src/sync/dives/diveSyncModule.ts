@@ -27,8 +27,8 @@ export const diveSyncModule: SyncModule = {
       await deleteOwnTag(http, sourceDiveId).catch(ignoreNotFound);
       return () => [{ collection: 'tagInbox', key: sourceDiveId, value: null }];
     },
-    conflictDismissal: ({ http }, { diveId, updatedAt }) =>
-      commitResponse(diveId, deleteDiveConflict(http, diveId, updatedAt)),
+    conflictDismissal: ({ http }, { diveId, versionId }) =>
+      commitResponse(diveId, deleteDiveConflict(http, diveId, versionId)),
     sourceReview: ({ http }, { diveId, baseline }) => commitResponse(diveId, putSourceBaseline(http, diveId, baseline)),
   },
   pullChanges: pullLogbook,

@@ -56,8 +56,11 @@ function applyPayload(dive: LocalDive | undefined, diveId: string, entry: DiveEn
     }
     case 'buddyTag':
       return dive && applyBuddyTag(dive, entry);
-    case 'conflictDismissal':
-      return dive?.conflict?.updatedAt === entry.payload.updatedAt ? { ...dive, conflict: null } : dive;
+    case 'conflictDismissal': {
+      if (!dive?.conflict) return dive;
+      const versions = dive.conflict.versions.filter((version) => version.id !== entry.payload.versionId);
+      return { ...dive, conflict: versions.length > 0 ? { ...dive.conflict, versions } : null };
+    }
     case 'sourceReview':
       return dive?.sourceUpdate
         ? { ...dive, sourceUpdate: { ...dive.sourceUpdate, baseline: entry.payload.baseline } }

@@ -76,7 +76,7 @@ export interface DivePayloads {
   buddyTag: { diveId: string; user: Member; isTagged: boolean; replacedName?: string };
   /** A null `copy` links the tag to the existing dive `diveId`. */
   tagAccept: { diveId: string; source: Dive; copy: DiveCopy | null };
-  conflictDismissal: { diveId: string; updatedAt: string };
+  conflictDismissal: { diveId: string; versionId: string };
   sourceReview: { diveId: string; baseline: SharedFacts };
   /** The dive synced without this photo or site, whose own entry had failed. It is saved again once that succeeds. */
   deferredDivePhoto: { diveId: string; photo: DivePhoto; error?: ErrorPayload };
