@@ -10,6 +10,7 @@ import {
   selectBuddies,
   submitDive,
 } from './support/logbook.ts';
+import { waitForStoredRecords } from './support/storedRecords.ts';
 
 async function createBuddyPair(server: TestServer) {
   return {
@@ -107,6 +108,30 @@ test('the buddy links an overlapping dive and removes a tag, and the tagger with
   await taggerPage.goto('/buddies');
   await getLink(taggerPage, 'Chloé Lefèvre 1 dive together').click();
   await expect(getLink(taggerPage, /^#\d/)).toHaveText([/Temple/]);
+});
+
+test('offline, country and certification distinguish recent namesakes who are not followed', async ({
+  server,
+  openDevice,
+}) => {
+  const member = await server.createMember();
+  const syncedBuddy = await server.createMember({ displayName: 'Sam Lee', countryCode: 'EG', certLevel: 'Divemaster' });
+  await server.createMember({ displayName: 'Sam Lee', countryCode: 'JP', certLevel: 'Rescue' });
+  await member.put(`/dives/${(await putDive(member)).id}/buddies/${syncedBuddy.id}`);
+  const { page, setOnline } = await openDevice({ member, path: '/logbook' });
+  await waitForStoredRecords(page, 'buddySummaries', 1);
+  await getButton(page, 'Log dive').click();
+  await getButton(page, 'Find buddies').click();
+  await fillFields(page, { 'Search divers or type a name': 'sam' });
+  await page.getByRole('checkbox', { name: 'Japan' }).click();
+  await getButton(page, 'Done').click();
+  setOnline(false);
+  await submitDive(page, REQUIRED_FIGURES);
+  await restartApp(page, '/logbook');
+
+  await getButton(page, 'Log dive').click();
+  await getButton(page, 'Find buddies').click();
+  await expect(page.getByRole('checkbox')).toHaveText([/Sam LeeJapan · .*Rescue/, /Sam LeeEgypt · .*Divemaster/]);
 });
 
 test('a name from contacts can be invited, then linked to a member on every dive', async ({ server, openDevice }) => {

@@ -1,6 +1,7 @@
 import { addPhotos, createPhotoFile, getButton, getVisibleText, restartApp } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fetchLogbook, getFact, getLink, logDiveSeries, putDive, selectBuddies } from './support/logbook.ts';
+import { waitForStoredRecords } from './support/storedRecords.ts';
 
 const DIVE_COUNT = 24;
 const PHOTO_INTERVAL = 8;
@@ -19,11 +20,8 @@ test('a week logged offline with six buddies gives a buddy exactly 24 dives', as
   ];
 
   const { page, setOnline } = await openDevice({ member: guide, path: '/logbook', timezoneId: 'Asia/Makassar' });
-  await Promise.all([
-    page.waitForEvent('requestfinished', (request) => request.url().includes('/following')),
-    restartApp(page, '/logbook'),
-  ]);
   await expect(getVisibleText(page, 'Your logbook starts here')).toBeVisible();
+  await waitForStoredRecords(page, 'followees', 6);
 
   await test.step('log offline and restart', async () => {
     setOnline(false);

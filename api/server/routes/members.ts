@@ -1,12 +1,12 @@
 import { pageQuerySchema } from '@shotline/core/common/paging';
-import { memberSearchQuerySchema } from '@shotline/core/members/schemas';
+import { memberSearchQuerySchema, memberSummariesQuerySchema } from '@shotline/core/members/schemas';
 import { FOLLOW_LIST_NAMES } from '@shotline/core/members/types';
 import type { RequestHandler, Router } from 'express';
 import { createNotFoundError } from '../lib/apiError.ts';
 import type { ServerContext } from '../lib/context.ts';
 import { parseIdParameter, parseQuery } from '../lib/input.ts';
 import { searchMembers } from '../repositories/accounts/memberSearch.ts';
-import { findProfile } from '../repositories/accounts/profiles.ts';
+import { findProfile, listMemberSummaries } from '../repositories/accounts/profiles.ts';
 import { listBlockedMembers, listFollows } from '../repositories/accounts/relationships.ts';
 import { listNestedItems } from '../repositories/nestedLists.ts';
 import { blockMember, followMember, unblockMember, unfollowMember } from '../services/accounts/relationships.ts';
@@ -27,6 +27,11 @@ export function registerMemberRoutes(router: Router, context: ServerContext): vo
 
   router.get('/users', async (request, response) => {
     response.json(await searchMembers(database, request.viewer.id, parseQuery(memberSearchQuerySchema, request.query)));
+  });
+
+  router.get('/users/summaries', async (request, response) => {
+    const { ids } = parseQuery(memberSummariesQuerySchema, request.query);
+    response.json({ items: await listMemberSummaries(database, ids), nextCursor: null });
   });
 
   router.get('/users/:id', async (request, response) => {

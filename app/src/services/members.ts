@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@shotline/core/common/limits';
 import type { Page } from '@shotline/core/common/paging';
 import type { FollowListName, MemberProfile, MemberSummary } from '@shotline/core/members/types';
 import type { HttpClient } from './httpClient';
@@ -11,6 +12,15 @@ export function searchMembers(http: HttpClient, q: string, cursor: string | null
 
 export function fetchMemberProfile(http: HttpClient, userId: string): Promise<MemberProfile> {
   return http.get(`/users/${userId}`);
+}
+
+export async function fetchMemberSummaries(http: HttpClient, userIds: string[]): Promise<MemberSummary[]> {
+  const summaries: MemberSummary[] = [];
+  for (let offset = 0; offset < userIds.length; offset += MAX_PAGE_SIZE) {
+    const ids = userIds.slice(offset, offset + MAX_PAGE_SIZE).join();
+    summaries.push(...(await http.get<MemberPage>('/users/summaries', { ids })).items);
+  }
+  return summaries;
 }
 
 export function fetchFollowList(

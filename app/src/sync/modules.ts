@@ -1,3 +1,4 @@
+import { buddySummarySyncModule } from './buddies/buddySummarySyncModule';
 import { followeeSyncModule } from './buddies/followeeSyncModule';
 import { chatSyncModule } from './chat/chatSyncModule';
 import { diveSyncModule } from './dives/diveSyncModule';
@@ -9,6 +10,7 @@ import type { SyncModule } from './types';
 
 export const SYNC_MODULES: SyncModule[] = [
   photoSyncModule,
+  buddySummarySyncModule,
   chatSyncModule,
   diveSyncModule,
   followeeSyncModule,

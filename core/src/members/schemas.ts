@@ -1,10 +1,12 @@
 import { boolean, number, object, type InferType } from 'yup';
+import { MAX_PAGE_SIZE } from '../common/limits.ts';
 import { pageQuerySchema } from '../common/paging.ts';
 import {
   createRequiredTextSchema,
   createTextSchema,
   createTextTransform,
   searchTextSchema,
+  uuidListSchema,
   uuidSchema,
 } from '../common/schemas.ts';
 import { collapseWhitespace } from '../common/text.ts';
@@ -35,6 +37,13 @@ export const profileInputSchema = object({
 export const accountUpdateSchema = profileInputSchema.partial().shape({ reviewsEnabled: boolean() });
 
 export const memberSearchQuerySchema = pageQuerySchema.shape({ q: searchTextSchema });
+
+export const memberSummariesQuerySchema = object({
+  ids: uuidListSchema
+    .transform((value: unknown) => (typeof value === 'string' ? value.split(',', MAX_PAGE_SIZE + 1) : value))
+    .max(MAX_PAGE_SIZE)
+    .required(),
+});
 
 export type AccountUpdate = InferType<typeof accountUpdateSchema>;
 export type MemberSearchQuery = InferType<typeof memberSearchQuerySchema>;

@@ -1,5 +1,5 @@
 import type { AccountUpdate } from '@shotline/core/members/schemas';
-import type { MemberProfile } from '@shotline/core/members/types';
+import type { MemberProfile, MemberSummary } from '@shotline/core/members/types';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { buildDiveTotalsSubquery, buildSharedDiveCountSubquery } from '../dives/diveCounts.ts';
@@ -22,6 +22,10 @@ export function findProfile(database: Queryable, viewerId: string, userId: strin
       EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${userId}) AS is_blocked,
       users.id <> ${viewerId} AND ${buildNotBlockedCondition(viewerId, userId)} AS can_contact
     FROM users WHERE users.id = ${userId}`);
+}
+
+export function listMemberSummaries(database: Queryable, userIds: string[]): Promise<MemberSummary[]> {
+  return database.queryRows(sql`SELECT ${MEMBER_SUMMARY_COLUMNS} FROM users WHERE id = ANY(${userIds}::uuid[])`);
 }
 
 /** Sets the fields that `update` contains. */

@@ -62,6 +62,7 @@ export const ACCOUNT_CASES = [
   }),
 
   defineCase('GET /users', buildStatuses(200), () => ({ query: { ...PAGE_QUERY, q: 'owner' } })),
+  defineCase('GET /users/summaries', buildStatuses(200), ({ owner }) => ({ query: { ids: owner.id } })),
   defineCase(
     'GET /users/:id',
     buildStatuses(200),

@@ -75,6 +75,7 @@ export function BuddyCandidateList({
   const account = useAccount();
   const isOnline = useIsOnline();
   const { dives } = useLogbook();
+  const buddySummaries = useLocalCollection('buddySummaries');
   const followees = useLocalCollection('followees');
   const memberQuery = useMemberSearch(searchQuery);
   const histories = useMemo(() => listBuddies(dives), [dives]);
@@ -82,7 +83,12 @@ export function BuddyCandidateList({
   const isQueryCurrent = searchQuery === searchText.trim() && !memberQuery.isPlaceholderData;
   const foundMembers = isSearching && isQueryCurrent ? memberQuery.data : undefined;
   const candidates = listBuddyCandidates(
-    { histories, followees: [...followees.values()], foundMembers: foundMembers ?? [] },
+    {
+      histories,
+      buddySummaries: [...buddySummaries.values()],
+      followees: [...followees.values()],
+      foundMembers: foundMembers ?? [],
+    },
     searchText,
   ).filter(({ buddy }) => (buddy.member ? buddy.key !== account.id : rowProps.selection));
 

@@ -5,13 +5,14 @@ import { toMemberBuddy, type Buddy, type BuddyHistory } from './buddyDirectory';
 export interface BuddyCandidate {
   section: 'recent' | 'followed' | 'found';
   buddy: Buddy;
-  /** Absent for a typed name, and for a recent buddy who is neither followed nor among the search results. */
+  /** Absent for a typed name. */
   summary?: MemberSummary;
   history?: BuddyHistory;
 }
 
 interface CandidateSources {
   histories: BuddyHistory[];
+  buddySummaries: MemberSummary[];
   followees: MemberSummary[];
   /** The server's results, which can include approximate matches. */
   foundMembers: MemberSummary[];
@@ -22,10 +23,16 @@ const NAME_COLLATOR = new Intl.Collator();
 
 /** Recent and frequent buddies, then followed members, then search results; each buddy once. */
 export function listBuddyCandidates(
-  { histories, followees, foundMembers }: CandidateSources,
+  { histories, buddySummaries, followees, foundMembers }: CandidateSources,
   searchText: string,
 ): BuddyCandidate[] {
-  const summaries = new Map([...followees, ...foundMembers].map((member) => [member.id, member]));
+  // A tag that has not synced holds the member as the picker supplied it.
+  const queuedMembers = histories
+    .map(({ member }) => member)
+    .filter((member): member is MemberSummary => member !== null && 'countryCode' in member);
+  const summaries = new Map(
+    [...queuedMembers, ...buddySummaries, ...followees, ...foundMembers].map((member) => [member.id, member]),
+  );
   const foundIds = new Set(foundMembers.map((member) => member.id));
   const candidates = new Map<string, BuddyCandidate>();
 

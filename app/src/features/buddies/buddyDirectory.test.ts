@@ -34,6 +34,7 @@ test('lists each matching candidate once, in the first section that has it', () 
   const otherNamesake = buildMember('Chloe Smith');
   const sources = {
     histories: listBuddies([buildDive({ buddies: [buildBuddy(chloe), buildBuddy(ana)] })]),
+    buddySummaries: [],
     followees: [followedNamesake, chloe, kenji],
     foundMembers: [otherNamesake, chloe],
   };
