@@ -38,6 +38,9 @@ const COLUMN_HEADERS = {
 
 type ColumnName = keyof typeof COLUMN_HEADERS;
 
+/** In every other column, NFKC maps full-width characters to ASCII. parseCoordinates normalizes its own input. */
+const VERBATIM_COLUMNS: ColumnName[] = ['name', 'aliases', 'description', 'hazards', 'vesselName', 'lat', 'lng'];
+
 const ERROR_DESCRIPTIONS: Record<string, string> = {
   site_depth_order: 'greater than maxDepthM',
   site_year_in_future: 'in the future',
@@ -65,7 +68,12 @@ interface SiteCsv {
 }
 
 function findColumnIndex(headers: string[], columnName: ColumnName): number {
-  const headerKeys = headers.map((header) => header.toLowerCase().replace(/[^a-z]/g, ''));
+  const headerKeys = headers.map((header) =>
+    header
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[^a-z]/g, ''),
+  );
   return COLUMN_HEADERS[columnName].map((key) => headerKeys.indexOf(key)).find((index) => index >= 0) ?? -1;
 }
 
@@ -82,6 +90,11 @@ function parseRecords(text: string): string[][] {
   // After an unbalanced quote, the following rows cannot be delimited.
   if (errors[0]) throw new Error(`Row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);
   return records;
+}
+
+function normalizeCell(columnName: ColumnName, cell: string): string {
+  const text = (VERBATIM_COLUMNS.includes(columnName) ? cell : cell.normalize('NFKC')).trim();
+  return columnName !== 'name' && UNKNOWN_VALUE_PATTERN.test(text) ? '' : text;
 }
 
 function splitTokens(text: string): string[] {
@@ -162,12 +175,7 @@ export function parseSiteCsv(text: string): SiteCsv {
     if (index <= headerIndex || cells.join('').trim() === '') return;
     const site = cells.slice(headers.length).join('').trim()
       ? `${cells.length} cells, but the header has ${headers.length}`
-      : parseSite(
-          (columnName) =>
-            cells[columnIndexes.get(columnName) ?? -1]
-              ?.trim()
-              .replace(UNKNOWN_VALUE_PATTERN, columnName === 'name' ? '$&' : '') ?? '',
-        );
+      : parseSite((columnName) => normalizeCell(columnName, cells[columnIndexes.get(columnName) ?? -1] ?? ''));
     if (typeof site === 'string') result.skippedRows.push({ rowNumber: index + 1, reason: site });
     else result.rows.push({ rowNumber: index + 1, site });
   });
