@@ -107,4 +107,14 @@ describe('account deletion', () => {
     await member.delete('/me');
     expect(await server.database.queryRows(sql`SELECT id FROM conversations WHERE id = ${conversationId}`)).toEqual([]);
   });
+
+  test("of the seller removes the reservation that the buyer's accept announced", async () => {
+    const { seller, buyer, conversationId } = await createProductChat(server);
+    const message = await sendMessage(buyer.socket, conversationId, 'Your best price?');
+    await buyer.post(`/offers/${(await makeOffer(seller, conversationId, 100)).id}/accept`);
+    await seller.delete('/me');
+    expect((await buyer.get('/conversations')).items).toMatchObject([
+      { lastMessage: { id: message.id }, lastMessageAt: message.sentAt },
+    ]);
+  });
 });

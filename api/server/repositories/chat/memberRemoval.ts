@@ -23,6 +23,11 @@ export async function removeConversationMember(
     DELETE FROM conversations WHERE id = ANY(${conversationIds}::uuid[]) AND NOT EXISTS (
       SELECT FROM conversation_members
       WHERE conversation_id = conversations.id AND user_id <> ${userId} AND last_message_at IS NOT NULL)`);
+  // A buyer who accepted an offer is the sender of the reservation event, so it does not cascade from the seller.
+  await transaction.execute(sql`
+    DELETE FROM messages USING conversations
+    WHERE conversations.id = ANY(${conversationIds}::uuid[]) AND second_user_id = ${userId}
+      AND conversation_id = conversations.id AND event ->> 'type' = 'status_changed'`);
   return transaction.queryRows(sql`
     WITH closed_conversations AS (
       UPDATE conversations SET

@@ -30,7 +30,7 @@ export function describeEvent(event: ChatEvent, { role, otherMember }: Conversat
         price: formatListingPrice(event.price),
       });
     case 'status_changed':
-      if (!event.isForBuyer) return t(`chat.events.status.${event.status}`);
+      if (!event.isForBuyer || !otherMember) return t(`chat.events.status.${event.status}`);
       return t(`chat.events.${event.status === 'sold' ? 'sold' : 'reserved'}.${role === 'seller' ? 'own' : 'other'}`, {
         name,
       });
