@@ -68,7 +68,7 @@ test('a rejected applicant reads the reason and sends a new request', async ({ s
   await sendCertificate(page, 'Send new request');
 });
 
-test('a member reports a post and a moderator hides it', async ({ server, openDevice }) => {
+test('a member reports a post, and a moderator hides it and restores it', async ({ server, openDevice }) => {
   const post = await createPost(await server.createMember(), { text: 'Buy cheap certificates' });
   const { page } = await openDevice({ member: await server.createMember(), path: `/posts/${post.id}` });
   await getButton(page, 'More options').click();
@@ -88,6 +88,13 @@ test('a member reports a post and a moderator hides it', async ({ server, openDe
 
   await restartApp(page, `/posts/${post.id}`);
   await expect(getVisibleText(page, 'No longer here')).toBeVisible();
+
+  await moderatorPage.getByRole('radio', { name: 'Upheld reports' }).click();
+  await expect(getVisibleText(moderatorPage, post.text)).toBeVisible();
+  await decideItem(moderatorPage, 'Restore');
+  await page.reload();
+  await expect(getVisibleText(page, post.text)).toBeVisible();
+
   await page.goto('/moderation');
   await expect(getVisibleText(page, 'Moderators only')).toBeVisible();
 });

@@ -9,6 +9,8 @@ CREATE TABLE reviews (
   dive_date date,
   reply text,
   hidden_at timestamptz(3),
+  -- The author deleted the review while it was hidden.
+  is_deleted boolean NOT NULL DEFAULT false CHECK (NOT is_deleted OR hidden_at IS NOT NULL),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (author_id, target_type, target_id)
 );

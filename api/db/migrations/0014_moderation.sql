@@ -23,15 +23,19 @@ CREATE TABLE reports (
   target_id uuid NOT NULL,
   -- The reported member, or the author of the reported content.
   author_id uuid REFERENCES users ON DELETE SET NULL,
-  -- The target as the reporter saw it. Both columns are cleared when the report closes.
+  -- The target as the reporter saw it. Cleared when the report closes, but an upheld report keeps `content`.
   content jsonb,
   photo_keys uuid[] NOT NULL DEFAULT '{}',
   reason text NOT NULL,
   state text NOT NULL DEFAULT 'open' CHECK (state IN ('open', 'closed')),
+  -- Set while the target is hidden or suspended because of this report.
+  upheld_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE UNIQUE INDEX reports_open_key ON reports (target_id, target_type, reporter_id, md5(reason)) WHERE state = 'open';
 CREATE INDEX reports_queue_idx ON reports (created_at, id) WHERE state = 'open';
+CREATE UNIQUE INDEX reports_upheld_key ON reports (target_id, target_type) WHERE upheld_at IS NOT NULL;
+CREATE INDEX reports_upheld_idx ON reports (upheld_at DESC, id DESC) WHERE upheld_at IS NOT NULL;
 CREATE INDEX reports_photo_keys_idx ON reports USING gin (photo_keys) WHERE state = 'open';
 CREATE INDEX reports_reporter_idx ON reports (reporter_id);
 CREATE INDEX reports_author_idx ON reports (author_id);
@@ -47,7 +51,8 @@ CREATE TRIGGER users_delete_reports BEFORE DELETE ON users
 FOR EACH ROW EXECUTE FUNCTION delete_author_reports();
 
 CREATE TABLE moderation_decisions (
-  queue text NOT NULL CHECK (queue IN ('pro-requests', 'business-claims', 'reports', 'site-suggestions')),
+  -- A row of 'upheld-reports' is the restoration of the report's target.
+  queue text NOT NULL CHECK (queue IN ('pro-requests', 'business-claims', 'reports', 'site-suggestions', 'upheld-reports')),
   item_id uuid NOT NULL,
   moderator_id uuid REFERENCES users ON DELETE SET NULL,
   is_approved boolean NOT NULL,

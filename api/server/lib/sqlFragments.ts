@@ -9,3 +9,8 @@ export function joinConditions(conditions: Sql[]): Sql {
 export function buildJsonSubquery(columns: Sql): Sql {
   return sql`(SELECT to_json(fields) FROM (SELECT ${columns}) fields)`;
 }
+
+/** The SET clause that hides a row, keeping an earlier `hidden_at`, or unhides it. */
+export function buildHiddenAssignment(isHidden: boolean): Sql {
+  return isHidden ? sql`hidden_at = coalesce(hidden_at, now())` : sql`hidden_at = NULL`;
+}

@@ -7,9 +7,14 @@ import type { ServerContext } from '../lib/context.ts';
 import { parseBody, parseIdParameter, parseQuery } from '../lib/input.ts';
 import { requireModerator } from '../middleware/authentication.ts';
 import { listMemberProRequests } from '../repositories/moderation/proRequests.ts';
+import { listUpheldReports } from '../repositories/moderation/reports.ts';
 import { submitProRequest } from '../services/moderation/proRequests.ts';
 import { decideQueueItem, QUEUE_HANDLERS } from '../services/moderation/queues.ts';
-import { submitReport } from '../services/moderation/reports.ts';
+import { restoreReportTarget, submitReport } from '../services/moderation/reports.ts';
+
+function parseReason(body: unknown): string | null {
+  return parseBody(decisionInputSchema, body).reason?.trim() || null;
+}
 
 function registerQueueRoutes(router: Router, context: ServerContext, queue: ModerationQueue): void {
   router.get(`/moderation/${queue}`, requireModerator, async (request, response) => {
@@ -18,8 +23,7 @@ function registerQueueRoutes(router: Router, context: ServerContext, queue: Mode
 
   for (const action of ['approve', 'reject']) {
     router.post(`/moderation/${queue}/:id/${action}`, requireModerator, async (request, response) => {
-      const { reason } = parseBody(decisionInputSchema, request.body);
-      const decision = { isApproved: action === 'approve', reason: reason?.trim() || null };
+      const decision = { isApproved: action === 'approve', reason: parseReason(request.body) };
       response.json(await decideQueueItem(context, request.viewer, queue, parseIdParameter(request), decision));
     });
   }
@@ -41,4 +45,13 @@ export function registerModerationRoutes(router: Router, context: ServerContext)
   });
 
   for (const queue of MODERATION_QUEUES) registerQueueRoutes(router, context, queue);
+
+  router.get('/moderation/upheld-reports', requireModerator, async (request, response) => {
+    response.json(await listUpheldReports(database, parseQuery(pageQuerySchema, request.query)));
+  });
+
+  router.post('/moderation/upheld-reports/:id/restore', requireModerator, async (request, response) => {
+    const reason = parseReason(request.body);
+    response.json(await restoreReportTarget(context, request.viewer, parseIdParameter(request), reason));
+  });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { hideReview } from '../../server/services/reviews/reviewMaintenance.ts';
+import { setReviewHidden } from '../../server/services/reviews/reviewMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
 import { createBusiness, grantOwnership } from './businessFixtures.ts';
 
@@ -89,7 +89,9 @@ describe.each(['pro', 'business'])('reviews of a %s', (targetType) => {
   test('a hidden review is left out, also after it is deleted and posted again', async () => {
     const { author, path, getRating } = await createTarget(targetType);
     const { id } = await author.put(path, REVIEW_INPUT);
-    await server.database.runTransaction((transaction) => hideReview(transaction, id));
+    await server.database.runTransaction((transaction) =>
+      setReviewHidden(transaction, server.context.realtime, id, true),
+    );
     expect(await getRating()).toEqual([null, 0]);
     await author.delete(path);
     expect((await author.put(path, REVIEW_INPUT)).hidden).toBe(true);

@@ -1,6 +1,6 @@
 import { fetchThread, makeOffer, sendMessage } from '@shotline/dev/server/chatClient';
 import { expect, test } from 'vitest';
-import { hideListing } from '../../server/services/listings/listingMaintenance.ts';
+import { setListingHidden } from '../../server/services/listings/listingMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
 import { createBuyer, createProductChat } from './chatFixtures.ts';
 
@@ -79,7 +79,9 @@ test('expires an open offer when the currency changes, but not when the price do
 
 test('shows a hidden listing as removed, and passes on none of its later edits', async () => {
   const { buyer, listing, conversationId } = await createProductChat(server);
-  await server.database.runTransaction((transaction) => hideListing(transaction, server.context.realtime, listing.id));
+  await server.database.runTransaction((transaction) =>
+    setListingHidden(transaction, server.context.realtime, listing.id, true),
+  );
   await listing.edit({ title: 'Edited while hidden', priceCents: 1 });
   expect(await buyer.get(`/conversations/${conversationId}`)).toMatchObject({
     listing: { title: listing.title, status: 'removed', isVisible: false },

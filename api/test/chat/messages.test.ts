@@ -4,7 +4,7 @@ import { emitMessage, fetchThread, markRead, sendMessage } from '@shotline/dev/s
 import { waitForEvent } from '@shotline/dev/testing/testServer';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { hideMessage } from '../../server/services/chat/chatMaintenance.ts';
+import { setMessageHidden } from '../../server/services/chat/chatMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
 import { createConnectedMember, createPersonalChat, getUnreadCount, recordEvents } from './chatFixtures.ts';
 
@@ -195,7 +195,9 @@ test("withholds a hidden message's text and photo", async () => {
   const { storageKey } = await sender.uploadPhoto();
   const { id } = await sendMessage(sender.socket, conversationId, 'Spam', storageKey);
   const changePush = waitForEvent(recipient.socket, 'message:changed');
-  await server.database.runTransaction((transaction) => hideMessage(transaction, server.context.realtime, id));
+  await server.database.runTransaction((transaction) =>
+    setMessageHidden(transaction, server.context.realtime, id, true),
+  );
   const expectedMessage = { id, isHidden: true, text: null, photoKey: null, photos: [] };
   expect(await changePush).toMatchObject(expectedMessage);
   expect((await recipient.get(`/conversations/${conversationId}`)).lastMessage).toMatchObject(expectedMessage);

@@ -2,7 +2,7 @@ import { putSite } from '@shotline/dev/testing/siteFixtures';
 import sql from 'sql-template-tag';
 import { beforeEach, expect, test } from 'vitest';
 import { buildDiveTotalsSubquery } from '../../server/repositories/dives/diveCounts.ts';
-import { hideDive } from '../../server/services/dives/diveMaintenance.ts';
+import { setDiveHidden } from '../../server/services/dives/diveMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
 import {
   acceptTag,
@@ -77,7 +77,7 @@ test("a member's new name reaches the dives of their buddies", async () => {
 
 test('a hidden dive stays in its logbook only, also after an edit', async () => {
   const { id } = await putTaggedDive(owner, [buddy], { visibility: 'public' });
-  await server.database.runTransaction((transaction) => hideDive(transaction, server.context.realtime, id));
+  await server.database.runTransaction((transaction) => setDiveHidden(transaction, server.context.realtime, id, true));
   expect((await putDive(owner, { visibility: 'public', updatedAt: getStamp('09:00') }, id)).isHidden).toBe(true);
   expect(await getStatus(buddy, 'GET', `/dives/${id}`)).toBe(404);
   expect((await buddy.get('/buddy-tags')).items).toEqual([]);

@@ -2,7 +2,7 @@ import { createListing } from '@shotline/dev/testing/listingFixtures';
 import type { TestMember } from '@shotline/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
-import { hideListing, releaseMemberListings } from '../../server/services/listings/listingMaintenance.ts';
+import { releaseMemberListings, setListingHidden } from '../../server/services/listings/listingMaintenance.ts';
 import { setUpServer } from '../setUpServer.ts';
 
 const server = await setUpServer();
@@ -64,7 +64,7 @@ test.each(['seller', 'buyer'])('a block by the %s hides the listing', async (blo
 
 test('a listing that a moderator hid stays hidden after an edit', async () => {
   const { seller, buyer, listing } = await createSavedListing();
-  await database.runTransaction((transaction) => hideListing(transaction, realtime, listing.id));
+  await database.runTransaction((transaction) => setListingHidden(transaction, realtime, listing.id, true));
   expect((await listing.edit({ brand: 'Faber' })).isHidden).toBe(true);
   await expectVisibility(buyer, listing, false);
   await expectVisibility(seller, listing, true);

@@ -237,6 +237,139 @@ describe('approval', () => {
   });
 });
 
+describe('restoration', () => {
+  async function upholdReport(targetType: string, targetId: string) {
+    return decideReport(await submitReport(targetType, targetId));
+  }
+
+  function restoreTarget({ id }: { id: string }, member = moderator) {
+    return member.request('POST', `/moderation/upheld-reports/${id}/restore`, { reason: 'Misread' });
+  }
+
+  async function listUpheldReports() {
+    const { items } = await moderator.get('/moderation/upheld-reports?limit=100');
+    return items.filter((item) => item.reporterId === reporter.id);
+  }
+
+  test('the list has one report for each restricted target, newest first, with its text and no photos', async () => {
+    const post = await createPost(author, { text: 'Rude', photoKeys: [(await author.uploadPhoto()).storageKey] });
+    await submitReport('post', post.id, 'Insults');
+    await moderator.post(`/moderation/reports/${(await submitReport('post', post.id)).id}/approve`, {
+      reason: 'Rule 2',
+    });
+    await decideReport(await submitReport('post', (await createPost(author)).id), 'reject');
+    await upholdReport('site', (await putSite(author)).id);
+    const deletedPost = await createPost(author);
+    await upholdReport('post', deletedPost.id);
+    await author.delete(`/posts/${deletedPost.id}`);
+    await upholdReport('user', author.id);
+    const latestReport = await upholdReport('user', author.id);
+    expect(await listUpheldReports()).toMatchObject([
+      { id: latestReport.id },
+      { targetId: post.id, content: { text: 'Rude' }, photos: [], moderator: { id: moderator.id }, note: 'Rule 2' },
+    ]);
+  });
+
+  test('is recorded beside the first decision, erases the snapshot, and conflicts when repeated', async () => {
+    const secondModerator = await server.createMember({ role: 'moderator' });
+    const post = await createPost(author);
+    const report = await upholdReport('post', post.id);
+    await restoreTarget(report, secondModerator);
+    expect(
+      await server.database.queryRows(sql`
+        SELECT queue, moderator_id, decision.reason, content FROM moderation_decisions decision
+        JOIN reports ON id = item_id WHERE id = ${report.id} ORDER BY queue`),
+    ).toEqual([
+      { queue: 'reports', moderatorId: moderator.id, reason: null, content: null },
+      { queue: 'upheld-reports', moderatorId: secondModerator.id, reason: 'Misread', content: null },
+    ]);
+    expect(await listUpheldReports()).toEqual([]);
+
+    await upholdReport('post', post.id);
+    expect((await restoreTarget(report)).status).toBe(409);
+    expect(await getStatus(reporter, 'GET', `/posts/${post.id}`)).toBe(404);
+  });
+
+  test.each([
+    ['post', () => createPost(author)],
+    ['dive', () => saveSharedDive(author)],
+  ])('returns a %s to the feed with its likes', async (targetType, createTarget) => {
+    const { id } = await createTarget();
+    await reporter.put(`/${targetType}s/${id}/like`);
+    await restoreTarget(await upholdReport(targetType, id));
+    expect((await reporter.get('/feed')).items).toMatchObject([{ likeCount: 1 }]);
+    expect(await author.get(`/${targetType}s/${id}`)).toMatchObject({ isHidden: false });
+  });
+
+  test('returns a comment and its count', async () => {
+    const post = await createPost(reporter);
+    const comment = await author.post(`/posts/${post.id}/comments`, { text: 'Fine' });
+    await restoreTarget(await upholdReport('comment', comment.id));
+    expect((await reporter.get(`/posts/${post.id}/comments`)).items).toEqual([comment]);
+    expect((await reporter.get('/feed')).items).toMatchObject([{ commentCount: 1 }]);
+  });
+
+  test('returns a listing and announces it in its chats', async () => {
+    const listing = await createListing(author);
+    const conversation = await reporter.post('/conversations', { listingId: listing.id });
+    await restoreTarget(await upholdReport('listing', listing.id));
+    expect(await getStatus(reporter, 'GET', listing.path)).toBe(200);
+    expect((await fetchThread(reporter, conversation.id)).map(({ event }) => event.status)).toEqual([
+      'removed',
+      'available',
+    ]);
+  });
+
+  test('returns a message and its photo', async () => {
+    const { storageKey } = await author.uploadPhoto();
+    const message = await sendAuthorMessage(storageKey);
+    await restoreTarget(await upholdReport('message', message.id));
+    expect(await fetchThread(reporter, message.conversationId)).toEqual([message]);
+    expect(await getStatus(reporter, 'GET', `/media/${storageKey}`)).toBe(200);
+  });
+
+  test.each([
+    ['unchanged', [], { ratingAvg: 3, ratingCount: 2 }],
+    ['deleted', ['DELETE'], { ratingAvg: 5, ratingCount: 1 }],
+    ['deleted and written again', ['DELETE', 'PUT'], { ratingAvg: 3.5, ratingCount: 2 }],
+  ])('recomputes the average for a review that was %s while hidden', async (_title, methods, expectedRating) => {
+    const reviewPath = `/reviews/pro/${author.id}`;
+    await reporter.put(reviewPath, { stars: 5, text: 'Great' });
+    const report = await upholdReport('review', (await stranger.put(reviewPath, { stars: 1, text: 'Late' })).id);
+    for (const method of methods) await stranger.request(method, reviewPath, { stars: 2, text: 'A bit late' });
+    await restoreTarget(report);
+    expect(await reporter.get(`/users/${author.id}`)).toMatchObject(expectedRating);
+    expect((await reporter.get(reviewPath)).items).toHaveLength(expectedRating.ratingCount);
+  });
+
+  test('leaves hidden the review of an author who has since become the owner of the business', async () => {
+    const { id } = await createBusiness(stranger);
+    const review = await author.put(`/reviews/business/${id}`, { stars: 5, text: 'The best' });
+    const report = await upholdReport('review', review.id);
+    const claim = await author.post(`/businesses/${id}/claims`);
+    await moderator.post(`/moderation/business-claims/${claim.id}/approve`);
+    expect((await restoreTarget(report)).status).toBe(200);
+    expect(await reporter.get(`/businesses/${id}`)).toMatchObject({ ratingCount: 0 });
+  });
+
+  test('lifts a suspension, and leaves hidden a listing that was hidden during it', async () => {
+    const [listing, hiddenListing] = [await createListing(author), await createListing(author)];
+    const listingReport = await submitReport('listing', hiddenListing.id);
+    const memberReport = await upholdReport('user', author.id);
+    await decideReport(listingReport);
+    expect(await getStatus(reporter, 'GET', listing.path)).toBe(404);
+    await restoreTarget(memberReport);
+    expect(await getStatus(reporter, 'GET', listing.path)).toBe(200);
+    expect(await getStatus(reporter, 'GET', hiddenListing.path)).toBe(404);
+  });
+
+  test('a moderator cannot restore their own content', async () => {
+    const owner = await server.createMember({ role: 'moderator' });
+    const report = await upholdReport('post', (await createPost(owner)).id);
+    expect((await restoreTarget(report, owner)).status).toBe(403);
+  });
+});
+
 test('rejection keeps the content, and a second decision conflicts', async () => {
   const post = await createPost(author);
   const report = await submitReport('post', post.id);

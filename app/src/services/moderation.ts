@@ -1,9 +1,9 @@
 import type { Page } from '@shotline/core/common/paging';
-import type { Decision, DecisionRecord, ModerationQueue } from '@shotline/core/moderation/decisions';
+import type { Decision, DecisionRecord, ModerationList } from '@shotline/core/moderation/decisions';
 import type { QueueItems } from '@shotline/core/moderation/queueItems';
 import type { HttpClient } from './httpClient';
 
-export function fetchQueue<Queue extends ModerationQueue>(
+export function fetchQueue<Queue extends ModerationList>(
   http: HttpClient,
   queue: Queue,
   cursor: string | null,
@@ -13,9 +13,10 @@ export function fetchQueue<Queue extends ModerationQueue>(
 
 export function decideQueueItem(
   http: HttpClient,
-  queue: ModerationQueue,
+  queue: ModerationList,
   itemId: string,
   { isApproved, reason }: Decision,
 ): Promise<DecisionRecord> {
-  return http.post(`/moderation/${queue}/${itemId}/${isApproved ? 'approve' : 'reject'}`, { reason });
+  const approvalAction = queue === 'upheld-reports' ? 'restore' : 'approve';
+  return http.post(`/moderation/${queue}/${itemId}/${isApproved ? approvalAction : 'reject'}`, { reason });
 }

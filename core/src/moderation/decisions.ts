@@ -6,6 +6,9 @@ import type { Member } from '../members/types.ts';
 export const MODERATION_QUEUES = ['pro-requests', 'business-claims', 'reports', 'site-suggestions'] as const;
 export type ModerationQueue = (typeof MODERATION_QUEUES)[number];
 
+/** The queues, and the list of upheld reports, whose one decision is to restore the target. */
+export type ModerationList = ModerationQueue | 'upheld-reports';
+
 export const decisionInputSchema = object({ reason: createTextSchema(MAX_REASON_LENGTH).nullable() });
 
 export interface Decision {
@@ -17,7 +20,7 @@ export interface Decision {
 export interface DecisionRecord extends Decision {
   id: string;
   state: string;
-  queue: ModerationQueue;
+  queue: ModerationList;
   moderator: Member;
   decidedAt: string;
 }

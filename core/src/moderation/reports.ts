@@ -50,3 +50,12 @@ export interface Report extends ReportInput {
   state: 'open' | 'closed';
   createdAt: string;
 }
+
+/** A closed report whose target is still hidden or suspended. Its `photos` are empty. */
+export interface UpheldReport extends Report {
+  upheldAt: string;
+  /** Null after the moderator's account deletion. */
+  moderator: Member | null;
+  /** The `reason` of the moderator's decision. */
+  note: string | null;
+}

@@ -5,6 +5,7 @@ import sql, { empty } from 'sql-template-tag';
 import { string, tuple } from 'yup';
 import { buildPage, decodeCursor } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { buildHiddenAssignment } from '../../lib/sqlFragments.ts';
 import { buildMembershipCondition } from './chatAccess.ts';
 import { MESSAGE_JSON } from './messageProjection.ts';
 
@@ -67,6 +68,6 @@ export function updateReadSequence(
     RETURNING conversation_id, read_sequence AS sequence, user_id, statement_timestamp()::timestamptz(3) AS read_at, unread_count`);
 }
 
-export async function markMessageHidden(database: Queryable, messageId: string): Promise<void> {
-  await database.execute(sql`UPDATE messages SET hidden_at = coalesce(hidden_at, now()) WHERE id = ${messageId}`);
+export async function updateMessageHidden(database: Queryable, messageId: string, isHidden: boolean): Promise<void> {
+  await database.execute(sql`UPDATE messages SET ${buildHiddenAssignment(isHidden)} WHERE id = ${messageId}`);
 }

@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildHiddenAssignment } from '../../lib/sqlFragments.ts';
 import { buildTagPairCondition } from './buddyTags.ts';
 import { reviseDives } from './logbooks.ts';
 
@@ -78,6 +79,6 @@ export async function removeMemberDivePhotos(transaction: Queryable, userId: str
   return userIds;
 }
 
-export function markDiveHidden(transaction: Queryable, diveId: string): Promise<string[]> {
-  return reviseDives(transaction, sql`SELECT ${diveId}::uuid`, sql`hidden_at = coalesce(hidden_at, now())`);
+export function updateDiveHidden(transaction: Queryable, diveId: string, isHidden: boolean): Promise<string[]> {
+  return reviseDives(transaction, sql`SELECT ${diveId}::uuid`, buildHiddenAssignment(isHidden));
 }

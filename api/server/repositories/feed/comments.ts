@@ -3,6 +3,7 @@ import type { Comment, ReactionTarget } from '@shotline/core/feed/reactions';
 import sql, { type Sql } from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { buildHiddenAssignment } from '../../lib/sqlFragments.ts';
 import { buildMemberSubquery } from '../members.ts';
 import { buildListedCommentCondition, buildVisibleTargetSource, getTargetColumn } from './reactions.ts';
 
@@ -64,11 +65,12 @@ export async function deleteComment(database: Queryable, commentId: string): Pro
   await database.execute(sql`DELETE FROM comments WHERE id = ${commentId}`);
 }
 
-/** Returns undefined when the comment is absent or already hidden. */
-export function markCommentHidden(
+/** Returns undefined when the comment is absent. */
+export function updateCommentHidden(
   database: Queryable,
   commentId: string,
+  isHidden: boolean,
 ): Promise<{ targetOwnerId: string } | undefined> {
   return database.queryOptionalRow(sql`
-    UPDATE comments SET hidden_at = now() WHERE id = ${commentId} AND hidden_at IS NULL RETURNING ${TARGET_OWNER_COLUMN}`);
+    UPDATE comments SET ${buildHiddenAssignment(isHidden)} WHERE id = ${commentId} RETURNING ${TARGET_OWNER_COLUMN}`);
 }

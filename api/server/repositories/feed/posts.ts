@@ -1,6 +1,7 @@
 import type { Post } from '@shotline/core/feed/posts';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildHiddenAssignment } from '../../lib/sqlFragments.ts';
 import { buildMemberSubquery } from '../members.ts';
 import { buildPhotosSubquery } from '../photos.ts';
 import { buildVisibilityCondition } from '../visibility.ts';
@@ -38,6 +39,6 @@ export async function deletePost(database: Queryable, postId: string): Promise<v
   await database.execute(sql`DELETE FROM posts WHERE id = ${postId}`);
 }
 
-export async function markPostHidden(database: Queryable, postId: string): Promise<void> {
-  await database.execute(sql`UPDATE posts SET hidden_at = now() WHERE id = ${postId} AND hidden_at IS NULL`);
+export async function updatePostHidden(database: Queryable, postId: string, isHidden: boolean): Promise<void> {
+  await database.execute(sql`UPDATE posts SET ${buildHiddenAssignment(isHidden)} WHERE id = ${postId}`);
 }

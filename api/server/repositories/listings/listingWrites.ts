@@ -1,6 +1,7 @@
 import type { ListingInput } from '@shotline/core/listings/schemas';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildHiddenAssignment } from '../../lib/sqlFragments.ts';
 
 const INPUT_COLUMNS = sql`title, category, brand, condition, price_cents, currency, description, gear_attributes,
   lat, lng, country_code, locality`;
@@ -46,8 +47,8 @@ export async function markListingRemoved(database: Queryable, listingId: string)
     WHERE id = ${listingId}`);
 }
 
-export async function markListingHidden(database: Queryable, listingId: string): Promise<void> {
-  await database.execute(sql`UPDATE listings SET hidden_at = now() WHERE id = ${listingId}`);
+export async function updateListingHidden(database: Queryable, listingId: string, isHidden: boolean): Promise<void> {
+  await database.execute(sql`UPDATE listings SET ${buildHiddenAssignment(isHidden)} WHERE id = ${listingId}`);
 }
 
 /** Ids, in lock order, of the listings that `userId` sells or has reserved. */

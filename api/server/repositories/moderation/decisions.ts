@@ -1,4 +1,4 @@
-import type { Decision, DecisionRecord, ModerationQueue } from '@shotline/core/moderation/decisions';
+import type { Decision, DecisionRecord, ModerationList } from '@shotline/core/moderation/decisions';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { buildMemberSubquery } from '../members.ts';
@@ -7,7 +7,7 @@ import { buildMemberSubquery } from '../members.ts';
 export function insertDecisions(
   database: Queryable,
   moderatorId: string,
-  queue: ModerationQueue,
+  queue: ModerationList,
   itemIds: string[],
   { isApproved, reason }: Decision,
 ): Promise<Omit<DecisionRecord, 'id' | 'state'>> {

@@ -3,6 +3,7 @@ import { STAR_VALUES, type Review, type ReviewInput, type ReviewTarget } from '@
 import sql, { type Sql } from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { buildHiddenAssignment } from '../../lib/sqlFragments.ts';
 import { buildMemberSubquery } from '../members.ts';
 import { buildNotBlockedCondition } from '../visibility.ts';
 
@@ -48,8 +49,8 @@ export function findOwnReview(
     SELECT ${REVIEW_COLUMNS} FROM reviews WHERE author_id = ${authorId} AND ${buildTargetCondition(target)}`);
 }
 
-export function findReviewTarget(database: Queryable, id: string): Promise<ReviewTarget | undefined> {
-  return database.queryOptionalRow(sql`SELECT target_type, target_id FROM reviews WHERE id = ${id}`);
+export function findReview(database: Queryable, id: string): Promise<Review | undefined> {
+  return database.queryOptionalRow(sql`SELECT ${REVIEW_COLUMNS} FROM reviews WHERE id = ${id}`);
 }
 
 export async function countReviewsByStars(database: Queryable, target: ReviewTarget): Promise<number[]> {
@@ -69,7 +70,7 @@ export function upsertReview(
     INSERT INTO reviews (author_id, target_type, target_id, stars, text, dive_date)
     VALUES (${authorId}, ${target.targetType}, ${target.targetId}, ${input.stars}, ${input.text}, ${input.diveDate})
     ON CONFLICT (author_id, target_type, target_id) DO UPDATE SET
-      stars = excluded.stars, text = excluded.text, dive_date = excluded.dive_date
+      stars = excluded.stars, text = excluded.text, dive_date = excluded.dive_date, is_deleted = false
     RETURNING ${REVIEW_COLUMNS}`);
 }
 
@@ -77,11 +78,13 @@ export function upsertReview(
 export async function deleteReview(database: Queryable, id: string): Promise<void> {
   await database.execute(sql`
     WITH deleted AS (DELETE FROM reviews WHERE id = ${id} AND hidden_at IS NULL)
-    UPDATE reviews SET text = '', dive_date = NULL, reply = NULL WHERE id = ${id} AND hidden_at IS NOT NULL`);
+    UPDATE reviews SET text = '', dive_date = NULL, reply = NULL, is_deleted = true WHERE id = ${id} AND hidden_at IS NOT NULL`);
 }
 
-export async function markReviewHidden(database: Queryable, id: string): Promise<void> {
-  await database.execute(sql`UPDATE reviews SET hidden_at = now() WHERE id = ${id} AND hidden_at IS NULL`);
+/** Unhiding completes a deletion that the author made meanwhile. */
+export async function updateReviewHidden(database: Queryable, id: string, isHidden: boolean): Promise<void> {
+  if (!isHidden) await database.execute(sql`DELETE FROM reviews WHERE id = ${id} AND is_deleted`);
+  await database.execute(sql`UPDATE reviews SET ${buildHiddenAssignment(isHidden)} WHERE id = ${id}`);
 }
 
 /** Returns undefined unless `ownerId` owns the reviewed business. */

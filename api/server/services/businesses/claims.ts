@@ -9,7 +9,7 @@ import { closeClaim, findClaim, rejectPendingClaims, upsertClaim } from '../../r
 import { findOwnReview } from '../../repositories/reviews/reviews.ts';
 import { assertNotOwnItem, createAlreadyDecidedError } from '../moderation/decisionGuards.ts';
 import { sendNotification } from '../notifications.ts';
-import { hideReview } from '../reviews/reviewMaintenance.ts';
+import { setReviewHidden } from '../reviews/reviewMaintenance.ts';
 
 export function submitClaim(
   database: Database,
@@ -28,11 +28,12 @@ export function submitClaim(
 /** Makes the claimant the owner and hides their review. Returns the competing claims, which it rejects. */
 async function grantOwnership(
   transaction: Transaction,
+  realtime: Realtime,
   { businessId, userId }: BusinessClaim,
 ): Promise<BusinessClaim[]> {
   await setBusinessOwner(transaction, businessId, userId);
   const ownReview = await findOwnReview(transaction, userId, { targetType: 'business', targetId: businessId });
-  if (ownReview) await hideReview(transaction, ownReview.id);
+  if (ownReview) await setReviewHidden(transaction, realtime, ownReview.id, true);
   return rejectPendingClaims(transaction, businessId);
 }
 
@@ -50,7 +51,7 @@ export async function decideClaim(
   await lockBusiness(transaction, claim.businessId);
   const decidedClaim = await closeClaim(transaction, claimId, isApproved ? 'approved' : 'rejected', reason);
   if (!decidedClaim) throw createAlreadyDecidedError(claimId, 'decided');
-  const competingClaims = isApproved ? await grantOwnership(transaction, claim) : [];
+  const competingClaims = isApproved ? await grantOwnership(transaction, realtime, claim) : [];
   for (const { userId, state, reason } of [decidedClaim, ...competingClaims]) {
     await sendNotification(transaction, realtime, {
       userId,

@@ -1,7 +1,7 @@
 import type { Realtime } from '../../lib/context.ts';
 import type { Transaction } from '../../lib/database.ts';
 import { lockMemberConversations, removeConversationMember } from '../../repositories/chat/memberRemoval.ts';
-import { markMessageHidden } from '../../repositories/chat/messages.ts';
+import { updateMessageHidden } from '../../repositories/chat/messages.ts';
 import { closeOpenOffers, publishConversationChange, publishMessageChange } from './messageDelivery.ts';
 
 /** Leaves the other members' conversations readable. Call it in the transaction that then deletes the users row. */
@@ -12,8 +12,13 @@ export async function detachMemberChats(transaction: Transaction, realtime: Real
     publishConversationChange(transaction, realtime, member.userId, member.conversationId);
 }
 
-/** Withholds a message's text and photo from both members. */
-export async function hideMessage(transaction: Transaction, realtime: Realtime, messageId: string): Promise<void> {
-  await markMessageHidden(transaction, messageId);
+/** A hidden message's text and photo are withheld from both members. */
+export async function setMessageHidden(
+  transaction: Transaction,
+  realtime: Realtime,
+  messageId: string,
+  isHidden: boolean,
+): Promise<void> {
+  await updateMessageHidden(transaction, messageId, isHidden);
   await publishMessageChange(transaction, realtime, messageId);
 }

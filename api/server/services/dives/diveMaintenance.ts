@@ -2,11 +2,11 @@ import type { Realtime } from '../../lib/context.ts';
 import type { Transaction } from '../../lib/database.ts';
 import { withdrawPendingPairTags } from '../../repositories/dives/buddyTags.ts';
 import {
-  markDiveHidden,
   removeMemberDivePhotos,
   reviseDivesShowingMember,
   revisePairDives,
   reviseTaggedDive,
+  updateDiveHidden,
   updateDiveSites,
   updateSightedSpecies,
 } from '../../repositories/dives/diveRevisions.ts';
@@ -67,13 +67,18 @@ export async function separateBuddies(
   await refreshTagNotifications(transaction, realtime, secondUserId, [firstUserId]);
 }
 
-/** Hides the dive from everyone but its owner. */
-export async function hideDive(transaction: Transaction, realtime: Realtime, diveId: string): Promise<void> {
+/** A hidden dive is visible only to its owner. */
+export async function setDiveHidden(
+  transaction: Transaction,
+  realtime: Realtime,
+  diveId: string,
+  isHidden: boolean,
+): Promise<void> {
   const record = await findDiveRecord(transaction, diveId);
   if (!record) return;
   await lockLogbooks(transaction, record.ownerId, [diveId]);
   emitLogbookChanges(transaction, realtime, [
-    ...(await markDiveHidden(transaction, diveId)),
+    ...(await updateDiveHidden(transaction, diveId, isHidden)),
     ...(await reviseTaggedDive(transaction, diveId)),
   ]);
   await refreshTagNotifications(transaction, realtime, record.ownerId, record.pendingUserIds);

@@ -7,7 +7,7 @@ import {
   deleteComment,
   findCommentAccess,
   insertComment,
-  markCommentHidden,
+  updateCommentHidden,
 } from '../../repositories/feed/comments.ts';
 import {
   deleteLike,
@@ -110,7 +110,12 @@ export function removeComment(
   });
 }
 
-export async function hideComment(transaction: Transaction, realtime: Realtime, commentId: string): Promise<void> {
-  const row = await markCommentHidden(transaction, commentId);
-  if (row) await clearNotification(transaction, realtime, row.targetOwnerId, getCommentGroupKey(commentId));
+export async function setCommentHidden(
+  transaction: Transaction,
+  realtime: Realtime,
+  commentId: string,
+  isHidden: boolean,
+): Promise<void> {
+  const row = await updateCommentHidden(transaction, commentId, isHidden);
+  if (row && isHidden) await clearNotification(transaction, realtime, row.targetOwnerId, getCommentGroupKey(commentId));
 }

@@ -3,8 +3,8 @@ import type { Transaction } from '../../lib/database.ts';
 import { lockListing, updateListingStatus, type ListingState } from '../../repositories/listings/listingStatus.ts';
 import {
   listMemberListingIds,
-  markListingHidden,
   markListingRemoved,
+  updateListingHidden,
 } from '../../repositories/listings/listingWrites.ts';
 import { replacePhotos } from '../../repositories/photos.ts';
 import { announceListingChange } from '../chat/listingEvents.ts';
@@ -37,10 +37,15 @@ export async function releaseMemberListings(
   }
 }
 
-/** Hides the listing from everyone but its seller. */
-export async function hideListing(transaction: Transaction, realtime: Realtime, listingId: string): Promise<void> {
+/** A hidden listing is visible only to its seller. */
+export async function setListingHidden(
+  transaction: Transaction,
+  realtime: Realtime,
+  listingId: string,
+  isHidden: boolean,
+): Promise<void> {
   const listing = await lockListing(transaction, listingId);
-  if (!listing || listing.isHidden) return;
-  await markListingHidden(transaction, listingId);
+  if (!listing) return;
+  await updateListingHidden(transaction, listingId, isHidden);
   await announceListingChange(transaction, realtime, listingId, listing);
 }

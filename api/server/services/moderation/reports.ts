@@ -1,39 +1,58 @@
-import type { Decision } from '@shotline/core/moderation/decisions';
+import type { Decision, DecisionRecord } from '@shotline/core/moderation/decisions';
 import type { Report, ReportInput, ReportTargetType } from '@shotline/core/moderation/reports';
 import { createNotFoundError, createValidationError } from '../../lib/apiError.ts';
-import type { Realtime, Viewer } from '../../lib/context.ts';
+import type { Realtime, ServerContext, Viewer } from '../../lib/context.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
-import { markPostHidden } from '../../repositories/feed/posts.ts';
+import { updatePostHidden } from '../../repositories/feed/posts.ts';
 import { canReadMedia } from '../../repositories/mediaAccess.ts';
-import { closeReports, insertReport, lockReport, markMemberSuspended } from '../../repositories/moderation/reports.ts';
+import { insertDecisions } from '../../repositories/moderation/decisions.ts';
+import {
+  clearUpheldReport,
+  closeReports,
+  insertReport,
+  lockReport,
+  markReportUpheld,
+  updateMemberSuspended,
+} from '../../repositories/moderation/reports.ts';
 import { findTargetSnapshot } from '../../repositories/moderation/reportTargets.ts';
-import { hideMessage } from '../chat/chatMaintenance.ts';
-import { hideDive } from '../dives/diveMaintenance.ts';
-import { hideComment } from '../feed/reactions.ts';
-import { hideListing } from '../listings/listingMaintenance.ts';
-import { hideReview } from '../reviews/reviewMaintenance.ts';
+import { setMessageHidden } from '../chat/chatMaintenance.ts';
+import { setDiveHidden } from '../dives/diveMaintenance.ts';
+import { setCommentHidden } from '../feed/reactions.ts';
+import { setListingHidden } from '../listings/listingMaintenance.ts';
+import { setReviewHidden } from '../reviews/reviewMaintenance.ts';
 import { revokeSessions } from '../sessions.ts';
 import { assertNotOwnItem, createAlreadyDecidedError } from './decisionGuards.ts';
 
-type ApprovalAction = (transaction: Transaction, realtime: Realtime, targetId: string) => Promise<void>;
+/** Hides content or suspends a member, or reverses that. */
+type RestrictionSetter = (
+  transaction: Transaction,
+  realtime: Realtime,
+  targetId: string,
+  isRestricted: boolean,
+) => Promise<void>;
 
-/** Each action ignores a deleted target. Sites, businesses and species have none: a moderator edits them. */
-const APPROVAL_ACTIONS: Record<ReportTargetType, ApprovalAction | null> = {
-  user: suspendMember,
-  dive: hideDive,
-  post: (transaction, _realtime, postId) => markPostHidden(transaction, postId),
-  comment: hideComment,
-  listing: hideListing,
-  message: hideMessage,
-  review: (transaction, _realtime, reviewId) => hideReview(transaction, reviewId),
+/** Each setter ignores a deleted target. Sites, businesses and species have none: a moderator edits them. */
+const RESTRICTION_SETTERS: Record<ReportTargetType, RestrictionSetter | null> = {
+  user: setMemberSuspended,
+  dive: setDiveHidden,
+  post: (transaction, _realtime, postId, isHidden) => updatePostHidden(transaction, postId, isHidden),
+  comment: setCommentHidden,
+  listing: setListingHidden,
+  message: setMessageHidden,
+  review: setReviewHidden,
   site: null,
   business: null,
   species: null,
 };
 
-async function suspendMember(transaction: Transaction, realtime: Realtime, userId: string): Promise<void> {
-  await markMemberSuspended(transaction, userId);
-  await revokeSessions(transaction, realtime, userId);
+async function setMemberSuspended(
+  transaction: Transaction,
+  realtime: Realtime,
+  userId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  await updateMemberSuspended(transaction, userId, isSuspended);
+  if (isSuspended) await revokeSessions(transaction, realtime, userId);
 }
 
 /** Stores the report with a snapshot of what the reporter may see, so that it discloses nothing more to moderators. */
@@ -65,11 +84,33 @@ export async function decideReport(
 ): Promise<{ state: Report['state']; itemIds: string[] }> {
   const report = await lockReport(transaction, reportId);
   if (!report) throw createNotFoundError('Report', reportId);
-  const applyApproval = APPROVAL_ACTIONS[report.targetType];
-  if (applyApproval) assertNotOwnItem(moderator, reportId, report.authorId);
+  const setRestricted = RESTRICTION_SETTERS[report.targetType];
+  if (setRestricted) assertNotOwnItem(moderator, reportId, report.authorId);
   if (report.state !== 'open') throw createAlreadyDecidedError(reportId, report.state);
 
-  if (!isApproved || !applyApproval) return { state: 'closed', itemIds: await closeReports(transaction, reportId) };
-  await applyApproval(transaction, realtime, report.targetId);
+  if (!isApproved || !setRestricted) return { state: 'closed', itemIds: await closeReports(transaction, reportId) };
+  await markReportUpheld(transaction, reportId, report);
+  await setRestricted(transaction, realtime, report.targetId, true);
   return { state: 'closed', itemIds: await closeReports(transaction, report) };
+}
+
+/** Reverses an upheld report and records that with its moderator, in one transaction. */
+export function restoreReportTarget(
+  { database, realtime }: ServerContext,
+  moderator: Viewer,
+  reportId: string,
+  reason: Decision['reason'],
+): Promise<DecisionRecord> {
+  return database.runTransaction(async (transaction) => {
+    const report = await lockReport(transaction, reportId);
+    if (report?.state !== 'closed') throw createNotFoundError('Upheld report', reportId);
+    assertNotOwnItem(moderator, reportId, report.authorId);
+    if (!report.isUpheld) throw createAlreadyDecidedError(reportId, 'closed and restricts nothing');
+
+    await clearUpheldReport(transaction, report);
+    await RESTRICTION_SETTERS[report.targetType]?.(transaction, realtime, report.targetId, false);
+    const decision = { isApproved: true, reason };
+    const record = await insertDecisions(transaction, moderator.id, 'upheld-reports', [reportId], decision);
+    return { id: reportId, state: report.state, ...record };
+  });
 }

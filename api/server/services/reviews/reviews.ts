@@ -16,14 +16,9 @@ import {
   listVisibleReviews,
   upsertReview,
 } from '../../repositories/reviews/reviews.ts';
-import {
-  findTargetState,
-  lockTarget,
-  recomputeRating,
-  type TargetState,
-} from '../../repositories/reviews/reviewTargets.ts';
-import { emitAccountChange } from '../accounts/accountChange.ts';
+import { findTargetState, lockTarget, type TargetState } from '../../repositories/reviews/reviewTargets.ts';
 import { clearNotification, sendNotification } from '../notifications.ts';
+import { publishRating } from './reviewMaintenance.ts';
 
 function getRefusalCode(state: TargetState, viewerId: string): ReviewRefusalCode | null {
   if (state.ownerId === viewerId) return 'review_own_target';
@@ -50,8 +45,7 @@ function changeReviews<Result>(
     const state = await findTargetState(transaction, authorId, target);
     if (!state) throw createNotFoundError(target.targetType, target.targetId);
     const result = await operation(transaction, state, await findOwnReview(transaction, authorId, target));
-    await recomputeRating(transaction, target);
-    if (target.targetType === 'pro') emitAccountChange(transaction, realtime, target.targetId);
+    await publishRating(transaction, realtime, target);
     return result;
   });
 }

@@ -33,16 +33,20 @@ const REPORT_TARGETS = [
   ['species', createSpecies, buildStatuses(200)],
 ] as const;
 
+async function createReport(context: CaseContext) {
+  const { id } = await createOwnerPost(context);
+  return context.follower.post('/reports', { targetType: 'post', targetId: id, reason: 'Spam' });
+}
+
+async function createUpheldReport(context: CaseContext) {
+  return context.moderator.post(`/moderation/reports/${(await createReport(context)).id}/approve`);
+}
+
 const QUEUE_ITEM_FACTORIES: Record<string, (context: CaseContext) => Promise<{ id: string }>> = {
   'pro-requests': async ({ owner }) =>
     (await owner.get('/pro-requests')).items[0] ?? submitProRequest(owner, await uploadPhotoKey(owner)),
   'business-claims': async ({ owner }) => owner.post(`/businesses/${(await createBusiness(owner)).id}/claims`),
-  reports: async (context) =>
-    context.follower.post('/reports', {
-      targetType: 'post',
-      targetId: (await createOwnerPost(context)).id,
-      reason: 'Spam',
-    }),
+  reports: createReport,
   'site-suggestions': createSuggestion,
 };
 
@@ -68,4 +72,10 @@ export const MODERATION_CASES = [
       ),
     ),
   ]),
+  defineCase('GET /moderation/upheld-reports', MODERATOR_STATUSES, preparePageRequest),
+  defineCase(
+    'POST /moderation/upheld-reports/:id/restore',
+    MODERATOR_STATUSES,
+    targetResource(createUpheldReport, { body: { reason: 'Checked' } }),
+  ),
 ];

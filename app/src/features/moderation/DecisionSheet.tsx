@@ -1,4 +1,4 @@
-import { decisionInputSchema, type ModerationQueue } from '@shotline/core/moderation/decisions';
+import { decisionInputSchema, type ModerationList } from '@shotline/core/moderation/decisions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/form/fields';
@@ -17,7 +17,7 @@ export interface DecisionPrompt {
 }
 
 interface DecisionSheetProps {
-  queue: ModerationQueue;
+  queue: ModerationList;
   prompt: DecisionPrompt;
   onClose(): void;
 }
@@ -26,7 +26,7 @@ export function DecisionSheet({ queue, prompt, onClose }: DecisionSheetProps): R
   const { t } = useTranslation();
   const saveDecision = useSaveDecision(queue);
   const { itemId, isApproved } = prompt;
-  const isReasonInternal = queue === 'reports';
+  const isReasonInternal = queue === 'reports' || queue === 'upheld-reports';
   const isReasonRequired = !isApproved && !isReasonInternal;
   return (
     <Sheet title={prompt.title} onClose={onClose}>

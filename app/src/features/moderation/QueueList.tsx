@@ -1,4 +1,4 @@
-import type { ModerationQueue } from '@shotline/core/moderation/decisions';
+import type { ModerationList } from '@shotline/core/moderation/decisions';
 import type { QueueItems } from '@shotline/core/moderation/queueItems';
 import { useIsFocused } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -12,19 +12,21 @@ import { DecisionSheet, type DecisionPrompt } from './DecisionSheet';
 import { ProRequestCard } from './ProRequestCard';
 import { ReportCard } from './ReportCard';
 import { SuggestionCard } from './SuggestionCard';
+import { UpheldReportCard } from './UpheldReportCard';
 import { useModerationQueue } from './useModeration';
 
-type QueueCard<Queue extends ModerationQueue> = ComponentType<QueueCardProps<QueueItems[Queue]>>;
+type QueueCard<Queue extends ModerationList> = ComponentType<QueueCardProps<QueueItems[Queue]>>;
 
-const QUEUE_CARDS: { [Queue in ModerationQueue]: QueueCard<Queue> } = {
+const QUEUE_CARDS: { [Queue in ModerationList]: QueueCard<Queue> } = {
   'pro-requests': ProRequestCard,
   'business-claims': ClaimCard,
   reports: ReportCard,
   'site-suggestions': SuggestionCard,
+  'upheld-reports': UpheldReportCard,
 };
 
 /** A prompt is shown only while the screen has focus, so one that accompanies an editor appears on return. */
-export function QueueList<Queue extends ModerationQueue>({ queue }: { queue: Queue }): ReactNode {
+export function QueueList<Queue extends ModerationList>({ queue }: { queue: Queue }): ReactNode {
   const { t } = useTranslation();
   const query = useModerationQueue(queue);
   const isFocused = useIsFocused();
@@ -40,7 +42,7 @@ export function QueueList<Queue extends ModerationQueue>({ queue }: { queue: Que
           <EmptyState
             icon={ShieldCheck}
             title={t('moderation.emptyTitle')}
-            message={t('moderation.emptyMessage')}
+            message={t(queue === 'upheld-reports' ? 'moderation.emptyUpheldMessage' : 'moderation.emptyMessage')}
             actions={[
               { label: t('moderation.checkAgain'), isLoading: query.isFetching, onPress: () => void query.refetch() },
             ]}

@@ -1,4 +1,4 @@
-import { MODERATION_QUEUES, type ModerationQueue } from '@shotline/core/moderation/decisions';
+import { MODERATION_QUEUES, type ModerationList, type ModerationQueue } from '@shotline/core/moderation/decisions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +6,8 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { useModerationQueue } from './useModeration';
 
 interface QueueSelectorProps {
-  value: ModerationQueue;
-  onChange(queue: ModerationQueue): void;
+  value: ModerationList;
+  onChange(queue: ModerationList): void;
 }
 
 function QueueChip({ queue, value, onChange }: QueueSelectorProps & { queue: ModerationQueue }): ReactNode {
@@ -19,7 +19,7 @@ function QueueChip({ queue, value, onChange }: QueueSelectorProps & { queue: Mod
   return <Chip role="radio" label={label} isSelected={queue === value} onPress={() => onChange(queue)} />;
 }
 
-/** One chip for each queue, with its number of undecided items. */
+/** One chip for each queue, with its number of undecided items, and one for the upheld reports. */
 export function QueueSelector(props: QueueSelectorProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -32,6 +32,12 @@ export function QueueSelector(props: QueueSelectorProps): ReactNode {
         {MODERATION_QUEUES.map((queue) => (
           <QueueChip key={queue} queue={queue} {...props} />
         ))}
+        <Chip
+          role="radio"
+          label={t('moderation.upheldReports')}
+          isSelected={props.value === 'upheld-reports'}
+          onPress={() => props.onChange('upheld-reports')}
+        />
       </ChipRow>
     </View>
   );

@@ -29,7 +29,7 @@ function getEditableTargetPath({ targetType, targetId, isTargetDeleted }: Report
   return route && !isTargetDeleted ? `${route}/${targetId}` : null;
 }
 
-function ReportedContentView({ report }: { report: Report }): ReactNode {
+export function ReportedContentView({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const { title, text, stars, reply } = report.content;
   const targetPath = getEditableTargetPath(report);

@@ -1,4 +1,4 @@
-import type { ModerationQueue } from '@shotline/core/moderation/decisions';
+import type { ModerationList } from '@shotline/core/moderation/decisions';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { navigateBack } from '@/lib/navigation';
 export function ModerationScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const [queue, setQueue] = useState<ModerationQueue>('pro-requests');
+  const [queue, setQueue] = useState<ModerationList>('pro-requests');
   return (
     <Screen title={t('moderation.title')}>
       {account.role === 'moderator' ? (
