@@ -44,6 +44,8 @@ CREATE TABLE dives (
   species_ids uuid[] NOT NULL DEFAULT '{}',
   -- False when the last save had no photo, so that reads skip the lookup.
   has_photos boolean NOT NULL DEFAULT false,
+  -- The keys that the last save named but could not attach. The device that has such a file uploads it again.
+  missing_photo_keys uuid[] NOT NULL DEFAULT '{}',
   visibility text NOT NULL DEFAULT 'private' CHECK (visibility IN ('private', 'followers', 'public')),
   -- Set while the dive is shared to the feed.
   shared_at timestamptz(3),

@@ -4,7 +4,7 @@ import { RequestError } from '@/lib/errors';
 import { uploadMedia } from '@/services/media';
 import { getCollection } from './localStore';
 import { buildDequeueOperation, buildEnqueueOperations, getPhotoEntryId } from './outbox';
-import type { LocalOperation, LocalState, SyncContext, SyncModule } from './types';
+import type { LocalOperation, LocalState, OutboxRequest, SyncContext, SyncModule } from './types';
 
 /** A photo whose file is in the PhotoFileStore. */
 interface LocalPhoto extends Photo {
@@ -23,6 +23,10 @@ declare module './types' {
 /** Shorter than the server's 30-day retention of unreferenced uploads. */
 const MAINTENANCE_AGE_MS = 14 * millisecondsInDay;
 
+function buildUploadRequest(storageKey: string): OutboxRequest<'photo'> {
+  return { id: getPhotoEntryId(storageKey), kind: 'photo', payload: { storageKey } };
+}
+
 function buildUploadOperations(context: SyncContext, state: LocalState, photo: Photo): LocalOperation[] {
   const { storageKey } = photo;
   return [
@@ -31,8 +35,17 @@ function buildUploadOperations(context: SyncContext, state: LocalState, photo: P
       key: storageKey,
       value: { ...photo, checkedAt: context.getServerTime(), isAttached: false },
     },
-    ...buildEnqueueOperations(state, [{ id: getPhotoEntryId(storageKey), kind: 'photo', payload: { storageKey } }]),
+    ...buildEnqueueOperations(state, [buildUploadRequest(storageKey)]),
   ];
+}
+
+/** Queues another upload of each of `storageKeys` that has a local file and no queued upload. */
+export function buildReuploadOperations(state: LocalState, storageKeys: string[]): LocalOperation[] {
+  const requests = storageKeys.filter((key) => getCollection(state, 'photos').has(key)).map(buildUploadRequest);
+  return buildEnqueueOperations(
+    state,
+    requests.filter(({ id }) => !getCollection(state, 'outbox').has(id)),
+  );
 }
 
 /** Moves a resized image into durable storage and queues its upload. */

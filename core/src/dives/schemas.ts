@@ -94,7 +94,7 @@ export const diveInputSchema = diveFieldsSchema.shape({
   mutationId: mutationIdSchema.nullable(),
   /** The device's unacknowledged earlier writes, which this write includes and so cannot conflict with. */
   supersededMutationIds: array(mutationIdSchema.required()).max(MAX_SUPERSEDED_MUTATIONS).nullable(),
-  /** Marks a copy whose accept was refused. The write is ignored when the caller has a copy of that dive. */
+  /** Marks a copy. When the caller already has a copy of that dive, an edit applies to it and a creation is ignored. */
   originDiveId: uuidSchema.nullable(),
 });
 

@@ -104,6 +104,12 @@ export interface OwnDive extends Dive {
   revision: number;
   /** The write that produced this version. */
   mutationId: string | null;
+  /** The other writes that the dive remembers, newest first. */
+  earlierMutationIds: string[];
+  /** The dive that this one was copied from, also when that dive no longer exists. */
+  originDiveId: string | null;
+  /** The `photoKeys` of the last save that the server could not attach. */
+  missingPhotoKeys: string[];
   /** True when a moderator has hidden the dive from other members. */
   isHidden: boolean;
   conflict: DiveConflict | null;
@@ -126,6 +132,8 @@ export interface DiveChanges {
   /** Number of changes after this page. */
   remainingCount: number;
   hasPendingTags: boolean;
+  /** calculateRevisionChecksum of the whole logbook. */
+  revisionChecksum: number;
 }
 
 /** An item of the tag inbox. The tagger is `dive.owner`. */

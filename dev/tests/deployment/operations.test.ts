@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 import sql, { raw } from 'sql-template-tag';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { logDive, readLogbook } from '../../../app/test/logbookDevice.ts';
+import { buildDiveValues, logDive, readLogbook } from '../../../app/test/logbookDevice.ts';
 import { createMemoryRecordStore, openSyncDevice } from '../../../app/test/syncDevice.ts';
 import { loadSampleContent } from '../../seed/index.ts';
 import { SAMPLE_PASSWORD, type SampleMembers } from '../../seed/members.ts';
@@ -140,7 +140,8 @@ test('the documented backup restores, without a superuser, to a working server w
   // This device's cursor is ahead of the backup.
   const recordStore = createMemoryRecordStore();
   const device = await openSyncDevice(server.url, diver, recordStore);
-  await logDive(device);
+  const photos = [await device.addPhoto()];
+  const lostDiveId = await logDive(device, buildDiveValues(0, { photos }));
   await device.syncChanges();
   await server.stop('SIGKILL');
 
@@ -158,7 +159,10 @@ test('the documented backup restores, without a superuser, to a working server w
   await anonymous.post('/auth/login', { email: diver.account.email, password: SAMPLE_PASSWORD });
   expect(await putNewDive(client)).toBe(200);
   const reopenedDevice = await openSyncDevice(url, diver, recordStore);
+  device.photoFiles.forEach((file, storageKey) => reopenedDevice.photoFiles.set(storageKey, file));
+  await reopenedDevice.engine.pullChanges();
   await reopenedDevice.syncChanges();
+  expect(await client.get(`/dives/${lostDiveId}`)).toMatchObject({ photos });
   expect(readLogbook(reopenedDevice).dives).toHaveLength(readLogbook(device).dives.length + 1);
   await client.uploadImage(await createTestImage());
   const conversation = await client.post('/conversations', { userId: kenji.id });

@@ -107,7 +107,9 @@ export function buildDiveVersionJson(ownerId: string, diveNumber?: Sql): Sql {
       ${diveNumber ? sql`'number', ${diveNumber},` : empty}
       'sourceDiveId', dive.source_dive_id, 'notes', dive.notes, 'photos', ${buildDivePhotosSubquery('dive', dive)},
       'buddies', ${buildBuddiesSubquery(dive, sql`TRUE`)}, 'buddyNames', dive.buddy_names, 'revision', dive.revision,
-      'mutationId', nullif(dive.mutation_ids[1], ''), 'isHidden', dive.hidden_at IS NOT NULL,
+      'mutationId', nullif(dive.mutation_ids[1], ''), 'earlierMutationIds', dive.mutation_ids[2:],
+      'originDiveId', dive.origin_dive_id, 'missingPhotoKeys', dive.missing_photo_keys,
+      'isHidden', dive.hidden_at IS NOT NULL,
       'conflict', CASE WHEN dive.conflict_versions IS NOT NULL
         THEN json_build_object('versions', dive.conflict_versions, 'photos', ${buildDivePhotosSubquery('dive_conflict', dive)}) END,
       'sourceUpdate', CASE WHEN dive.source_dive_id IS NOT NULL THEN ${SOURCE_UPDATE_SUBQUERY} END)

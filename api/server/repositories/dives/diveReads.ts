@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@shotline/core/common/paging';
 import { uuidSchema } from '@shotline/core/common/schemas';
+import { REVISION_MODULUS } from '@shotline/core/dives/revisionChecksum';
 import type { DiveChangesQuery } from '@shotline/core/dives/schemas';
 import type { Dive, DiveChanges, DiveVersion, OwnDive } from '@shotline/core/dives/types';
 import sql, { raw, type Sql } from 'sql-template-tag';
@@ -127,15 +128,17 @@ export async function listDiveChanges(
 ): Promise<DiveChanges> {
   const [revision, id] = decodeCursor(cursor, changesCursorSchema);
   const changedDives = sql`FROM dives WHERE owner_id = ${ownerId} AND (revision, id) > (${revision}::bigint, ${id}::uuid)`;
-  const { items, changeCount, hasPendingTags } = await database.queryRow<
-    Pick<DiveChanges, 'items' | 'hasPendingTags'> & { changeCount: number }
+  const { items, changeCount, ...logbookState } = await database.queryRow<
+    Pick<DiveChanges, 'items' | 'hasPendingTags' | 'revisionChecksum'> & { changeCount: number }
   >(sql`
     SELECT coalesce(json_agg(${buildDiveVersionJson(ownerId)} ORDER BY dive.revision, dive.id), '[]') AS items,
       (SELECT count(*) ${changedDives}) AS change_count,
+      (SELECT coalesce(sum(revision % ${REVISION_MODULUS} + 1), 0)::float8 FROM dives WHERE owner_id = ${ownerId})
+        AS revision_checksum,
       EXISTS (SELECT ${buildPendingTagSource(sql`${ownerId}`)}) AS has_pending_tags
     FROM (SELECT * ${changedDives} ORDER BY revision, id LIMIT ${limit}) dive`);
   const lastItem = items.at(-1);
   const nextCursor = lastItem ? encodeCursor([lastItem.revision, lastItem.id]) : cursor;
   const remainingCount = changeCount - items.length;
-  return { items, nextCursor, hasMore: remainingCount > 0, remainingCount, hasPendingTags };
+  return { items, nextCursor, hasMore: remainingCount > 0, remainingCount, ...logbookState };
 }

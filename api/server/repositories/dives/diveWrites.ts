@@ -33,6 +33,7 @@ export interface DiveRow extends VersionStamp {
   id: string;
   ownerId: string;
   fields: DiveFields;
+  missingPhotoKeys?: string[];
   /** These four apply only when the row is created. */
   groupId?: string;
   sourceDiveId?: string;
@@ -102,16 +103,16 @@ export async function upsertDive(database: Queryable, row: DiveRow): Promise<boo
   const rowCount = await database.execute(sql`
     INSERT INTO dives (
       id, owner_id, group_id, source_dive_id, origin_dive_id, source_baseline, revision, updated_at, mutation_ids,
-      has_photos, shared_at, ${raw(FIELD_COLUMNS.map(([column]) => column).join())})
+      missing_photo_keys, has_photos, shared_at, ${raw(FIELD_COLUMNS.map(([column]) => column).join())})
     VALUES (
       ${row.id}, ${row.ownerId}, coalesce(${row.groupId}, gen_random_uuid()), ${row.sourceDiveId}, ${row.originDiveId},
       ${JSON.stringify(row.sourceBaseline)}, ${row.revision}, ${row.updatedAt}, ${row.mutationIds},
-      ${fields.photoKeys.length > 0}, CASE WHEN ${fields.sharedToFeed} THEN now() END,
+      ${row.missingPhotoKeys ?? []}, ${fields.photoKeys.length > 0}, CASE WHEN ${fields.sharedToFeed} THEN now() END,
         ${join(FIELD_COLUMNS.map(([, field]) => fields[field]))})
     ON CONFLICT (id) DO UPDATE SET
       revision = excluded.revision, updated_at = excluded.updated_at, mutation_ids = excluded.mutation_ids,
       shared_at = CASE WHEN excluded.shared_at IS NOT NULL THEN coalesce(dives.shared_at, excluded.shared_at) END,
-      has_photos = excluded.has_photos, deleted_at = NULL,
+      missing_photo_keys = excluded.missing_photo_keys, has_photos = excluded.has_photos, deleted_at = NULL,
       ${raw(FIELD_COLUMNS.map(([column]) => `${column} = excluded.${column}`).join())}
     WHERE dives.owner_id = excluded.owner_id`);
   return rowCount > 0;
@@ -125,6 +126,21 @@ export async function markDiveDeleted(database: Queryable, diveId: string, stamp
       mutation_ids = ${stamp.mutationIds}, site_id = NULL, site_name = NULL, suit = NULL, notes = '', buddy_names = '{}',
       species_ids = '{}', shared_at = NULL, conflict_versions = NULL
     WHERE id = ${diveId}`);
+}
+
+/** Stores a deletion of a dive that has no row. Returns false when `diveId` belongs to another member. */
+export async function insertTombstone(
+  database: Queryable,
+  ownerId: string,
+  diveId: string,
+  { revision, updatedAt, mutationIds }: VersionStamp,
+): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    INSERT INTO dives (
+      id, owner_id, revision, mutation_ids, updated_at, deleted_at, start_at, utc_offset_min, max_depth_m, duration_min)
+    VALUES (${diveId}, ${ownerId}, ${revision}, ${mutationIds}, ${updatedAt}, ${updatedAt}, ${updatedAt}, 0, 0, 1)
+    ON CONFLICT DO NOTHING`);
+  return rowCount > 0;
 }
 
 /** Records a write that lost, so that its replay is recognized. */

@@ -3,6 +3,7 @@ import { normalizeDiveFields } from '@shotline/core/dives/diveFields';
 import type { DiveInput } from '@shotline/core/dives/schemas';
 import type { DiveFields, DiveVersion } from '@shotline/core/dives/types';
 import { createNotFoundError } from '../../lib/apiError.ts';
+import { findReceivedTag } from '../../repositories/dives/buddyTags.ts';
 import { insertDiveAlias } from '../../repositories/dives/diveAliases.ts';
 import { findVisibleDive, getDiveVersion } from '../../repositories/dives/diveReads.ts';
 import {
@@ -45,13 +46,22 @@ async function listHeldPhotoKeys({ transaction, userId }: LogbookWrite, record: 
   return source?.photos.map((photo) => photo.storageKey) ?? [];
 }
 
+/** The photos of `originDiveId` that the caller's tag on it gives access to. */
+async function listOriginPhotoKeys(
+  { transaction, userId }: LogbookWrite,
+  { originDiveId }: DiveInput,
+): Promise<string[]> {
+  const tag = originDiveId ? await findReceivedTag(transaction, { diveId: originDiveId, userId }) : undefined;
+  return tag?.source?.photos.map((photo) => photo.storageKey) ?? [];
+}
+
 /** Stores the later of `save` and `record`, and keeps the other as a conflict version when neither includes it. */
 async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord | undefined): Promise<void> {
   const { transaction, userId } = write;
   const { input, revision } = save;
   const id = record?.id ?? save.diveId;
   const updatedAt = clampUpdatedAt(input.updatedAt, record);
-  const heldPhotoKeys = record ? await listHeldPhotoKeys(write, record) : [];
+  const heldPhotoKeys = await (record ? listHeldPhotoKeys(write, record) : listOriginPhotoKeys(write, input));
   const fields = await resolvePhotos(write, id, save.fields, heldPhotoKeys);
   const isWinner = !record || isWinningSave(record, updatedAt, input);
   const mutationIds = addMutationIds(record, input, isWinner);
@@ -65,7 +75,9 @@ async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord
   }
   if (isWinner) {
     const row = { id, ownerId: userId, fields, revision, updatedAt, mutationIds, originDiveId: input.originDiveId };
-    if (!(await storeDive(write, row, record?.fields.photoKeys))) throw createNotFoundError('Dive', id);
+    const missingPhotoKeys = save.fields.photoKeys.filter((key) => !fields.photoKeys.includes(key));
+    if (!(await storeDive(write, { ...row, missingPhotoKeys }, record?.fields.photoKeys)))
+      throw createNotFoundError('Dive', id);
     if (record) await publishSourceChange(write, record, false);
   } else {
     await updateMutationIds(transaction, id, mutationIds);
@@ -78,14 +90,14 @@ async function findTargetRecord(write: LogbookWrite, input: DiveInput, record: D
   return (isRestore && (await findGroupRecord(write.transaction, write.userId, record.groupId))) || record;
 }
 
-/** Creates the dive and returns its id, unless another device has already saved a copy of `originDiveId`. */
+/** Creates the dive and returns its id. When another device has saved a copy of `originDiveId`, the save goes there. */
 async function createDive(write: LogbookWrite, save: DiveSave): Promise<string> {
   const { transaction, userId } = write;
   const { originDiveId, updatedAt } = save.input;
   const copy = originDiveId ? await findCopyRecord(transaction, userId, originDiveId) : undefined;
   if (copy && (copy.deletedAt === null || copy.deletedAt >= clampUpdatedAt(updatedAt))) {
     await insertDiveAlias(transaction, userId, save.diveId, copy.id);
-    return copy.id;
+    return replaceDive(write, save, copy);
   }
   await applySave(write, save, undefined);
   return save.diveId;
@@ -93,7 +105,8 @@ async function createDive(write: LogbookWrite, save: DiveSave): Promise<string> 
 
 /** Returns the id of the dive that the save applied to. */
 async function replaceDive(write: LogbookWrite, save: DiveSave, record: DiveRecord): Promise<string> {
-  if (save.input.originDiveId || isReplay(record, save.input)) return record.id;
+  const isCopyCreation = save.input.originDiveId && !save.input.baseMutationId;
+  if (isCopyCreation || isReplay(record, save.input)) return record.id;
   const targetRecord = await findTargetRecord(write, save.input, record);
   if (!isReplay(targetRecord, save.input)) await applySave(write, save, targetRecord);
   return targetRecord.id;

@@ -1,4 +1,4 @@
-import { MAX_SUPERSEDED_MUTATIONS } from '@shotline/core/dives/limits';
+import { MAX_REMEMBERED_MUTATIONS } from '@shotline/core/dives/limits';
 import type { DiveInput } from '@shotline/core/dives/schemas';
 import type { DiveRecord } from '../../repositories/dives/diveWrites.ts';
 
@@ -6,8 +6,6 @@ type Mutation = Pick<DiveInput, 'baseUpdatedAt' | 'baseMutationId' | 'mutationId
 
 /** A client's estimate of the server's time is accurate to about two seconds. */
 const CLOCK_TOLERANCE_MS = 5000;
-
-const MAX_REMEMBERED_MUTATIONS = 2 * MAX_SUPERSEDED_MUTATIONS;
 
 /** `updatedAt` in canonical form. An absent or future value becomes the present, and later than `record`. */
 export function clampUpdatedAt(updatedAt: string | null | undefined, record?: Pick<DiveRecord, 'updatedAt'>): string {

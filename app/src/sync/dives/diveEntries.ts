@@ -11,6 +11,7 @@ export type DiveRequest = { [Kind in DiveEntryKind]: OutboxRequest<Kind> }[DiveE
 const ENTRY_KINDS: string[] = [
   'tagAccept',
   'dive',
+  'lostVersion',
   'deferredDivePhoto',
   'deferredDiveSite',
   'buddyTag',

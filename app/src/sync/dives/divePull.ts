@@ -1,8 +1,9 @@
-import type { DiveChanges } from '@shotline/core/dives/types';
+import { calculateRevisionChecksum } from '@shotline/core/dives/revisionChecksum';
+import type { DiveChanges, DiveVersion } from '@shotline/core/dives/types';
 import { fetchAllPendingTags, fetchDiveChanges } from '@/services/dives';
 import { getCollection } from '../localStore';
 import type { LocalOperation, LocalState, SyncContext } from '../types';
-import { buildReplicaOperations } from './replica';
+import { buildReplaceOperations, buildReplicaOperations, isNewVersion } from './replica';
 import type { LogbookPullState } from './types';
 
 const PULL_STATE_KEY = 'state';
@@ -50,14 +51,50 @@ async function pullTagInbox(context: SyncContext, hasPendingTags: boolean): Prom
   if (getCollection(context.store.getState(), 'tagInbox') !== initialInbox) context.invalidateQueries(['dives']);
 }
 
-/** Reads the change feed to its end, storing each page with its cursor, then replaces the tag inbox. */
-export async function pullLogbook(context: SyncContext): Promise<void> {
-  let page: DiveChanges;
+/** `requestState` precedes the request for `lastPage`, so the server had acknowledged all of its records by then. */
+function isChecksumEqual(requestState: LocalState, lastPage: DiveChanges): boolean {
+  const records = getCollection(requestState, 'dives');
+  const newVersions = lastPage.items.filter((version) => isNewVersion(requestState, version));
+  const replacedRecords = newVersions.flatMap((version) => records.get(version.id) ?? []);
+  const checksum =
+    calculateRevisionChecksum([...records.values(), ...newVersions]) - calculateRevisionChecksum(replacedRecords);
+  return checksum === lastPage.revisionChecksum;
+}
+
+/** Replaces the replica with the server's whole logbook, which queues the versions that the server has lost. */
+async function reconcileReplica({ store, http }: SyncContext): Promise<void> {
+  const initialRecords = getCollection(store.getState(), 'dives');
+  const versions = new Map<string, DiveVersion>();
+  let page: DiveChanges | undefined;
   do {
-    const fetchedPage = await fetchDiveChanges(context.http, getPullState(context.store.getState())?.cursor);
-    await context.store.write((state) => buildPageOperations(state, fetchedPage));
-    page = fetchedPage;
+    page = await fetchDiveChanges(http, page?.nextCursor);
+    for (const version of page.items) versions.set(version.id, version);
   } while (page.hasMore);
+  const pullState = { cursor: page.nextCursor, firstSyncProgress: null };
+
+  await store.write((state) => [
+    ...[...new Set([...initialRecords.keys(), ...versions.keys()])].flatMap((diveId) => {
+      const record = getCollection(state, 'dives').get(diveId);
+      const version = versions.get(diveId);
+      // A record that a response replaced during the fetch can be newer than `version`.
+      if (record !== initialRecords.get(diveId)) return version ? buildReplicaOperations(state, version) : [];
+      return record?.revision === version?.revision ? [] : buildReplaceOperations(state, diveId, version);
+    }),
+    { collection: 'logbookPull', key: PULL_STATE_KEY, value: pullState },
+  ]);
+}
+
+/** Reads the change feed to its end, storing each page with its cursor, and resolves to the last page. Calls may overlap. */
+export async function pullDives(context: SyncContext): Promise<DiveChanges> {
+  const requestState = context.store.getState();
+  const page = await fetchDiveChanges(context.http, getPullState(requestState)?.cursor);
+  await context.store.write((state) => buildPageOperations(state, page));
+  if (page.hasMore) return pullDives(context);
+  if (!isChecksumEqual(requestState, page)) await reconcileReplica(context);
   if (page.items.length > 0) for (const root of DIVE_QUERY_ROOTS) context.invalidateQueries([root]);
-  await pullTagInbox(context, page.hasPendingTags);
+  return page;
+}
+
+export async function pullLogbook(context: SyncContext): Promise<void> {
+  await pullTagInbox(context, (await pullDives(context)).hasPendingTags);
 }

@@ -2,7 +2,7 @@ import { toDiveFields, toDiveValues } from '@shotline/core/dives/diveFields';
 import { MAX_SUPERSEDED_MUTATIONS } from '@shotline/core/dives/limits';
 import type { DiveValues } from '@shotline/core/dives/types';
 import { getCollection } from '../localStore';
-import { buildDequeueOperation, buildEnqueueOperations, getSiteEntryId } from '../outbox';
+import { buildDequeueOperation, buildEnqueueOperations, getPhotoEntryId, getSiteEntryId } from '../outbox';
 import type { LocalOperation, LocalState, SyncContext } from '../types';
 import {
   findQueuedWrite,
@@ -55,7 +55,15 @@ export function buildWriteRequest(
     supersededMutationIds: queuedWrite
       ? [...queuedWrite.supersededMutationIds, queuedWrite.mutationId].slice(-MAX_SUPERSEDED_MUTATIONS)
       : [],
+    originDiveId: (queuedWrite ?? baseDive)?.originDiveId ?? null,
   });
+}
+
+/** The request that adds `payload.photo` to the dive after its upload has succeeded. */
+export function buildDeferredPhotoRequest(payload: DivePayloads['deferredDivePhoto']): DiveRequest {
+  const { storageKey } = payload.photo;
+  const id = `deferredDivePhoto:${payload.diveId}:${storageKey}`;
+  return { id, kind: 'deferredDivePhoto', payload, requires: [getPhotoEntryId(storageKey)] };
 }
 
 /** The request that tags `user` on `diveId` or withdraws the tag. It replaces the queued one for that pair. */

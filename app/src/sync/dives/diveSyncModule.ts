@@ -19,6 +19,7 @@ async function saveDeferredReference(context: SyncContext, { diveId }: { diveId:
 export const diveSyncModule: SyncModule = {
   handlers: {
     dive: sendDiveWrite,
+    lostVersion: sendDiveWrite,
     deferredDivePhoto: saveDeferredReference,
     deferredDiveSite: saveDeferredReference,
     buddyTag: sendBuddyTag,

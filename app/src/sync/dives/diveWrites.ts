@@ -7,7 +7,7 @@ import { buildDequeueOperation, getPhotoEntryId, retryOutboxEntries } from '../o
 import type { LocalOperation, LocalState, SyncContext } from '../types';
 import { isCopyEntry, listDiveEntries, resolveDiveId, type DiveEntry, type DiveRequest } from './diveEntries';
 import { buildRequestOperations, buildTagRequest, buildWriteRequest } from './diveRequests';
-import { getLogbook, getTaggedMembers } from './logbook';
+import { getLogbook, getTaggedMembers, subtractMembers } from './logbook';
 import type { LocalDive } from './types';
 
 interface DiveSave {
@@ -17,10 +17,6 @@ interface DiveSave {
   taggedMembers?: Member[];
   /** The dive as the editor opened it. Changes are relative to it, so that another device's edit is detected. */
   baseDive?: LocalDive;
-}
-
-function subtractMembers(members: Member[], excludedMembers: Member[]): Member[] {
-  return members.filter((member) => !excludedMembers.some((excluded) => excluded.id === member.id));
 }
 
 /** Creates or edits a dive, queues its tag changes, and deletes the draft with the same id. */

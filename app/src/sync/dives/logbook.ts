@@ -104,3 +104,7 @@ export function getLogbook(store: LocalStore): Logbook {
 export function getTaggedMembers(dive: Pick<LocalDive, 'buddies'>): Member[] {
   return dive.buddies.filter((buddy) => !buddy.isInherited && buddy.state !== 'removed').map((buddy) => buddy.user);
 }
+
+export function subtractMembers(members: Member[], excludedMembers: Member[]): Member[] {
+  return members.filter((member) => !excludedMembers.some((excluded) => excluded.id === member.id));
+}

@@ -9,6 +9,7 @@ function createLocalDive(id: string, values: DiveValues, updatedAt: string): Loc
     id,
     groupId: id,
     sourceDiveId: null,
+    originDiveId: null,
     buddies: [],
     sharedAt: null,
     updatedAt,
@@ -52,8 +53,11 @@ function applyPayload(dive: LocalDive | undefined, diveId: string, entry: DiveEn
     case 'tagAccept': {
       const { copy, source } = entry.payload;
       if (dive || !copy) return dive && joinSource(dive, source);
-      return joinSource({ ...createLocalDive(diveId, copy.values, copy.updatedAt), sourceDiveId: source.id }, source);
+      const copiedDive = createLocalDive(diveId, copy.values, copy.updatedAt);
+      return joinSource({ ...copiedDive, sourceDiveId: source.id, originDiveId: source.id }, source);
     }
+    case 'lostVersion':
+      return dive;
     case 'buddyTag':
       return dive && applyBuddyTag(dive, entry);
     case 'conflictDismissal': {
@@ -65,8 +69,11 @@ function applyPayload(dive: LocalDive | undefined, diveId: string, entry: DiveEn
       return dive?.sourceUpdate
         ? { ...dive, sourceUpdate: { ...dive.sourceUpdate, baseline: entry.payload.baseline } }
         : dive;
-    case 'deferredDivePhoto':
-      return dive && { ...dive, photos: [...dive.photos, entry.payload.photo] };
+    case 'deferredDivePhoto': {
+      const { photo } = entry.payload;
+      if (!dive || dive.photos.some(({ storageKey }) => storageKey === photo.storageKey)) return dive;
+      return { ...dive, photos: [...dive.photos, photo] };
+    }
     case 'deferredDiveSite':
       return dive?.siteId === null && dive.siteName === entry.payload.siteName
         ? { ...dive, siteId: entry.payload.siteId }
@@ -75,7 +82,7 @@ function applyPayload(dive: LocalDive | undefined, diveId: string, entry: DiveEn
 }
 
 function getEntrySync(entry: DiveEntry): LocalDive['sync'] {
-  if (entry.kind === 'deferredDivePhoto') return { state: 'failed', error: entry.payload.error };
+  if (entry.kind === 'deferredDivePhoto' && entry.payload.error) return { state: 'failed', error: entry.payload.error };
   // A refused tag or site never fails its dive.
   if (entry.kind === 'deferredDiveSite' || (entry.kind === 'buddyTag' && entry.state === 'failed')) return undefined;
   return { state: entry.state, error: entry.error };

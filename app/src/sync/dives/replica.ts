@@ -1,11 +1,12 @@
-import type { DiveTombstone, DiveVersion } from '@shotline/core/dives/types';
+import type { DiveVersion } from '@shotline/core/dives/types';
 import { getCollection } from '../localStore';
 import { buildDequeueOperation } from '../outbox';
 import type { LocalOperation, LocalState } from '../types';
 import { listDiveEntries, isDeferredEntry, type DiveEntry } from './diveEntries';
-import type { ReplicaDive } from './types';
+import { buildRecoveryOperations } from './recovery';
+import type { ReplicaRecord } from './types';
 
-function toReplicaRecord(version: DiveVersion): ReplicaDive | DiveTombstone {
+function toReplicaRecord(version: DiveVersion): ReplicaRecord {
   if (version.deletedAt !== null) return version;
   const { owner, ownerId, number, ...record } = version;
   return record;
@@ -16,20 +17,37 @@ function needsMemberAction(entry: DiveEntry): boolean {
   return isDeferredEntry(entry) || (entry.kind === 'buddyTag' && entry.state === 'failed');
 }
 
-/** Stores `version` unless the replica has the same or a later revision: responses arrive in any order. */
-export function buildReplicaOperations(state: LocalState, version: DiveVersion): LocalOperation[] {
-  if (version.revision <= (getCollection(state, 'dives').get(version.id)?.revision ?? -1)) return [];
-  const obsoleteEntries =
-    version.deletedAt === null ? [] : listDiveEntries(state, version.id).filter(needsMemberAction);
+/** Replaces the record `diveId` with `version`, or removes it, and queues what only the replaced record held. */
+export function buildReplaceOperations(
+  state: LocalState,
+  diveId: string,
+  version: DiveVersion | undefined,
+): LocalOperation[] {
+  const record = getCollection(state, 'dives').get(diveId);
+  const obsoleteEntries = version?.deletedAt ? listDiveEntries(state, diveId).filter(needsMemberAction) : [];
   return [
-    { collection: 'dives', key: version.id, value: toReplicaRecord(version) },
+    { collection: 'dives', key: diveId, value: version ? toReplicaRecord(version) : null },
     ...obsoleteEntries.map((entry) => buildDequeueOperation(entry.id)),
+    ...(record ? buildRecoveryOperations(state, record, version) : []),
   ];
+}
+
+/** False when the replica has the same or a later revision: responses arrive in any order. */
+export function isNewVersion(state: LocalState, version: DiveVersion): boolean {
+  return version.revision > (getCollection(state, 'dives').get(version.id)?.revision ?? -1);
+}
+
+export function buildReplicaOperations(state: LocalState, version: DiveVersion): LocalOperation[] {
+  return isNewVersion(state, version) ? buildReplaceOperations(state, version.id, version) : [];
 }
 
 /** Stores the response to a write on `diveId`, and the alias when the server resolved it to another dive. */
 export function buildResponseOperations(state: LocalState, diveId: string, version: DiveVersion): LocalOperation[] {
-  const aliasOperations: LocalOperation[] =
-    version.id === diveId ? [] : [{ collection: 'diveAliases', key: diveId, value: { diveId: version.id } }];
-  return [...buildReplicaOperations(state, version), ...aliasOperations];
+  const operations = buildReplicaOperations(state, version);
+  if (version.id === diveId) return operations;
+  return [
+    ...operations,
+    ...buildReplaceOperations(state, diveId, undefined),
+    { collection: 'diveAliases', key: diveId, value: { diveId: version.id } },
+  ];
 }

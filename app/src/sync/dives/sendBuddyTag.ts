@@ -3,17 +3,29 @@ import { deleteBuddyTag, putBuddyTag } from '@/services/dives';
 import { buildEnqueueOperations } from '../outbox';
 import type { OutboxCommit, SyncContext } from '../types';
 import { findQueuedWrite } from './diveEntries';
-import { buildWriteRequest } from './diveRequests';
+import { pullDives } from './divePull';
+import { buildTagRequest, buildWriteRequest } from './diveRequests';
 import { buildResponseOperations } from './replica';
 import type { DivePayloads } from './types';
+
+/** After a 404: queues the tag again when a pull shows that the server has lost the dive rather than deleted it. */
+async function requeueLostDiveTag(context: SyncContext, payload: DivePayloads['buddyTag']): Promise<OutboxCommit> {
+  await pullDives(context);
+  return (state, isSuperseded) =>
+    !isSuperseded && findQueuedWrite(state, payload.diveId)?.state === 'pending'
+      ? buildEnqueueOperations(state, [buildTagRequest(state, payload)])
+      : [];
+}
 
 /** Tags or withdraws, then queues the save that removes `replacedName`. */
 export async function sendBuddyTag(
   context: SyncContext,
-  { diveId, user, isTagged, replacedName }: DivePayloads['buddyTag'],
+  payload: DivePayloads['buddyTag'],
 ): Promise<OutboxCommit | void> {
+  const { diveId, user, isTagged, replacedName } = payload;
   const version = await (isTagged ? putBuddyTag : deleteBuddyTag)(context.http, diveId, user.id).catch(ignoreNotFound);
-  if (version?.deletedAt !== null) return;
+  if (!version) return requeueLostDiveTag(context, payload);
+  if (version.deletedAt !== null) return;
   return (state, isSuperseded) => {
     const operations = buildResponseOperations(state, diveId, version);
     const queuedWrite = findQueuedWrite(state, version.id)?.payload;

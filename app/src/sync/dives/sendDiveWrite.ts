@@ -5,7 +5,8 @@ import { putDive, sendDiveDeletion } from '@/services/dives';
 import { getCollection } from '../localStore';
 import { buildEnqueueOperations, getPhotoEntryId, getSiteEntryId } from '../outbox';
 import type { LocalState, OutboxCommit, SyncContext } from '../types';
-import type { DiveRequest } from './diveEntries';
+import { resolveDiveId, type DiveRequest } from './diveEntries';
+import { buildDeferredPhotoRequest } from './diveRequests';
 import { buildResponseOperations } from './replica';
 import type { DiveWrite } from './types';
 
@@ -22,8 +23,7 @@ function buildDeferredRequests(sendState: LocalState, values: DiveValues, savedD
   const requests = values.photos.flatMap((photo): DiveRequest[] => {
     const upload = outbox.get(getPhotoEntryId(photo.storageKey));
     if (!upload || savedDive.photos.some(({ storageKey }) => storageKey === photo.storageKey)) return [];
-    const id = `deferredDivePhoto:${diveId}:${photo.storageKey}`;
-    return [{ id, kind: 'deferredDivePhoto', payload: { diveId, photo, error: upload.error }, requires: [upload.id] }];
+    return [buildDeferredPhotoRequest({ diveId, photo, error: upload.error })];
   });
   const { siteId, siteName } = values;
   if (siteId !== null && savedDive.siteId === null && outbox.has(getSiteEntryId(siteId))) {
@@ -39,13 +39,14 @@ function buildDeferredRequests(sendState: LocalState, values: DiveValues, savedD
 
 export async function sendDiveWrite(
   { http, store }: SyncContext,
-  { diveId, values, ...stamp }: DiveWrite,
+  { diveId: queuedDiveId, values, ...stamp }: DiveWrite,
 ): Promise<OutboxCommit | void> {
+  const sendState = store.getState();
+  const diveId = resolveDiveId(sendState, queuedDiveId);
   if (!values) {
     const { updatedAt, mutationId } = stamp;
     return commitResponse(diveId, sendDiveDeletion(http, diveId, { updatedAt, mutationId }));
   }
-  const sendState = store.getState();
   const version = await putDive(http, diveId, { ...toDiveFields(values), ...stamp });
   return (state, isSuperseded) => [
     ...buildResponseOperations(state, diveId, version),

@@ -39,6 +39,7 @@ function buildChangedFieldOperations(
     baseMutationId: null,
     mutationId: context.createId(),
     supersededMutationIds: [],
+    originDiveId: null,
   });
   return buildRequestOperations(state, [request]);
 }

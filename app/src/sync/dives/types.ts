@@ -15,13 +15,15 @@ import type { Member } from '@shotline/core/members/types';
 /** A dive as the server last reported it. Local changes live in the outbox until they are acknowledged. */
 export type ReplicaDive = Omit<OwnDive, 'owner' | 'ownerId' | 'number'>;
 
+export type ReplicaRecord = ReplicaDive | DiveTombstone;
+
 interface RefusedTag {
   user: Member;
   error: ErrorPayload;
 }
 
 /** One of the member's dives with its queued changes applied. */
-export interface LocalDive extends Omit<ReplicaDive, 'revision'> {
+export interface LocalDive extends Omit<ReplicaDive, 'revision' | 'earlierMutationIds' | 'missingPhotoKeys'> {
   /** Absent when the server has acknowledged every change. */
   sync?: { state: 'pending' | 'failed'; error?: ErrorPayload };
   /** Tags that the server refused. They are not in `buddies`. */
@@ -60,6 +62,7 @@ export interface DiveWrite {
   baseMutationId: string | null;
   mutationId: string;
   supersededMutationIds: string[];
+  originDiveId: string | null;
 }
 
 export interface DiveCopy {
@@ -72,13 +75,15 @@ export interface DiveCopy {
 /** In each payload, `diveId` is the member's own dive. */
 export interface DivePayloads {
   dive: DiveWrite;
+  /** An acknowledged version that the server has lost, other than the one that the logbook shows. */
+  lostVersion: DiveWrite;
   /** `replacedName` is a typed name that is removed from the dive once the server has accepted the tag. */
   buddyTag: { diveId: string; user: Member; isTagged: boolean; replacedName?: string };
   /** A null `copy` links the tag to the existing dive `diveId`. */
   tagAccept: { diveId: string; source: Dive; copy: DiveCopy | null };
   conflictDismissal: { diveId: string; versionId: string };
   sourceReview: { diveId: string; baseline: SharedFacts };
-  /** The dive synced without this photo or site, whose own entry had failed. It is saved again once that succeeds. */
+  /** The dive synced without this photo or site, which the server lacked. It is saved again once that is sent. */
   deferredDivePhoto: { diveId: string; photo: DivePhoto; error?: ErrorPayload };
   deferredDiveSite: { diveId: string; siteId: string; siteName: string | null };
 }
@@ -86,7 +91,7 @@ export interface DivePayloads {
 declare module '../types' {
   interface LocalCollections {
     /** Tombstones stay, so that a late response cannot restore a deleted dive. */
-    dives: ReplicaDive | DiveTombstone;
+    dives: ReplicaRecord;
     /** By `copyId`. */
     diveAliases: { diveId: string };
     diveDrafts: DiveDraft;
