@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { showErrorToast } from '@/stores/feedbackStore';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { SCREEN_PADDING } from '@/theme/tokens';
 import { FAB_CLEARANCE } from './Fab';
 
@@ -22,17 +22,9 @@ function RowSeparator(): ReactNode {
 
 /** A virtualized list with the screen's padding, row spacing and room for a Fab. */
 export function List<Item>({ onRefresh, padding = SCREEN_PADDING, ...props }: ListProps<Item>): ReactNode {
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
-
-  function refreshList(): void {
-    setIsRefreshing(true);
-    void onRefresh?.()
-      .catch(showErrorToast)
-      .finally(() => setIsRefreshing(false));
-  }
-
   return (
     <FlashList
       ref={listRef}
@@ -41,8 +33,7 @@ export function List<Item>({ onRefresh, padding = SCREEN_PADDING, ...props }: Li
       keyboardShouldPersistTaps="handled"
       // With it enabled, rows inserted at the top stay hidden above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      onRefresh={onRefresh && refreshList}
-      refreshing={isRefreshing}
+      refreshControl={refreshControl}
       {...props}
     />
   );

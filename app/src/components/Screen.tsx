@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInputScrolling } from '@/hooks/useInputScrolling';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { cn } from '@/lib/classNames';
 import { navigateBack } from '@/lib/navigation';
 import { IconButton } from './IconButton';
@@ -15,7 +16,7 @@ export const ScreenBannerContext = createContext<ReactNode>(null);
 
 export interface ScreenProps {
   /** A string becomes the screen's heading. */
-  title?: ReactNode;
+  title: ReactNode;
   /** Replaces the back button; null removes it. */
   leading?: ReactNode;
   /** Controls at the right of the header. */
@@ -80,11 +81,18 @@ export function Screen({
   );
 }
 
+export interface ScrollBodyProps {
+  /** Enables pull to refresh. */
+  onRefresh?(): Promise<unknown>;
+  className?: string;
+}
+
 /** A scrolling Screen body with the standard padding and spacing. */
-export function ScrollBody({ className, children }: PropsWithChildren<{ className?: string }>): ReactNode {
+export function ScrollBody({ onRefresh, className, children }: PropsWithChildren<ScrollBodyProps>): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
   const { scrollViewProps, contentRef } = useInputScrolling();
   return (
-    <ScrollView tabIndex={0} contentContainerClassName="grow" {...scrollViewProps}>
+    <ScrollView tabIndex={0} contentContainerClassName="grow" refreshControl={refreshControl} {...scrollViewProps}>
       <View ref={contentRef} collapsable={false} className={cn('gap-3 p-4', className)}>
         {children}
       </View>

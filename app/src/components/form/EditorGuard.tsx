@@ -7,6 +7,8 @@ import { Screen } from '../Screen';
 import { Skeleton } from '../Skeleton';
 
 interface EditorGuardProps<Data> {
+  /** The header's title until the editor renders. */
+  title: string;
   query: UseQueryResult<Data>;
   refusalTitle: string;
   /** Why the member may not edit; null when they may. */
@@ -16,6 +18,7 @@ interface EditorGuardProps<Data> {
 
 /** Renders an editor only after `query` has refetched, so that a Form does not start from stale cached values. */
 export function EditorGuard<Data>({
+  title,
   query,
   refusalTitle,
   getRefusalText,
@@ -24,7 +27,7 @@ export function EditorGuard<Data>({
   const data = query.isFetchedAfterMount ? query.data : undefined;
   if (data === undefined) {
     return (
-      <Screen>
+      <Screen title={title}>
         {query.error ? (
           <ErrorState error={query.error} onRetry={() => void query.refetch()} />
         ) : (
@@ -36,7 +39,7 @@ export function EditorGuard<Data>({
   const refusalText = getRefusalText(data);
   if (refusalText === null) return children(data);
   return (
-    <Screen>
+    <Screen title={title}>
       <EmptyState icon={Lock} title={refusalTitle} message={refusalText} />
     </Screen>
   );

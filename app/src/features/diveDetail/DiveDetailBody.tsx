@@ -11,14 +11,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
+import { DetailBody } from '@/components/DetailBody';
 import { FactTable } from '@/components/FactTable';
-import { ScrollBody } from '@/components/Screen';
 import { StatRow } from '@/components/StatRow';
 import { Text } from '@/components/Text';
+import { syncLogbook } from '@/features/dives/diveActions';
 import { formatDiveFacts, formatDuration, getDiveTitle, type DiveFactName } from '@/features/dives/diveText';
 import { SacRow } from '@/features/dives/SacRow';
 import { PhotoGallery } from '@/features/photos/PhotoGallery';
 import { SpeciesChips } from '@/features/species/SpeciesChips';
+import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { useUnitSystem } from '@/stores/preferenceStore';
 
 interface DiveDetailBodyProps {
@@ -44,6 +46,7 @@ export function DiveDetailBody({
   children,
 }: PropsWithChildren<DiveDetailBodyProps>): ReactNode {
   const { t } = useTranslation();
+  const engine = useSyncEngine();
   const unitSystem = useUnitSystem();
   const facts = formatDiveFacts(dive, unitSystem);
   const sac = calculateSac(dive);
@@ -63,7 +66,7 @@ export function DiveDetailBody({
     statistics.push({ label: t('dive.shortFields.waterTempC'), value: facts.waterTempC, icon: Thermometer });
 
   return (
-    <ScrollBody className="gap-0 p-0">
+    <DetailBody className="gap-0 p-0" onRefresh={() => syncLogbook(engine)}>
       <PhotoGallery photos={photos} />
       <View className="gap-3 p-4">
         <View className="gap-0.5">
@@ -111,6 +114,6 @@ export function DiveDetailBody({
         )}
         {children}
       </View>
-    </ScrollBody>
+    </DetailBody>
   );
 }

@@ -10,9 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Chip, ChipRow } from '@/components/Chip';
+import { DetailBody } from '@/components/DetailBody';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
-import { Screen, ScrollBody } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Text } from '@/components/Text';
 import { BUSINESS_ICONS } from '@/features/businesses/businessTypes';
@@ -70,10 +71,10 @@ export function CentreDetailScreen(): ReactNode {
     </>
   );
   return (
-    <Screen actions={actions}>
+    <Screen title={t('centres.title')} actions={actions}>
       <QueryView query={query}>
         {(business) => (
-          <ScrollBody>
+          <DetailBody>
             <MiniMap position={business} label={business.name} icon={BUSINESS_ICONS[business.type]} />
             <CentreHeading business={business} />
             <ContactCard business={business} />
@@ -83,7 +84,7 @@ export function CentreDetailScreen(): ReactNode {
             {business.sites.map((site) => (
               <SiteRow key={site.id} site={site} />
             ))}
-          </ScrollBody>
+          </DetailBody>
         )}
       </QueryView>
     </Screen>

@@ -10,6 +10,7 @@ export function EditCentreScreen(): ReactNode {
   const query = useBusiness(useLocalSearchParams<{ id: string }>().id);
   return (
     <EditorGuard
+      title={t('centres.edit')}
       query={query}
       refusalTitle={t('centres.editRefusedTitle')}
       getRefusalText={({ canEdit }) => (canEdit ? null : t('centres.editRefused'))}

@@ -78,11 +78,12 @@ function Thread({ conversation }: { conversation: Conversation }): ReactNode {
 }
 
 export function ConversationScreen(): ReactNode {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useConversation(id);
   if (query.data) return <Thread key={id} conversation={query.data} />;
   return (
-    <Screen>
+    <Screen title={t('chat.title')}>
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Card } from '@/components/Card';
+import { DetailBody } from '@/components/DetailBody';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
-import { Screen, ScrollBody } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { describePost } from '@/features/feed/feedText';
 import { ReactionSection } from '@/features/feed/ReactionSection';
@@ -25,7 +26,7 @@ export function PostDetailScreen(): ReactNode {
     <Screen title={t('posts.title')} actions={<ActionMenu actions={actions} />}>
       <QueryView query={query}>
         {(post) => (
-          <ScrollBody className="gap-0 p-0">
+          <DetailBody className="gap-0 p-0">
             <PhotoGallery photos={post.photos} aspectRatio={4 / 3} />
             <View className="gap-3 p-4">
               {post.isHidden && <Notice tone="warning" text={t('posts.hiddenNotice')} />}
@@ -35,7 +36,7 @@ export function PostDetailScreen(): ReactNode {
               </Card>
               <ReactionSection targetType="post" targetId={post.id} ownerId={post.ownerId} />
             </View>
-          </ScrollBody>
+          </DetailBody>
         )}
       </QueryView>
     </Screen>

@@ -17,6 +17,7 @@ export function EditPostScreen(): ReactNode {
   const query = usePost(id);
   return (
     <EditorGuard
+      title={t('posts.edit')}
       query={query}
       refusalTitle={t('posts.notOwnTitle')}
       getRefusalText={({ ownerId }) => (ownerId === account.id ? null : t('posts.notOwnMessage'))}

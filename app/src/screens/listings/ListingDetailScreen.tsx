@@ -3,9 +3,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DetailBody } from '@/components/DetailBody';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
-import { Screen, ScrollBody } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { DraftNotice } from '@/features/listings/DraftNotice';
 import { ListingFooterActions, ListingHeaderActions } from '@/features/listings/ListingActions';
@@ -30,7 +31,7 @@ function ListingContent({
   const isSeller = useAccount().id === listing.sellerId;
   const { status, buyer, description } = listing;
   return (
-    <ScrollBody className="p-0">
+    <DetailBody className="p-0">
       <PhotoGallery photos={listing.photos} aspectRatio={4 / 3} />
       <View className="gap-3 px-4 pb-4">
         <ListingSummary listing={listing} />
@@ -45,16 +46,18 @@ function ListingContent({
         <Notice icon={ShieldCheck} text={t('listing.safetyNotice')} />
         {!isSeller && <OtherListings listing={listing} />}
       </View>
-    </ScrollBody>
+    </DetailBody>
   );
 }
 
 export function ListingDetailScreen(): ReactNode {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useListingView(id);
   const { data: listing, draftEntry } = query;
   return (
     <Screen
+      title={t('listing.title')}
       actions={listing && <ListingHeaderActions listing={listing} />}
       footer={listing && !draftEntry?.payload.isNew && <ListingFooterActions listing={listing} />}
     >

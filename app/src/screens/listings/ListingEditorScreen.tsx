@@ -63,6 +63,7 @@ export function EditListingScreen(): ReactNode {
   const query = useListingView(id);
   return (
     <EditorGuard
+      title={t('listing.actions.edit')}
       query={query}
       refusalTitle={t('listingEditor.refusalTitle')}
       getRefusalText={({ sellerId }) => (sellerId === account.id ? null : t('listingEditor.refusalMessage'))}

@@ -73,6 +73,7 @@ export function ReviewEditorScreen(): ReactNode {
   const query = useReviewSummary(target);
   return (
     <EditorGuard
+      title={t('reviews.write')}
       query={query}
       refusalTitle={t('reviews.refusedTitle')}
       getRefusalText={({ refusalCode }) => refusalCode && getErrorText({ code: refusalCode })}

@@ -7,8 +7,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { DetailBody } from '@/components/DetailBody';
 import { Notice } from '@/components/Notice';
-import { Screen, ScrollBody } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { SiteCentres } from '@/features/businesses/SiteCentres';
 import { MiniMap } from '@/features/map/MiniMap';
 import { getMemberName } from '@/features/members/memberText';
@@ -57,8 +58,12 @@ function SiteDetail({ site, isRedirect }: { site: Site; isRedirect: boolean }): 
     caption: t('sites.photoBy', { name: getMemberName(photo.photographer) }),
   }));
   return (
-    <Screen actions={<SiteActions site={site} isSynced={isSynced} />} footer={<SiteFooter site={site} />}>
-      <ScrollBody className="gap-0 p-0">
+    <Screen
+      title={t('sites.title')}
+      actions={<SiteActions site={site} isSynced={isSynced} />}
+      footer={<SiteFooter site={site} />}
+    >
+      <DetailBody className="gap-0 p-0">
         <PhotoGallery photos={photos} aspectRatio={GALLERY_ASPECT_RATIO} />
         <View className="gap-3 p-4">
           {isRedirect && <Notice icon={Merge} text={t('sites.redirected')} />}
@@ -77,14 +82,15 @@ function SiteDetail({ site, isRedirect }: { site: Site; isRedirect: boolean }): 
           <NearbySites site={site} />
           <SiteContributors site={site} />
         </View>
-      </ScrollBody>
+      </DetailBody>
     </Screen>
   );
 }
 
 export function SiteDetailScreen(): ReactNode {
+  const { t } = useTranslation();
   return (
-    <SiteLoader>
+    <SiteLoader title={t('sites.title')}>
       {(site, requestedId) => <SiteDetail site={site} isRedirect={site.id !== requestedId.toLowerCase()} />}
     </SiteLoader>
   );

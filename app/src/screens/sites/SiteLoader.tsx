@@ -15,7 +15,7 @@ export function SiteLoader({
   title,
   children,
 }: {
-  title?: string;
+  title: string;
   children(site: Site, requestedId: string): ReactNode;
 }): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -7,9 +7,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
+import { DetailBody } from '@/components/DetailBody';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
-import { Screen, ScrollBody } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { MemberRow } from '@/features/members/MemberRow';
 import { getMemberName } from '@/features/members/memberText';
@@ -46,7 +47,7 @@ export function SiteSuggestionScreen(): ReactNode {
     >
       <QueryView query={query}>
         {(suggestion) => (
-          <ScrollBody>
+          <DetailBody>
             {!canDecide && <StateNotice suggestion={suggestion} />}
             <SiteRow site={suggestion.site} />
             <Card className="gap-2 py-3">
@@ -63,7 +64,7 @@ export function SiteSuggestionScreen(): ReactNode {
                 }
               />
             </Card>
-          </ScrollBody>
+          </DetailBody>
         )}
       </QueryView>
     </Screen>

@@ -7,10 +7,11 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DetailBody } from '@/components/DetailBody';
 import { NotFoundState } from '@/components/ErrorState';
 import { FactTable } from '@/components/FactTable';
 import { QueryView } from '@/components/QueryView';
-import { Screen, ScrollBody } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { PhotoGallery } from '@/features/photos/PhotoGallery';
 import { createReportAction } from '@/features/reports/ReportDialog';
@@ -38,7 +39,7 @@ function formatDepthRange({ depthMinM, depthMaxM }: Species, unitSystem: UnitSys
 function SpeciesCard({ species }: { species: Species }): ReactNode {
   const unitSystem = useUnitSystem();
   return (
-    <ScrollBody className="gap-0 p-0">
+    <DetailBody className="gap-0 p-0">
       <PhotoGallery
         photos={species.photos.map((photo) => ({ ...photo, caption: joinDetails([photo.author, photo.licence]) }))}
       />
@@ -76,7 +77,7 @@ function SpeciesCard({ species }: { species: Species }): ReactNode {
         )}
         <Button variant="secondary" {...createReportAction('species', species.id)} />
       </View>
-    </ScrollBody>
+    </DetailBody>
   );
 }
 
@@ -86,7 +87,10 @@ export function SpeciesDetailScreen(): ReactNode {
   const catalog = useSpeciesCatalog();
   const species = catalog.data && findCatalogSpecies(catalog.data, id);
   return (
-    <Screen actions={species && role === 'moderator' && <SpeciesActions species={species} />}>
+    <Screen
+      title={t('explore.species')}
+      actions={species && role === 'moderator' && <SpeciesActions species={species} />}
+    >
       <QueryView query={catalog}>{() => (species ? <SpeciesCard species={species} /> : <NotFoundState />)}</QueryView>
     </Screen>
   );
