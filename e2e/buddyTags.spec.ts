@@ -1,5 +1,13 @@
 import type { TestServer } from '@shotline/dev/testing/testServer';
-import { confirmDialog, fillFields, getButton, getTextbox, getVisibleText, restartApp } from './support/actions.ts';
+import {
+  confirmDialog,
+  createPhotoFile,
+  fillFields,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  restartApp,
+} from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   fetchLogbook,
@@ -66,10 +74,16 @@ test("a copy accepted offline has the buddy's figures and offers the source's la
   const ownFigures = { maxDepthM: 16.5, gas: 'nitrox', o2Pct: 32, startBar: 200, endBar: 80, suit: '5 mm' };
   await expect.poll(() => fetchLogbook(buddy)).toMatchObject([{ ...ownFigures, sourceDiveId: source.id }]);
 
-  await putDive(tagger, { siteName: 'Ras Katy' }, source.id);
+  const { storageKey } = await tagger.uploadImage((await createPhotoFile()).buffer);
+  await putDive(tagger, { siteName: 'Ras Katy', photoKeys: [storageKey] }, source.id);
+  await expect(page.getByRole('img', { name: 'New photo 1' })).toBeVisible();
   await expect(getFact(page, 'Site: from Temple to Ras Katy')).toBeVisible();
   await getButton(page, 'Apply').click();
-  await expect.poll(() => fetchLogbook(buddy)).toMatchObject([{ ...ownFigures, siteName: 'Ras Katy' }]);
+  await expect
+    .poll(() => fetchLogbook(buddy))
+    .toMatchObject([
+      { ...ownFigures, siteName: 'Ras Katy', photos: [{ storageKey, photographer: { id: tagger.id } }] },
+    ]);
 });
 
 test('the buddy links an overlapping dive and removes a tag, and the tagger withdraws one', async ({

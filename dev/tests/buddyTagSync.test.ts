@@ -176,7 +176,7 @@ test.each([
   const copyId = await acceptTag(phone.engine, source);
   await updateDive(guidePhone.engine, source.id, { maxDepthM: 21 });
   await syncDevices(guidePhone, phone);
-  expect(getSourceDifference(readLogbook(phone).findDive(copyId)).changes).toEqual({ maxDepthM: 21 });
+  expect(getSourceDifference(readLogbook(phone).findDive(copyId))).toEqual({ maxDepthM: 21 });
 
   await reviewUpdate(phone.engine, copyId);
   expect(getSourceDifference(readLogbook(phone).findDive(copyId))).toBeNull();

@@ -4,7 +4,7 @@ import {
   diveChangesQuerySchema,
   diveDeletionSchema,
   diveInputSchema,
-  sharedFactsSchema,
+  sourceFactsSchema,
 } from '@shotline/core/dives/schemas';
 import type { Router } from 'express';
 import { createNotFoundError } from '../lib/apiError.ts';
@@ -81,7 +81,7 @@ export function registerDiveRoutes(router: Router, context: ServerContext): void
 
   router.put('/dives/:id/source-baseline', async (request, response) => {
     const diveId = parseIdParameter(request);
-    const baseline = parseBody(sharedFactsSchema, request.body);
+    const baseline = parseBody(sourceFactsSchema, request.body);
     response.json(await runLogbookWrite(context, request.viewer.id, (write) => reviewSource(write, diveId, baseline)));
   });
 }

@@ -1,4 +1,4 @@
-import { getSharedFacts } from '@shotline/core/dives/diveFields';
+import { toSourceFacts } from '@shotline/core/dives/diveFields';
 import { beforeEach, expect, test } from 'vitest';
 import { setUpServer } from '../setUpServer.ts';
 import {
@@ -68,13 +68,33 @@ test('an edit on either side leaves the other unchanged, and a source edit is of
   const changes = await captureChanges(buddy, () =>
     putDive(owner, { maxDepthM: 21, updatedAt: getStamp('10:00') }, source.id),
   );
-  const current = { ...getSharedFacts(source), maxDepthM: 21 };
+  const current = { ...toSourceFacts(source), maxDepthM: 21, photoKeys: [] };
   expect(changes).toMatchObject([{ id, maxDepthM: 18, updatedAt: getStamp('09:00') }]);
-  expect(changes[0].sourceUpdate).toEqual({ owner: source.owner, baseline: getSharedFacts(source), current });
+  expect(changes[0].sourceUpdate).toEqual({
+    owner: source.owner,
+    baseline: toSourceFacts(source),
+    current,
+    photos: [],
+  });
   expect(await buddy.put(`/dives/${id}/source-baseline`, current)).toMatchObject({
     sourceUpdate: null,
     updatedAt: getStamp('09:00'),
   });
+});
+
+test('a photo added to the source is offered, and the copy can take it only while the tag lasts', async () => {
+  const source = await putSource();
+  const [copy, withdrawnCopy] = [await acceptTag(buddy, source.id), await acceptTag(coBuddy, source.id)];
+  await owner.delete(`/dives/${source.id}/buddies/${coBuddy.id}`);
+  const { storageKey } = await owner.uploadPhoto();
+  const edit = { photoKeys: [storageKey], updatedAt: new Date().toISOString() };
+  await putDive(owner, edit, source.id);
+
+  const { sourceUpdate } = await buddy.get(`/dives/${copy.id}`);
+  expect(sourceUpdate).toMatchObject({ current: { photoKeys: [storageKey] }, photos: [{ storageKey }] });
+  expect((await putDive(buddy, edit, copy.id)).photos).toMatchObject([{ storageKey, photographer: source.owner }]);
+  expect((await buddy.put(`/dives/${copy.id}/source-baseline`, sourceUpdate.current)).sourceUpdate).toBeNull();
+  expect(await putDive(coBuddy, edit, withdrawnCopy.id)).toMatchObject({ photos: [], sourceUpdate: null });
 });
 
 test('after a withdrawal the copy learns of no later edit or buddy of the source', async () => {

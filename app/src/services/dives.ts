@@ -1,6 +1,6 @@
 import type { Page } from '@shotline/core/common/paging';
 import type { AcceptInput, DiveDeletion, DiveInput } from '@shotline/core/dives/schemas';
-import type { BuddyTag, Dive, DiveChanges, DiveVersion, SharedFacts } from '@shotline/core/dives/types';
+import type { BuddyTag, Dive, DiveChanges, DiveVersion, SourceFacts } from '@shotline/core/dives/types';
 import type { HttpClient } from './httpClient';
 import { fetchAllItems } from './paging';
 
@@ -38,7 +38,7 @@ export function deleteDiveConflict(http: HttpClient, diveId: string, versionId: 
   return http.delete(`/dives/${diveId}/conflict`, { versionId });
 }
 
-export function putSourceBaseline(http: HttpClient, diveId: string, baseline: SharedFacts): Promise<DiveVersion> {
+export function putSourceBaseline(http: HttpClient, diveId: string, baseline: SourceFacts): Promise<DiveVersion> {
   return http.put(`/dives/${diveId}/source-baseline`, baseline);
 }
 

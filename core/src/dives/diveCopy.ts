@@ -1,4 +1,4 @@
-import { getSharedFacts, normalizeDiveFields } from './diveFields.ts';
+import { normalizeDiveFields, toSourceFacts } from './diveFields.ts';
 import type { AcceptInput } from './schemas.ts';
 import type { Dive, DiveFields } from './types.ts';
 
@@ -12,11 +12,10 @@ export function buildCopyFields(source: Dive, { includePersonalFields, overrides
   const { startBar, endBar, weightKg, suit } = source;
   const hasOtherSiteName = overrides?.siteName !== undefined && overrides.siteName !== source.siteName;
   return normalizeDiveFields({
-    ...getSharedFacts(source),
+    ...toSourceFacts(source),
     ...(includePersonalFields && { startBar, endBar, weightKg, suit }),
     ...(hasOtherSiteName && { siteId: null }),
     notes: source.notes,
-    photoKeys: source.photos.map((photo) => photo.storageKey),
     visibility: 'private',
     ...Object.fromEntries(Object.entries(overrides ?? {}).filter(([, value]) => value !== undefined)),
   });

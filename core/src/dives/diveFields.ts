@@ -1,7 +1,7 @@
 import { normalizeText } from '../common/text.ts';
 import { AIR_O2_PCT } from './limits.ts';
-import type { DiveFieldsInput, SharedFactsInput } from './schemas.ts';
-import type { DiveFields, DivePhoto, DiveValues, SharedFacts } from './types.ts';
+import type { DiveFieldsInput, SourceFactsInput } from './schemas.ts';
+import type { Dive, DiveFields, DivePhoto, DiveValues, SharedFacts, SourceFacts } from './types.ts';
 
 /** Trims each name and keeps the first of those that differ only in case or accents. */
 function normalizeBuddyNames(names: string[]): string[] {
@@ -10,7 +10,7 @@ function normalizeBuddyNames(names: string[]): string[] {
 }
 
 /** Picks the shared facts of valid `input`, in canonical form. */
-export function getSharedFacts(input: SharedFactsInput): SharedFacts {
+export function getSharedFacts(input: SourceFactsInput): SharedFacts {
   return {
     startAt: new Date(input.startAt).toISOString(),
     utcOffsetMin: input.utcOffsetMin,
@@ -27,10 +27,18 @@ export function getSharedFacts(input: SharedFactsInput): SharedFacts {
   };
 }
 
+export function normalizeSourceFacts(input: SourceFactsInput): SourceFacts {
+  return { ...getSharedFacts(input), photoKeys: [...new Set(input.photoKeys)] };
+}
+
+export function toSourceFacts(dive: Dive): SourceFacts {
+  return normalizeSourceFacts({ ...dive, photoKeys: dive.photos.map((photo) => photo.storageKey) });
+}
+
 /** Picks the editable fields of valid `input`, in canonical form. A private dive is never on the feed. */
 export function normalizeDiveFields(input: DiveFieldsInput): DiveFields {
   return {
-    ...getSharedFacts(input),
+    ...normalizeSourceFacts(input),
     startBar: input.startBar ?? null,
     endBar: input.endBar ?? null,
     weightKg: input.weightKg ?? null,
@@ -38,7 +46,6 @@ export function normalizeDiveFields(input: DiveFieldsInput): DiveFields {
     notes: input.notes ?? '',
     visibility: input.visibility,
     sharedToFeed: input.sharedToFeed === true && input.visibility !== 'private',
-    photoKeys: [...new Set(input.photoKeys)],
     buddyNames: normalizeBuddyNames(input.buddyNames ?? []),
   };
 }

@@ -38,7 +38,8 @@ const instantSchema = timestampSchema.test('invalid', (value) => {
 
 const mutationIdSchema = createTextSchema(MAX_MUTATION_ID_LENGTH);
 
-export const sharedFactsSchema = object({
+/** The shared facts and photos, which a copy takes from its source. */
+export const sourceFactsSchema = object({
   startAt: instantSchema.required(),
   utcOffsetMin: createRangeSchema('utcOffsetMin').integer().required(),
   siteId: uuidSchema.nullable(),
@@ -51,10 +52,11 @@ export const sharedFactsSchema = object({
   o2Pct: createRangeSchema('o2Pct').integer().nullable(),
   tankL: createRangeSchema('tankL').nullable(),
   speciesIds: uuidListSchema.max(MAX_DIVE_SPECIES).nullable(),
+  photoKeys: uuidListSchema.max(MAX_DIVE_PHOTOS).nullable(),
 });
 
 /** The editable fields without the rules that relate two of them. */
-const independentFieldsSchema = sharedFactsSchema.shape({
+const independentFieldsSchema = sourceFactsSchema.shape({
   startBar: createRangeSchema('startBar').nullable(),
   endBar: createRangeSchema('endBar').nullable(),
   weightKg: createRangeSchema('weightKg').nullable(),
@@ -62,7 +64,6 @@ const independentFieldsSchema = sharedFactsSchema.shape({
   notes: createTextSchema(MAX_LONG_TEXT_LENGTH).nullable(),
   visibility: string().oneOf(VISIBILITIES).required(),
   sharedToFeed: boolean().nullable(),
-  photoKeys: uuidListSchema.max(MAX_DIVE_PHOTOS).nullable(),
   buddyNames: array(createRequiredTextSchema(MAX_BUDDY_NAME_LENGTH)).max(MAX_DIVE_BUDDIES).nullable(),
 });
 
@@ -109,14 +110,14 @@ export const acceptInputSchema = object({
   includePersonalFields: boolean().nullable(),
   overrides: independentFieldsSchema.partial().exact().nullable().optional().default(undefined),
   /** The source's facts as the member saw them, when the accept was made offline. */
-  sourceBaseline: sharedFactsSchema.exact().nullable().optional().default(undefined),
+  sourceBaseline: sourceFactsSchema.exact().nullable().optional().default(undefined),
 });
 
 export const diveChangesQuerySchema = pageQuerySchema.shape({
   limit: number().integer().min(1).max(MAX_CHANGES_PAGE_SIZE).default(MAX_CHANGES_PAGE_SIZE),
 });
 
-export type SharedFactsInput = InferType<typeof sharedFactsSchema>;
+export type SourceFactsInput = InferType<typeof sourceFactsSchema>;
 export type DiveFieldsInput = InferType<typeof diveFieldsSchema>;
 export type DiveInput = InferType<typeof diveInputSchema>;
 export type DiveDeletion = InferType<typeof diveDeletionSchema>;

@@ -90,11 +90,17 @@ interface DiveConflict {
   photos: DivePhoto[];
 }
 
-/** The source's shared facts when the copy's owner last reviewed them, and now. */
+export interface SourceFacts extends SharedFacts {
+  photoKeys: string[];
+}
+
+/** The source's facts when the copy's owner last reviewed them, and now. */
 export interface SourceUpdate {
   owner: Member;
-  baseline: SharedFacts;
-  current: SharedFacts;
+  baseline: SourceFacts;
+  current: SourceFacts;
+  /** The photos of `current`: those that `owner` took. */
+  photos: Photo[];
 }
 
 /** A dive as its owner sees it. */

@@ -92,11 +92,20 @@ export function buildDiveJson(viewerId: string, alias: string): Sql {
     'buddies', ${buildBuddiesSubquery(dive, buildVisibleBuddyCondition(viewerId))})`;
 }
 
+const SOURCE_PHOTOS_SUBQUERY = buildPhotosSubquery('dive', sql`source_dive.id`, {
+  condition: sql`media.owner_id = source_dive.owner_id`,
+});
+
+/** The `SourceUpdate` of the copy named `dive`, or NULL when its baseline has the source's facts and photos. */
 const SOURCE_UPDATE_SUBQUERY = sql`(
   SELECT json_build_object(
-    'owner', ${buildMemberSubquery(sql`source_dive.owner_id`)}, 'baseline', dive.source_baseline, 'current', source_facts)
-  FROM dives source_dive, jsonb_build_object(${buildSharedFactFields(sql`source_dive`)}) source_facts
-  WHERE source_dive.id = dive.source_dive_id AND source_facts <> dive.source_baseline
+    'owner', ${buildMemberSubquery(sql`source_dive.owner_id`)}, 'baseline', dive.source_baseline,
+    'current', source_facts || source_keys, 'photos', source_photos)
+  FROM dives source_dive, jsonb_build_object(${buildSharedFactFields(sql`source_dive`)}) source_facts,
+    to_jsonb(CASE WHEN source_dive.has_photos THEN ${SOURCE_PHOTOS_SUBQUERY} ELSE '[]' END) source_photos,
+    jsonb_build_object('photoKeys', jsonb_path_query_array(source_photos, '$.storageKey')) source_keys
+  WHERE source_dive.id = dive.source_dive_id
+    AND NOT (source_facts = dive.source_baseline - 'photoKeys' AND dive.source_baseline @> source_keys)
     AND ${buildTagAccessCondition(sql`dive.owner_id`, 'source_dive')})`;
 
 /** A `DiveVersion` JSON value for the dives row named `dive`, which belongs to `ownerId`. */

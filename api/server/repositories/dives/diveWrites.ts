@@ -1,4 +1,4 @@
-import type { ConflictVersion, DiveFields, SharedFacts } from '@shotline/core/dives/types';
+import type { ConflictVersion, DiveFields, SourceFacts } from '@shotline/core/dives/types';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { buildPhotoKeysSubquery, replacePhotos } from '../photos.ts';
@@ -38,7 +38,7 @@ export interface DiveRow extends VersionStamp {
   groupId?: string;
   sourceDiveId?: string;
   originDiveId?: string | null;
-  sourceBaseline?: SharedFacts;
+  sourceBaseline?: SourceFacts;
 }
 
 const FIELD_COLUMNS = Object.entries({
@@ -171,7 +171,7 @@ export async function updateSourceBaseline(
   database: Queryable,
   diveId: string,
   revision: number,
-  baseline: SharedFacts,
+  baseline: SourceFacts,
 ): Promise<void> {
   await database.execute(
     sql`UPDATE dives SET source_baseline = ${JSON.stringify(baseline)}, revision = ${revision} WHERE id = ${diveId}`,

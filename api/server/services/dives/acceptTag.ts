@@ -1,6 +1,6 @@
 import { findFieldErrors } from '@shotline/core/common/validation';
 import { buildCopyFields } from '@shotline/core/dives/diveCopy';
-import { getSharedFacts } from '@shotline/core/dives/diveFields';
+import { normalizeSourceFacts, toSourceFacts } from '@shotline/core/dives/diveFields';
 import { diveFieldsSchema, type AcceptInput } from '@shotline/core/dives/schemas';
 import type { DiveVersion } from '@shotline/core/dives/types';
 import { ApiError, createNotFoundError, createValidationError } from '../../lib/apiError.ts';
@@ -67,7 +67,7 @@ async function createCopy(
     groupId: source.groupId,
     sourceDiveId: source.id,
     originDiveId: source.id,
-    sourceBaseline: getSharedFacts(input.sourceBaseline ?? source),
+    sourceBaseline: input.sourceBaseline ? normalizeSourceFacts(input.sourceBaseline) : toSourceFacts(source),
   };
   if (tag.requestedDive || !(await storeDive(write, row)))
     throw new ApiError(409, 'dive_id_conflict', `copyId ${copyId} is the id of another dive`);

@@ -1,5 +1,5 @@
-import { getSharedFacts } from '@shotline/core/dives/diveFields';
-import type { SharedFactsInput } from '@shotline/core/dives/schemas';
+import { normalizeSourceFacts } from '@shotline/core/dives/diveFields';
+import type { SourceFactsInput } from '@shotline/core/dives/schemas';
 import type { DiveVersion } from '@shotline/core/dives/types';
 import { getDiveVersion } from '../../repositories/dives/diveReads.ts';
 import { updateConflictVersions, updateSourceBaseline } from '../../repositories/dives/diveWrites.ts';
@@ -21,11 +21,11 @@ export async function dismissConflict(write: LogbookWrite, diveId: string, versi
 export async function reviewSource(
   write: LogbookWrite,
   diveId: string,
-  baseline: SharedFactsInput,
+  baseline: SourceFactsInput,
 ): Promise<DiveVersion> {
   const revision = await acquireRevision(write, [diveId]);
   const record = await getOwnLiveRecord(write, diveId);
-  await updateSourceBaseline(write.transaction, record.id, revision, getSharedFacts(baseline));
+  await updateSourceBaseline(write.transaction, record.id, revision, normalizeSourceFacts(baseline));
   write.addChangedUsers([write.userId]);
   return getDiveVersion(write.transaction, write.userId, record.id);
 }

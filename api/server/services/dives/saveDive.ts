@@ -38,12 +38,16 @@ export async function storeDive(write: LogbookWrite, row: DiveRow, storedPhotoKe
   return true;
 }
 
-/** The photos that `record` holds. A tombstone holds none, so a restored copy takes those of its source. */
-async function listHeldPhotoKeys({ transaction, userId }: LogbookWrite, record: DiveRecord): Promise<string[]> {
-  if (record.deletedAt === null || record.sourceDiveId === null)
-    return [...record.fields.photoKeys, ...record.conflictPhotoKeys];
+/** The photos that `record` holds and, when a copy is saved with other `photoKeys`, those of its source. */
+async function listHeldPhotoKeys(
+  { transaction, userId }: LogbookWrite,
+  record: DiveRecord,
+  { photoKeys }: DiveFields,
+): Promise<string[]> {
+  const heldKeys = [...record.fields.photoKeys, ...record.conflictPhotoKeys];
+  if (record.sourceDiveId === null || photoKeys.every((key) => heldKeys.includes(key))) return heldKeys;
   const source = await findVisibleDive(transaction, userId, record.sourceDiveId);
-  return source?.photos.map((photo) => photo.storageKey) ?? [];
+  return [...heldKeys, ...(source?.photos.map((photo) => photo.storageKey) ?? [])];
 }
 
 /** The photos of `originDiveId` that the caller's tag on it gives access to. */
@@ -61,7 +65,9 @@ async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord
   const { input, revision } = save;
   const id = record?.id ?? save.diveId;
   const updatedAt = clampUpdatedAt(input.updatedAt, record);
-  const heldPhotoKeys = await (record ? listHeldPhotoKeys(write, record) : listOriginPhotoKeys(write, input));
+  const heldPhotoKeys = await (record
+    ? listHeldPhotoKeys(write, record, save.fields)
+    : listOriginPhotoKeys(write, input));
   const fields = await resolvePhotos(write, id, save.fields, heldPhotoKeys);
   const isWinner = !record || isWinningSave(record, updatedAt, input);
   const mutationIds = addMutationIds(record, input, isWinner);

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { DIVE_FACT_NAMES, formatDiveFacts } from '@/features/dives/diveText';
+import { PhotoImage } from '@/features/photos/PhotoImage';
 import { SpeciesChips } from '@/features/species/SpeciesChips';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
 import { showErrorToast } from '@/stores/feedbackStore';
@@ -33,6 +34,26 @@ function SpeciesChange({ label, speciesIds }: { label: string; speciesIds: strin
     <View>
       <Text variant="caption">{label}</Text>
       <SpeciesChips speciesIds={speciesIds} />
+    </View>
+  );
+}
+
+function AddedPhotos({ dive, proposedValues }: ComparisonProps): ReactNode {
+  const { t } = useTranslation();
+  const photos = proposedValues.photos.filter(
+    ({ storageKey }) => !dive.photos.some((photo) => photo.storageKey === storageKey),
+  );
+  if (photos.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {photos.map(({ storageKey }, index) => (
+        <PhotoImage
+          key={storageKey}
+          storageKey={storageKey}
+          accessibilityLabel={t('diveDetail.addedPhoto', { number: index + 1 })}
+          className="h-16 w-16 rounded-input"
+        />
+      ))}
     </View>
   );
 }
@@ -71,6 +92,7 @@ function ChangeList({ dive, proposedValues }: ComparisonProps): ReactNode {
           </View>
         </View>
       ))}
+      <AddedPhotos dive={dive} proposedValues={proposedValues} />
       <SpeciesChange
         label={t('diveDetail.speciesAdded')}
         speciesIds={proposedValues.speciesIds.filter((id) => !dive.speciesIds.includes(id))}
@@ -137,7 +159,7 @@ export function ChangeReviews({ dive }: { dive: LocalDive }): ReactNode {
         <ReviewCard
           kind="source"
           dive={dive}
-          proposedValues={{ ...dive, ...difference.changes }}
+          proposedValues={{ ...dive, ...difference }}
           onApply={() => applySourceUpdate(engine, dive.id)}
           onDismiss={() => dismissSourceUpdate(engine, dive.id)}
         />

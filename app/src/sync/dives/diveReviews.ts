@@ -47,7 +47,7 @@ export function applySourceUpdate(context: SyncContext, diveId: string): Promise
   return changeDive(context, diveId, (dive, state) => {
     const difference = getSourceDifference(dive);
     return difference
-      ? [buildWriteRequest(context, dive.id, { ...dive, ...difference.changes }), ...buildSourceReview(dive, state)]
+      ? [buildWriteRequest(context, dive.id, { ...dive, ...difference }), ...buildSourceReview(dive, state)]
       : [];
   });
 }

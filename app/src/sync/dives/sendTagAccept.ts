@@ -1,4 +1,4 @@
-import { areDiveFieldsEqual, getSharedFacts, toDiveFields, toDiveValues } from '@shotline/core/dives/diveFields';
+import { areDiveFieldsEqual, toDiveFields, toDiveValues, toSourceFacts } from '@shotline/core/dives/diveFields';
 import type { Dive, DiveVersion } from '@shotline/core/dives/types';
 import { ignoreNotFound } from '@/lib/errors';
 import { postTagAccept, putDive } from '@/services/dives';
@@ -12,7 +12,7 @@ import type { DiveCopy, DivePayloads } from './types';
 async function createCopy({ http }: SyncContext, copyId: string, source: Dive, copy: DiveCopy): Promise<DiveVersion> {
   const { updatedAt } = copy;
   const fields = toDiveFields(copy.values);
-  const input = { copyId, updatedAt, overrides: fields, sourceBaseline: getSharedFacts(source) };
+  const input = { copyId, updatedAt, overrides: fields, sourceBaseline: toSourceFacts(source) };
   const version = await postTagAccept(http, source.id, input).catch(ignoreNotFound);
   return version ?? putDive(http, copyId, { ...fields, updatedAt, mutationId: copyId, originDiveId: source.id });
 }

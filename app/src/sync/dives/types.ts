@@ -8,7 +8,7 @@ import type {
   DiveTombstone,
   DiveValues,
   OwnDive,
-  SharedFacts,
+  SourceFacts,
 } from '@shotline/core/dives/types';
 import type { Member } from '@shotline/core/members/types';
 
@@ -82,7 +82,7 @@ export interface DivePayloads {
   /** A null `copy` links the tag to the existing dive `diveId`. */
   tagAccept: { diveId: string; source: Dive; copy: DiveCopy | null };
   conflictDismissal: { diveId: string; versionId: string };
-  sourceReview: { diveId: string; baseline: SharedFacts };
+  sourceReview: { diveId: string; baseline: SourceFacts };
   /** The dive synced without this photo or site, which the server lacked. It is saved again once that is sent. */
   deferredDivePhoto: { diveId: string; photo: DivePhoto; error?: ErrorPayload };
   deferredDiveSite: { diveId: string; siteId: string; siteName: string | null };
