@@ -1,12 +1,13 @@
 CREATE EXTENSION IF NOT EXISTS cube;
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 
 -- Names are schema-qualified because pg_restore runs with an empty search_path.
-CREATE FUNCTION normalize_text(value text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-RETURN lower(public.unaccent('public.unaccent'::regdictionary, value));
+-- A function that cannot be inlined is in PL/pgSQL, which keeps its plans. An SQL body is planned in each statement.
+CREATE FUNCTION normalize_text(value text) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT AS $$
+BEGIN
+  RETURN lower(public.unaccent('public.unaccent'::regdictionary, value));
+END $$;
 
 -- Formats a timestamp inside a JSON value as Date.prototype.toISOString does.
 CREATE FUNCTION format_timestamp(value timestamptz) RETURNS text

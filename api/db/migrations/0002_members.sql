@@ -26,8 +26,38 @@ CREATE TABLE users (
 );
 CREATE UNIQUE INDEX users_confirmed_phone_key ON users (phone) WHERE phone_confirmed_at IS NOT NULL;
 CREATE INDEX users_phone_idx ON users (phone) WHERE phone IS NOT NULL;
-CREATE INDEX users_search_name_idx ON users USING gin (search_name gin_trgm_ops);
-CREATE INDEX users_name_order_idx ON users (search_name, id);
+
+-- Each name's substrings of up to three characters, including '', written only by the triggers below.
+-- Unlike a trigram index, it serves words of one or two characters and yields the matches in name order.
+CREATE TABLE name_ngrams (
+  ngram text COLLATE "C" NOT NULL,
+  search_name text COLLATE "C" NOT NULL,
+  user_id uuid NOT NULL,
+  PRIMARY KEY (ngram, search_name, user_id)
+);
+
+CREATE FUNCTION list_ngrams(value text) RETURNS SETOF text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT ROWS 30
+BEGIN ATOMIC
+  SELECT DISTINCT substr(value, start_index, ngram_length)
+  FROM generate_series(1, char_length(value) + 1) AS start_index, generate_series(1, 3) AS ngram_length;
+END;
+
+CREATE FUNCTION replace_name_ngrams() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM name_ngrams
+  WHERE ngram = ANY(ARRAY(SELECT list_ngrams(OLD.search_name))) AND search_name = OLD.search_name AND user_id = OLD.id;
+  IF NEW.display_name <> '' THEN
+    INSERT INTO name_ngrams SELECT list_ngrams(NEW.search_name), NEW.search_name, NEW.id;
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER users_replace_name_ngrams AFTER INSERT OR DELETE ON users
+FOR EACH ROW EXECUTE FUNCTION replace_name_ngrams();
+
+CREATE TRIGGER users_update_name_ngrams AFTER UPDATE ON users
+FOR EACH ROW WHEN (OLD.display_name <> NEW.display_name) EXECUTE FUNCTION replace_name_ngrams();
 
 -- A null user_id marks a session of a deleted account, which answers 401 account_deleted.
 CREATE TABLE sessions (

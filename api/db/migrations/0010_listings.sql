@@ -27,8 +27,11 @@ CREATE INDEX listings_newest_idx ON listings (created_at, id);
 CREATE INDEX listings_category_idx ON listings (category, created_at, id);
 CREATE INDEX listings_country_idx ON listings (country_code, created_at, id);
 CREATE INDEX listings_country_category_idx ON listings (country_code, category, created_at, id);
+CREATE INDEX listings_condition_idx ON listings (condition, created_at, id);
 CREATE INDEX listings_size_idx ON listings ((gear_attributes ->> 'size'), created_at, id)
   WHERE gear_attributes ->> 'size' IS NOT NULL;
+CREATE INDEX listings_valve_idx ON listings ((gear_attributes ->> 'valve'), created_at, id)
+  WHERE gear_attributes ->> 'valve' IS NOT NULL;
 CREATE INDEX listings_price_idx ON listings (currency, price_cents, id);
 CREATE INDEX listings_position_idx ON listings USING gist (position);
 CREATE INDEX listings_seller_idx ON listings (seller_id, created_at, id);
@@ -51,10 +54,11 @@ CREATE TABLE saved_searches (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   -- The filter parameters of GET /listings.
   filters jsonb NOT NULL,
+  term_variants text[] COLLATE "C" GENERATED ALWAYS AS (list_term_variants(filters ->> 'q')) STORED,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX saved_searches_user_idx ON saved_searches (user_id, created_at, id);
-CREATE INDEX saved_searches_category_idx ON saved_searches ((filters ->> 'category'));
+CREATE INDEX saved_searches_term_idx ON saved_searches USING gin (term_variants) WITH (fastupdate = off);
 
 -- A member is notified once for each listing, however many searches, edits or job retries match it.
 CREATE TABLE saved_search_matches (

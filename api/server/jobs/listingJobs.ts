@@ -17,8 +17,7 @@ export const listingJobs = {
   notify_price_drop: ({ database, realtime }, event) =>
     database.runTransaction((transaction) => notifyPriceDrop(transaction, realtime, event)),
 
-  notify_search_matches: ({ database, realtime }, event) =>
-    database.runTransaction((transaction) => notifySearchMatches(transaction, realtime, event)),
+  notify_search_matches: notifySearchMatches,
 
   delete_unused_listing_words: ({ database }) => deleteUnusedSearchWords(database, 'listings'),
 } satisfies Partial<JobHandlers>;

@@ -10,7 +10,7 @@ import {
 } from './databaseErrors.ts';
 import { createPool } from './pool.ts';
 
-interface StatementOptions {
+export interface StatementOptions {
   /** Plans the statement for its values on every call. Set it when the best plan depends on them. */
   usesCustomPlan?: boolean;
 }
@@ -32,11 +32,28 @@ export interface Queryable {
 export interface Transaction extends Queryable {
   /** Runs `callback` once the transaction has committed. Emit socket events here. */
   afterCommit(callback: () => void): void;
+  /** Makes the commit wait for `pendingWrite`, so that the caller need not await it. A rejection rolls back. */
+  deferWrite(pendingWrite: Promise<unknown>): void;
+  /**
+   * Sends COMMIT as soon as the deferred writes have succeeded, behind the running statement `finalRead`,
+   * and resolves to its result. Any later statement is refused.
+   */
+  commitWithRead<Result>(finalRead: Promise<Result>): Promise<Result>;
 }
+
+interface TransactionOptions {
+  /**
+   * Sends the statements that are issued before the first result in the round trip of BEGIN. They would commit on
+   * their own if BEGIN were cancelled, so they may only lock rows, read, and advance a counter.
+   */
+  startsWithLocks?: boolean;
+}
+
+type TransactionOperation<Result> = (transaction: Transaction) => Promise<Result>;
 
 export interface Database extends Queryable {
   /** Retries on deadlock, so `operation` must have no effect outside `transaction`. */
-  runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  runTransaction<Result>(operation: TransactionOperation<Result>, options?: TransactionOptions): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -86,8 +103,10 @@ function createQueryable(sendQuery: QuerySender): Queryable {
   async function queryRows<Row>(statement: Sql, options?: StatementOptions): Promise<Row[]> {
     const result = await runStatement(statement, options);
     const keys = result.fields.map((field) => toCamelCase(field.name));
+    // Adding many keys one by one would turn each row into a slow dictionary-mode object.
+    const emptyRow = Object.fromEntries<unknown>(keys.map((key) => [key, null]));
     return result.rows.map((values) => {
-      const row: Record<string, unknown> = {};
+      const row = { ...emptyRow };
       keys.forEach((key, index) => (row[key] = values[index]));
       return row as Row;
     });
@@ -105,27 +124,57 @@ function createQueryable(sendQuery: QuerySender): Queryable {
   };
 }
 
+/** Prevents an unhandled rejection of a promise that is awaited later. */
+function markHandled<Result>(promise: Promise<Result>): Promise<Result> {
+  promise.catch(() => {});
+  return promise;
+}
+
 async function attemptTransaction<Result>(
   pool: pg.Pool,
-  operation: (transaction: Transaction) => Promise<Result>,
+  operation: TransactionOperation<Result>,
+  { startsWithLocks }: TransactionOptions = {},
 ): Promise<Result> {
   const client = await pool.connect().catch(rethrowDatabaseError);
   const commitCallbacks: (() => void)[] = [];
+  const deferredWrites: Promise<unknown>[] = [];
+  let pendingCommit: Promise<unknown> | undefined;
   // Every statement after a failure reports that failure, and none reaches the connection after its release.
   let firstError: unknown;
   const sendQuery: QuerySender = async (query) => {
     if (firstError) throw firstError;
+    if (pendingCommit) throw new Error(`Statement issued after COMMIT: ${query.text}`);
     return client.query(query).catch((error: Error) => Promise.reject((firstError ??= toDatabaseError(error))));
   };
+
+  /** Rejects with the error of the earliest failed write, which caused those of the later statements. */
+  async function waitForDeferredWrites(): Promise<void> {
+    for (const pendingWrite of deferredWrites) await pendingWrite;
+  }
+
+  async function commitTransaction(): Promise<void> {
+    await waitForDeferredWrites();
+    await (pendingCommit ??= sendQuery({ text: 'COMMIT', rowMode: 'array' }));
+  }
+
   let result: Result;
   try {
-    await client.query('BEGIN').catch(rethrowDatabaseError);
+    const pendingBegin = markHandled(sendQuery({ text: 'BEGIN', rowMode: 'array' }));
+    deferredWrites.push(pendingBegin);
+    if (!startsWithLocks) await pendingBegin;
     result = await operation({
       ...createQueryable(sendQuery),
       afterCommit: (callback) => commitCallbacks.push(callback),
-    });
+      deferWrite: (pendingWrite) => deferredWrites.push(markHandled(pendingWrite)),
+      async commitWithRead(finalRead) {
+        void markHandled(finalRead);
+        await commitTransaction();
+        return finalRead;
+      },
+    }).finally(waitForDeferredWrites);
+    await commitTransaction();
+    // PostgreSQL answers the COMMIT of a failed transaction with a rollback and no error.
     if (firstError) throw firstError;
-    await client.query('COMMIT').catch(rethrowDatabaseError);
   } catch (error) {
     firstError ??= error;
     // release(error) destroys the connection instead of returning it to the pool.
@@ -159,10 +208,10 @@ export function createDatabase(
   });
   return {
     ...createQueryable((query) => pool.query(query).catch(rethrowDatabaseError)),
-    async runTransaction(operation) {
+    async runTransaction(operation, options) {
       for (let attemptCount = 1; ; attemptCount++) {
         try {
-          return await attemptTransaction(pool, operation);
+          return await attemptTransaction(pool, operation, options);
         } catch (error) {
           if (attemptCount === MAX_TRANSACTION_ATTEMPTS || !isTransactionConflict(error)) throw error;
         }

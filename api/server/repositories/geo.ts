@@ -5,7 +5,7 @@ import type { Coordinates } from '@shotline/core/geo/types';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { number, tuple } from 'yup';
 import { buildPage, decodeCursor } from '../lib/cursor.ts';
-import type { Queryable } from '../lib/database.ts';
+import type { Queryable, StatementOptions } from '../lib/database.ts';
 
 // Every function here needs a column `position cube GENERATED ALWAYS AS (to_position(lat, lng)) STORED` with a GiST index.
 
@@ -54,17 +54,19 @@ export function buildRadiusCondition(alias: string, origin: Coordinates, radiusK
 export async function listNearest<Row extends { id: string }>(
   database: Queryable,
   { table, columns, condition, origin, cursor, limit }: NearestQuery,
+  options?: StatementOptions,
 ): Promise<Page<Row>> {
   const chordKm = buildChordKm(table, origin);
   const after = cursor === undefined ? null : decodeCursor(cursor, distanceCursorSchema);
   const cursorCondition = after ? sql`(${chordKm}, id) > (${after[0]}::float8, ${after[1]}::uuid)` : sql`TRUE`;
   // The GiST index orders by distance alone, so the outer query breaks ties.
-  const rows = await database.queryRows<Row & { chordKm?: number }>(sql`
+  const statement = sql`
     SELECT ${columns}, chord_km FROM (
       SELECT *, ${chordKm} AS chord_km FROM ${raw(table)} WHERE (${condition}) AND ${cursorCondition}
       ORDER BY chord_km FETCH FIRST (${limit + 1}::integer) ROWS WITH TIES
     ) ${raw(table)}
-    ORDER BY chord_km, ${raw(table)}.id LIMIT ${limit + 1}`);
+    ORDER BY chord_km, ${raw(table)}.id LIMIT ${limit + 1}`;
+  const rows = await database.queryRows<Row & { chordKm?: number }>(statement, options);
   const page = buildPage(rows, limit, (row) => [row.chordKm ?? 0, row.id]);
   for (const row of page.items) delete row.chordKm;
   return page;

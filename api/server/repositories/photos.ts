@@ -55,6 +55,18 @@ export function buildPhotoKeysSubquery(parentType: PhotoParentType, parentId: Sq
     WHERE parent_id = ${parentId} AND parent_type = '${raw(parentType)}' ORDER BY photos.position)`;
 }
 
+/** The subquery hides the array's length, so that PostgreSQL keeps one generic plan instead of planning each call. */
+function buildKeySource(storageKeys: string[]): Sql {
+  return sql`unnest((SELECT ${[...new Set(storageKeys)]}::uuid[])) WITH ORDINALITY AS keys (storage_key, position)`;
+}
+
+function buildAttachableKeyQuery(userId: string, parent: PhotoParent, storageKeys: string[]): Sql {
+  return sql`
+    SELECT storage_key, position FROM ${buildKeySource(storageKeys)} JOIN media USING (storage_key)
+    WHERE owner_id = ${userId} OR storage_key = ANY(${buildPhotoKeysSubquery(parent.type, sql`${parent.id}`)})
+    ORDER BY position FOR KEY SHARE OF media`;
+}
+
 /** The distinct keys, in order, that are uploads of `userId` or already on `parent`. */
 export async function filterAttachableKeys(
   database: Queryable,
@@ -63,24 +75,33 @@ export async function filterAttachableKeys(
   storageKeys: string[],
 ): Promise<string[]> {
   if (storageKeys.length === 0) return [];
-  const rows = await database.queryRows<{ storageKey: string }>(sql`
-    SELECT storage_key FROM media
-    WHERE storage_key = ANY(${storageKeys}::uuid[]) AND (owner_id = ${userId} OR EXISTS (
-      SELECT FROM photos
-      WHERE parent_id = ${parent.id} AND parent_type = ${parent.type} AND photos.storage_key = media.storage_key))
-    ORDER BY array_position(${storageKeys}::uuid[], storage_key)
-    FOR KEY SHARE`);
+  const rows = await database.queryRows<{ storageKey: string }>(buildAttachableKeyQuery(userId, parent, storageKeys));
   return rows.map((row) => row.storageKey);
 }
 
-/** Sets the parent's photos to the distinct, existing `storageKeys` without an ownership check. */
-export async function replacePhotos(database: Queryable, parent: PhotoParent, storageKeys: string[]): Promise<void> {
-  await database.execute(sql`
-    WITH removed AS (
-      DELETE FROM photos
-      WHERE parent_id = ${parent.id} AND parent_type = ${parent.type} AND storage_key <> ALL(${storageKeys}::uuid[]))
+/** Sets the parent's photos to the `storage_key` and `position` rows of `keyQuery`. Returns their count. */
+function storePhotoRows(database: Queryable, parent: PhotoParent, keyQuery: Sql): Promise<number> {
+  return database.execute(sql`
+    WITH kept AS (${keyQuery}),
+    removed AS (
+      DELETE FROM photos WHERE parent_id = ${parent.id} AND parent_type = ${parent.type}
+        AND storage_key <> ALL(ARRAY(SELECT storage_key FROM kept)))
     INSERT INTO photos (parent_type, parent_id, storage_key, position)
-    SELECT ${parent.type}, ${parent.id}, storage_key, position
-    FROM unnest(${storageKeys}::uuid[]) WITH ORDINALITY AS keys (storage_key, position)
+    SELECT ${parent.type}, ${parent.id}, storage_key, position FROM kept
     ON CONFLICT (parent_id, parent_type, storage_key) DO UPDATE SET position = excluded.position`);
+}
+
+/** Sets the parent's photos to the existing `storageKeys` without an ownership check. */
+export async function replacePhotos(database: Queryable, parent: PhotoParent, storageKeys: string[]): Promise<void> {
+  await storePhotoRows(database, parent, sql`SELECT * FROM ${buildKeySource(storageKeys)}`);
+}
+
+/** Sets the parent's photos to the keys that filterAttachableKeys returns. Returns their count. */
+export function replaceAttachablePhotos(
+  database: Queryable,
+  userId: string,
+  parent: PhotoParent,
+  storageKeys: string[],
+): Promise<number> {
+  return storePhotoRows(database, parent, buildAttachableKeyQuery(userId, parent, storageKeys));
 }

@@ -5,7 +5,7 @@ import type { ServerContext } from '../lib/context.ts';
 import type { Transaction } from '../lib/database.ts';
 import { encodeImage } from '../lib/imageEncoder.ts';
 import { findMedia, insertMedia, lockStorageKey, renewMedia } from '../repositories/media.ts';
-import { filterAttachableKeys, replacePhotos, type PhotoParent } from '../repositories/photos.ts';
+import { replaceAttachablePhotos, type PhotoParent } from '../repositories/photos.ts';
 
 /** Re-encodes and stores an image. Repeating a call with the same `ownerId` and `storageKey` returns the first result. */
 export async function storeMedia(
@@ -46,8 +46,6 @@ export async function attachPhotos(
   storageKeys: string[],
   fieldName = 'photoKeys',
 ): Promise<void> {
-  const attachableKeys = await filterAttachableKeys(transaction, userId, parent, storageKeys);
-  if (attachableKeys.length < new Set(storageKeys).size)
+  if ((await replaceAttachablePhotos(transaction, userId, parent, storageKeys)) < new Set(storageKeys).size)
     throw createValidationError({ [fieldName]: { code: 'photo_unavailable' } });
-  await replacePhotos(transaction, parent, attachableKeys);
 }

@@ -103,6 +103,31 @@ test('search ranks followed members, then prefixes, then other matches, ignoring
   expect(await listNames(viewer, '/users', { q: 'muller zo' })).toEqual(['Zoë Müller']);
 });
 
+test('search finds words of one or two letters anywhere in a name, and follows renames and deletions', async () => {
+  const [viewer, renamed, deleted] = await createMembers(
+    'Viewer',
+    'Tariq Aziz',
+    'Iqbal Khan',
+    'Quinn Li',
+    'Jacques Roy',
+  );
+  expect(await listNames(viewer, '/users', { q: 'q' })).toEqual([
+    'Quinn Li',
+    'Iqbal Khan',
+    'Jacques Roy',
+    'Tariq Aziz',
+  ]);
+  expect(await listNames(viewer, '/users', { q: 'iq' })).toEqual(['Iqbal Khan', 'Tariq Aziz']);
+  expect(await listNames(viewer, '/users', { q: 'q l' })).toEqual(['Quinn Li', 'Iqbal Khan']);
+
+  await renamed.patch('/me', { displayName: 'Qasim Aziz' });
+  await deleted.delete('/me');
+  expect(await listNames(viewer, '/users', { q: 'q' })).toEqual(['Qasim Aziz', 'Quinn Li', 'Jacques Roy']);
+  expect(
+    await server.database.queryRows(sql`SELECT FROM name_ngrams WHERE search_name IN ('tariq aziz', 'iqbal khan')`),
+  ).toEqual([]);
+});
+
 test('search treats wildcards as text and never matches or returns contact details', async () => {
   const [viewer, other] = await createMembers('Viewer', '100% Nitrox', 'deep_blue', 'back\\slash', '山田太郎');
   for (const [q, expectedNames] of [

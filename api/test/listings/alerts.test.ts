@@ -86,6 +86,25 @@ test('a saved search notifies on a new listing only when every filter matches', 
   expect(await listTitles(buyer, '/listings', filters)).toEqual([listing.title]);
 });
 
+test('a saved search matches a prefix and each kind of typo, as the market search does', async () => {
+  const matchingTexts = ['h', 'holl', 'hollis', 'holis', 'holliis', 'hillis', 'ohllis', 'sms 75', 'sms75 holl'];
+  const searchTexts = [...matchingTexts, 'hlois', 'hollis katana', 'sms76', '!'];
+  const buyers = await Promise.all(searchTexts.map((q) => createSearcher({ q, countryCode: 'NO' })));
+  await createListing(seller, { title: 'Hollis SMS75', countryCode: 'NO' });
+  const alertLists = await Promise.all(buyers.map(listAlerts));
+  const titleLists = await Promise.all(
+    searchTexts.map((q) => listTitles(seller, '/listings', { q, countryCode: 'NO' })),
+  );
+  for (const lists of [alertLists, titleLists])
+    expect(searchTexts.filter((_text, index) => lists[index].length === 1)).toEqual(matchingTexts);
+});
+
+test('a saved search without text matches a listing without a word', async () => {
+  const buyer = await createSearcher({ countryCode: 'SE' });
+  await createListing(seller, { title: '???', brand: '', description: '', countryCode: 'SE' });
+  expect(await listAlerts(buyer)).toHaveLength(1);
+});
+
 test('a member is notified once for a listing, across searches, edits and relisting', async () => {
   const buyer = await createSearcher({ q: 'suunto' }, { q: 'zoop' });
   const listing = await createListing(seller, { title: 'Suunto Zoop' });

@@ -84,6 +84,11 @@ async function buildSearchCondition(
   return { condition: join(conditions, ' AND '), isRare };
 }
 
+/** True when the index on `condition` competes with another. Only the value's frequency tells which is better. */
+function needsCustomPlan({ condition, sort = 'newest', category, countryCode }: ListingQuery): boolean {
+  return condition !== undefined && (sort !== 'newest' || (category ?? countryCode) !== undefined);
+}
+
 export async function searchListings(
   database: Queryable,
   viewerId: string,
@@ -96,18 +101,23 @@ export async function searchListings(
     : buildListingColumns(viewerId);
   const accessCondition = buildListingAccessCondition(viewerId, 'listings');
   const { condition, isRare } = await buildSearchCondition(database, query);
+  const options = { usesCustomPlan: needsCustomPlan(query) };
 
   if (origin && sort === 'distance') {
     const visibleCondition = sql`${condition} AND ${accessCondition}`;
-    return listNearest(database, { table: 'listings', columns, condition: visibleCondition, origin, cursor, limit });
+    return listNearest(
+      database,
+      { table: 'listings', columns, condition: visibleCondition, origin, cursor, limit },
+      options,
+    );
   }
 
   const { orderBy, cursorCondition, getCursorValues } = getKeysetOrder(query);
   // OFFSET 0 keeps the planner from scanning the sort's index for a rare match.
   const matches = sql`SELECT * FROM listings WHERE ${condition} AND ${cursorCondition} ${isRare ? sql`OFFSET 0` : empty}`;
-  const rows = await database.queryRows<Listing>(sql`
+  const statement = sql`
     SELECT ${columns}
     FROM (SELECT * FROM (${matches}) listings WHERE ${accessCondition} ORDER BY ${orderBy} LIMIT ${MAX_ROW_COUNT}) listings
-    ORDER BY ${orderBy} LIMIT ${limit + 1}`);
-  return buildPage(rows, limit, getCursorValues);
+    ORDER BY ${orderBy} LIMIT ${limit + 1}`;
+  return buildPage(await database.queryRows<Listing>(statement, options), limit, getCursorValues);
 }

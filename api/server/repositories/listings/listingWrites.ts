@@ -13,17 +13,15 @@ function buildInputValues(input: ListingInput): Sql {
     ${input.lat}, ${input.lng}, ${input.countryCode}, ${input.locality?.trim() || null}`;
 }
 
-/** Returns false when `listingId` exists. */
+/** Violates listings_pkey when `listingId` exists. */
 export async function insertListing(
   database: Queryable,
   sellerId: string,
   listingId: string,
   input: ListingInput,
-): Promise<boolean> {
-  const rowCount = await database.execute(sql`
-    INSERT INTO listings (id, seller_id, ${INPUT_COLUMNS}) VALUES (${listingId}, ${sellerId}, ${buildInputValues(input)})
-    ON CONFLICT (id) DO NOTHING`);
-  return rowCount > 0;
+): Promise<void> {
+  await database.execute(sql`
+    INSERT INTO listings (id, seller_id, ${INPUT_COLUMNS}) VALUES (${listingId}, ${sellerId}, ${buildInputValues(input)})`);
 }
 
 /** A price drop records the earlier price; a rise or a change of currency clears it. */

@@ -56,21 +56,32 @@ function isWithinRadius({ lat, lng, radiusKm }: ListingFilters, position: Coordi
   return lat == null || lng == null || radiusKm == null || getDistanceKm({ lat, lng }, position) <= radiusKm;
 }
 
-/** Records the members with a saved search that the listing matches, and returns those not recorded before. */
-export async function insertSearchMatches(
+/** The members with a saved search that the listing matches, except those who were notified of it before. */
+export async function listMatchingUserIds(
   database: Queryable,
   { listingId, isRelisted = false, previousPriceCents }: ListingMatchEvent,
 ): Promise<string[]> {
+  // OFFSET 0 selects the index on term_variants, so that build_search_query runs for few searches.
   const candidates = await database.queryRows<Coordinates & { userId: string; filters: ListingFilters }>(sql`
-    SELECT search.user_id, search.filters, listings.lat, listings.lng FROM listings, saved_searches search
+    SELECT search.user_id, search.filters, listings.lat, listings.lng
+    FROM listings, LATERAL (
+      SELECT * FROM saved_searches WHERE term_variants && (SELECT list_matched_variants(listings.search_vector)) OFFSET 0) search
     WHERE listings.id = ${listingId} AND search.user_id <> listings.seller_id
       AND (listings.created_at >= search.created_at OR ${isRelisted}
         OR ${previousPriceCents} > (search.filters ->> 'maxPriceCents')::bigint)
       AND ${buildStoredFilterCondition(sql`search.filters`)}
       AND (search.filters ->> 'q' IS NULL OR listings.search_vector @@ build_search_query('listings', search.filters ->> 'q'))
-      AND ${buildListingAccessCondition(sql`search.user_id`, 'listings')}`);
-  const userIds = candidates.filter((row) => isWithinRadius(row.filters, row)).map((row) => row.userId);
-  if (userIds.length === 0) return [];
+      AND ${buildListingAccessCondition(sql`search.user_id`, 'listings')}
+      AND search.user_id <> ALL(ARRAY(SELECT user_id FROM saved_search_matches WHERE listing_id = ${listingId}))`);
+  return candidates.filter((row) => isWithinRadius(row.filters, row)).map((row) => row.userId);
+}
+
+/** Records that the members are notified of the listing, and returns those not recorded before. */
+export async function insertSearchMatches(
+  database: Queryable,
+  listingId: string,
+  userIds: string[],
+): Promise<string[]> {
   const rows = await database.queryRows<{ userId: string }>(sql`
     INSERT INTO saved_search_matches (listing_id, user_id) SELECT ${listingId}, unnest(${userIds}::uuid[])
     ON CONFLICT DO NOTHING RETURNING user_id`);

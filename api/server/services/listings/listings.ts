@@ -3,6 +3,7 @@ import type { Listing } from '@shotline/core/listings/types';
 import { ApiError, createForbiddenError, createNotFoundError, createValidationError } from '../../lib/apiError.ts';
 import type { Realtime, ServerContext } from '../../lib/context.ts';
 import type { Transaction } from '../../lib/database.ts';
+import { isUniqueViolation } from '../../lib/databaseErrors.ts';
 import { enqueueJob } from '../../repositories/jobQueue.ts';
 import { getOwnListing, isListingVisible } from '../../repositories/listings/listingReads.ts';
 import { lockListing, updateListingStatus, type ListingState } from '../../repositories/listings/listingStatus.ts';
@@ -14,12 +15,22 @@ import { attachPhotos } from '../media.ts';
 import { removeListing } from './listingMaintenance.ts';
 
 /** Locks a listing of `sellerId`, removed or not. Another member's listing is 403 when visible, otherwise 404. */
-async function lockOwnListing(transaction: Transaction, sellerId: string, listingId: string): Promise<ListingState> {
+async function lockOptionalOwnListing(
+  transaction: Transaction,
+  sellerId: string,
+  listingId: string,
+): Promise<ListingState | undefined> {
   const listing = await lockListing(transaction, listingId);
-  if (listing?.sellerId === sellerId) return listing;
+  if (!listing || listing.sellerId === sellerId) return listing;
   throw (await isListingVisible(transaction, sellerId, listingId))
     ? createForbiddenError(`Listing ${listingId} belongs to another member`)
     : createNotFoundError('Listing', listingId);
+}
+
+async function lockOwnListing(transaction: Transaction, sellerId: string, listingId: string): Promise<ListingState> {
+  const listing = await lockOptionalOwnListing(transaction, sellerId, listingId);
+  if (!listing) throw createNotFoundError('Listing', listingId);
+  return listing;
 }
 
 async function editListing(
@@ -42,23 +53,31 @@ async function editListing(
 }
 
 /** Creates the listing, or replaces its fields and keeps its status. */
-export function saveListing(
+export async function saveListing(
   { database, realtime }: ServerContext,
   sellerId: string,
   listingId: string,
   input: ListingInput,
 ): Promise<Listing> {
-  return database.runTransaction(async (transaction) => {
-    if (await insertListing(transaction, sellerId, listingId, input)) {
-      await Promise.all([
-        attachPhotos(transaction, sellerId, { type: 'listing', id: listingId }, input.photoKeys),
-        enqueueJob(transaction, 'notify_search_matches', { listingId }),
-      ]);
+  async function storeListing(transaction: Transaction): Promise<Listing> {
+    const previous = await lockOptionalOwnListing(transaction, sellerId, listingId);
+    if (previous) {
+      await editListing(transaction, realtime, previous, input);
     } else {
-      await editListing(transaction, realtime, await lockOwnListing(transaction, sellerId, listingId), input);
+      transaction.deferWrite(insertListing(transaction, sellerId, listingId, input));
+      transaction.deferWrite(attachPhotos(transaction, sellerId, { type: 'listing', id: listingId }, input.photoKeys));
+      transaction.deferWrite(enqueueJob(transaction, 'notify_search_matches', { listingId }));
     }
-    return getOwnListing(transaction, sellerId, listingId);
-  });
+    return transaction.commitWithRead(getOwnListing(transaction, sellerId, listingId));
+  }
+
+  try {
+    return await database.runTransaction(storeListing, { startsWithLocks: true });
+  } catch (error) {
+    // A concurrent request created the listing, so the second attempt finds and locks it.
+    if (isUniqueViolation(error, 'listings_pkey')) return database.runTransaction(storeListing);
+    throw error;
+  }
 }
 
 /** An omitted `buyerId` keeps the current buyer; null or the status available clears it. */
