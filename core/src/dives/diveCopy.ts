@@ -1,6 +1,8 @@
 import { normalizeDiveFields, toSourceFacts } from './diveFields.ts';
 import type { AcceptInput } from './schemas.ts';
-import type { Dive, DiveFields } from './types.ts';
+import type { DiveFields, DiveValues } from './types.ts';
+
+export type CopySource = Omit<DiveValues, 'buddyNames'>;
 
 export type CopyOptions = Pick<AcceptInput, 'includePersonalFields' | 'overrides'>;
 
@@ -8,7 +10,10 @@ export type CopyOptions = Pick<AcceptInput, 'includePersonalFields' | 'overrides
  * The fields of the copy that accepting a tag creates. `source` is the dive as the buddy may see it.
  * `overrides` can contradict inherited values, so validate the result with diveFieldsSchema.
  */
-export function buildCopyFields(source: Dive, { includePersonalFields, overrides }: CopyOptions = {}): DiveFields {
+export function buildCopyFields(
+  source: CopySource,
+  { includePersonalFields, overrides }: CopyOptions = {},
+): DiveFields {
   const { startBar, endBar, weightKg, suit } = source;
   const hasOtherSiteName = overrides?.siteName !== undefined && overrides.siteName !== source.siteName;
   return normalizeDiveFields({

@@ -31,7 +31,7 @@ export function normalizeSourceFacts(input: SourceFactsInput): SourceFacts {
   return { ...getSharedFacts(input), photoKeys: [...new Set(input.photoKeys)] };
 }
 
-export function toSourceFacts(dive: Dive): SourceFacts {
+export function toSourceFacts(dive: SharedFacts & Pick<Dive, 'photos'>): SourceFacts {
   return normalizeSourceFacts({ ...dive, photoKeys: dive.photos.map((photo) => photo.storageKey) });
 }
 

@@ -1,10 +1,12 @@
-import type { BuddyTagState, Dive } from '@shotline/core/dives/types';
+import type { CopySource } from '@shotline/core/dives/diveCopy';
+import type { BuddyTagState } from '@shotline/core/dives/types';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildJsonSubquery } from '../../lib/sqlFragments.ts';
 import { buildNotBlockedCondition, buildTagAccessCondition } from '../visibility.ts';
 import { buildResolvedDiveId } from './diveAliases.ts';
-import { buildDiveJson } from './diveProjection.ts';
-import { buildPendingTagCount } from './tagInbox.ts';
+import { buildVisibleValueColumns } from './diveProjection.ts';
+import { buildPendingTagCount, buildPendingTagSource } from './tagInbox.ts';
 import { buildUnreadAcceptCount } from './tagNotifications.ts';
 
 export interface TagKey {
@@ -33,10 +35,10 @@ export interface ReceivedTag extends TagKey {
   taggerId: string;
   state: BuddyTagState;
   /** Null when the tag no longer lets the recipient open the dive. */
-  source: Dive | null;
+  source: CopySource | null;
   groupId: string;
-  /** The recipient's pending tags from this tagger. */
-  pendingTagCount: number;
+  /** True when the recipient's inbox has another tag from this tagger. */
+  hasOtherPendingTag: boolean;
   unreadAcceptCount: number;
   acceptedDive: DiveReference | null;
   groupDive: DiveReference | null;
@@ -73,8 +75,10 @@ export function findReceivedTag(
   const isRequestedDive = requestedDiveId ? sql`id = ${buildResolvedDiveId(userId, requestedDiveId)}` : sql`FALSE`;
   return database.queryOptionalRow(sql`
     SELECT tag.dive_id, tag.tagged_user_id AS user_id, tag.tagger_id, tag.state, source_dive.group_id,
-      CASE WHEN ${buildTagAccessCondition(userId, 'source_dive')} THEN ${buildDiveJson(userId, 'source_dive')} END AS source,
-      ${buildPendingTagCount(sql`tag.tagger_id`, sql`tag.tagged_user_id`)} AS pending_tag_count,
+      CASE WHEN ${buildTagAccessCondition(userId, 'source_dive')}
+        THEN ${buildJsonSubquery(buildVisibleValueColumns(userId, 'source_dive'))} END AS source,
+      EXISTS (SELECT ${buildPendingTagSource(sql`tag.tagged_user_id`)}
+        AND pending_tag.tagger_id = tag.tagger_id AND pending_tag.dive_id <> tag.dive_id) AS has_other_pending_tag,
       ${buildUnreadAcceptCount(sql`tag.tagger_id`, userId)} AS unread_accept_count,
       ${buildRecipientDiveSubquery(sql`id = tag.accepted_dive_id`)} AS accepted_dive,
       ${buildRecipientDiveSubquery(sql`group_id = source_dive.group_id AND deleted_at IS NULL`)} AS group_dive,

@@ -1,4 +1,5 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import { buildJsonSubquery } from '../../lib/sqlFragments.ts';
 import { buildMemberSubquery } from '../members.ts';
 import { buildPhotosSubquery } from '../photos.ts';
 import {
@@ -8,27 +9,30 @@ import {
   buildVisibilityCondition,
 } from '../visibility.ts';
 
-/** json_build_object arguments for the `SharedFacts` of the dives row `dive`. */
-function buildSharedFactFields(dive: Sql): Sql {
+// A page selects these lists as columns, which PostgreSQL outputs three times faster than one JSON value.
+// The names are in camelCase, so that buildJsonSubquery yields the same object.
+
+/** The `SharedFacts` of the dives row `dive`. */
+function buildSharedFactColumns(dive: Sql): Sql {
   return sql`
-    'startAt', format_timestamp(${dive}.start_at), 'utcOffsetMin', ${dive}.utc_offset_min, 'siteId', ${dive}.site_id,
-    'siteName', ${dive}.site_name, 'maxDepthM', ${dive}.max_depth_m, 'durationMin', ${dive}.duration_min,
-    'waterTempC', ${dive}.water_temp_c, 'visibilityM', ${dive}.visibility_m, 'gas', ${dive}.gas,
-    'o2Pct', ${dive}.o2_pct, 'tankL', ${dive}.tank_l, 'speciesIds', ${dive}.species_ids`;
+    format_timestamp(${dive}.start_at) AS "startAt", ${dive}.utc_offset_min AS "utcOffsetMin", ${dive}.site_id AS "siteId",
+    ${dive}.site_name AS "siteName", ${dive}.max_depth_m AS "maxDepthM", ${dive}.duration_min AS "durationMin",
+    ${dive}.water_temp_c AS "waterTempC", ${dive}.visibility_m AS "visibilityM", ${dive}.gas,
+    ${dive}.o2_pct AS "o2Pct", ${dive}.tank_l AS "tankL", ${dive}.species_ids AS "speciesIds"`;
 }
 
-/** json_build_object arguments for the editable fields that every viewer of `dive` sees. */
-export function buildOpenFields(dive: Sql): Sql {
-  return sql`${buildSharedFactFields(dive)},
-    'startBar', ${dive}.start_bar, 'endBar', ${dive}.end_bar, 'weightKg', ${dive}.weight_kg, 'suit', ${dive}.suit,
-    'visibility', ${dive}.visibility, 'sharedToFeed', ${dive}.shared_at IS NOT NULL`;
+/** The editable fields that every viewer of `dive` sees. */
+export function buildOpenColumns(dive: Sql): Sql {
+  return sql`${buildSharedFactColumns(dive)},
+    ${dive}.start_bar AS "startBar", ${dive}.end_bar AS "endBar", ${dive}.weight_kg AS "weightKg", ${dive}.suit,
+    ${dive}.visibility, ${dive}.shared_at IS NOT NULL AS "sharedToFeed"`;
 }
 
-function buildRecordFields(dive: Sql, ownerId = sql`${dive}.owner_id`): Sql {
+function buildRecordColumns(dive: Sql, ownerId = sql`${dive}.owner_id`): Sql {
   return sql`
-    'id', ${dive}.id, 'ownerId', ${dive}.owner_id, 'owner', ${buildMemberSubquery(ownerId)},
-    'groupId', ${dive}.group_id, 'sharedAt', format_timestamp(${dive}.shared_at),
-    'updatedAt', format_timestamp(${dive}.updated_at), 'deletedAt', NULL`;
+    ${dive}.id, ${dive}.owner_id AS "ownerId", ${buildMemberSubquery(ownerId)} AS owner,
+    ${dive}.group_id AS "groupId", format_timestamp(${dive}.shared_at) AS "sharedAt",
+    format_timestamp(${dive}.updated_at) AS "updatedAt", NULL AS "deletedAt"`;
 }
 
 function buildDivePhotosSubquery(parentType: 'dive' | 'dive_conflict', dive: Sql, condition?: Sql): Sql {
@@ -81,15 +85,21 @@ function buildVisibleBuddyCondition(viewerId: string): Sql {
     AND ${buildNotBlockedCondition(viewerId, sql`buddy.user_id`)}))`;
 }
 
-/** A `Dive` JSON value for the live dives row named `alias`. The caller checks that the viewer may open it. */
-export function buildDiveJson(viewerId: string, alias: string): Sql {
+/** The select list of a `CopySource`: the editable fields of the dives row named `alias`, as the viewer may see them. */
+export function buildVisibleValueColumns(viewerId: string, alias: string): Sql {
   const dive = raw(alias);
-  return sql`json_build_object(${buildRecordFields(dive)}, ${buildOpenFields(dive)},
-    'sourceDiveId', CASE WHEN ${dive}.source_dive_id IS NULL OR ${dive}.owner_id = ${viewerId}
-      OR ${buildSourceAccessCondition(viewerId, sql`${dive}.source_dive_id`)} THEN ${dive}.source_dive_id END,
-    'notes', CASE WHEN ${buildVisibilityCondition(viewerId, alias)} THEN ${dive}.notes ELSE '' END,
-    'photos', ${buildDivePhotosSubquery('dive', dive, buildVisiblePhotoCondition(viewerId, dive))},
-    'buddies', ${buildBuddiesSubquery(dive, buildVisibleBuddyCondition(viewerId))})`;
+  return sql`${buildOpenColumns(dive)},
+    CASE WHEN ${buildVisibilityCondition(viewerId, alias)} THEN ${dive}.notes ELSE '' END AS notes,
+    ${buildDivePhotosSubquery('dive', dive, buildVisiblePhotoCondition(viewerId, dive))} AS photos`;
+}
+
+/** The select list of a `Dive`, for the live dives row named `alias`. The caller checks that the viewer may open it. */
+export function buildDiveColumns(viewerId: string, alias: string): Sql {
+  const dive = raw(alias);
+  return sql`${buildRecordColumns(dive)}, ${buildVisibleValueColumns(viewerId, alias)},
+    CASE WHEN ${dive}.source_dive_id IS NULL OR ${dive}.owner_id = ${viewerId}
+      OR ${buildSourceAccessCondition(viewerId, sql`${dive}.source_dive_id`)} THEN ${dive}.source_dive_id END AS "sourceDiveId",
+    ${buildBuddiesSubquery(dive, buildVisibleBuddyCondition(viewerId))} AS buddies`;
 }
 
 const SOURCE_PHOTOS_SUBQUERY = buildPhotosSubquery('dive', sql`source_dive.id`, {
@@ -101,27 +111,31 @@ const SOURCE_UPDATE_SUBQUERY = sql`(
   SELECT json_build_object(
     'owner', ${buildMemberSubquery(sql`source_dive.owner_id`)}, 'baseline', dive.source_baseline,
     'current', source_facts || source_keys, 'photos', source_photos)
-  FROM dives source_dive, jsonb_build_object(${buildSharedFactFields(sql`source_dive`)}) source_facts,
+  FROM dives source_dive, LATERAL (SELECT ${buildSharedFactColumns(sql`source_dive`)}) facts, to_jsonb(facts) source_facts,
     to_jsonb(CASE WHEN source_dive.has_photos THEN ${SOURCE_PHOTOS_SUBQUERY} ELSE '[]' END) source_photos,
     jsonb_build_object('photoKeys', jsonb_path_query_array(source_photos, '$.storageKey')) source_keys
   WHERE source_dive.id = dive.source_dive_id
     AND NOT (source_facts = dive.source_baseline - 'photoKeys' AND dive.source_baseline @> source_keys)
     AND ${buildTagAccessCondition(sql`dive.owner_id`, 'source_dive')})`;
 
+/** The select list of an `OwnDive`, for the live dives row named `dive`, which belongs to `ownerId`. */
+export function buildOwnDiveColumns(ownerId: string, diveNumber?: Sql): Sql {
+  const dive = sql`dive`;
+  return sql`${buildRecordColumns(dive, sql`${ownerId}`)}, ${buildOpenColumns(dive)},
+    ${diveNumber ? sql`${diveNumber} AS number,` : empty}
+    dive.source_dive_id AS "sourceDiveId", dive.notes, ${buildDivePhotosSubquery('dive', dive)} AS photos,
+    ${buildBuddiesSubquery(dive, sql`TRUE`)} AS buddies, dive.buddy_names AS "buddyNames", dive.revision,
+    nullif(dive.mutation_ids[1], '') AS "mutationId", dive.mutation_ids[2:] AS "earlierMutationIds",
+    dive.origin_dive_id AS "originDiveId", dive.missing_photo_keys AS "missingPhotoKeys",
+    dive.hidden_at IS NOT NULL AS "isHidden",
+    CASE WHEN dive.conflict_versions IS NOT NULL THEN json_build_object(
+      'versions', dive.conflict_versions, 'photos', ${buildDivePhotosSubquery('dive_conflict', dive)}) END AS conflict,
+    CASE WHEN dive.source_dive_id IS NOT NULL THEN ${SOURCE_UPDATE_SUBQUERY} END AS "sourceUpdate"`;
+}
+
 /** A `DiveVersion` JSON value for the dives row named `dive`, which belongs to `ownerId`. */
 export function buildDiveVersionJson(ownerId: string, diveNumber?: Sql): Sql {
-  const dive = sql`dive`;
-  return sql`CASE WHEN dive.deleted_at IS NULL
-    THEN json_build_object(${buildRecordFields(dive, sql`${ownerId}`)}, ${buildOpenFields(dive)},
-      ${diveNumber ? sql`'number', ${diveNumber},` : empty}
-      'sourceDiveId', dive.source_dive_id, 'notes', dive.notes, 'photos', ${buildDivePhotosSubquery('dive', dive)},
-      'buddies', ${buildBuddiesSubquery(dive, sql`TRUE`)}, 'buddyNames', dive.buddy_names, 'revision', dive.revision,
-      'mutationId', nullif(dive.mutation_ids[1], ''), 'earlierMutationIds', dive.mutation_ids[2:],
-      'originDiveId', dive.origin_dive_id, 'missingPhotoKeys', dive.missing_photo_keys,
-      'isHidden', dive.hidden_at IS NOT NULL,
-      'conflict', CASE WHEN dive.conflict_versions IS NOT NULL
-        THEN json_build_object('versions', dive.conflict_versions, 'photos', ${buildDivePhotosSubquery('dive_conflict', dive)}) END,
-      'sourceUpdate', CASE WHEN dive.source_dive_id IS NOT NULL THEN ${SOURCE_UPDATE_SUBQUERY} END)
+  return sql`CASE WHEN dive.deleted_at IS NULL THEN ${buildJsonSubquery(buildOwnDiveColumns(ownerId, diveNumber))}
     ELSE json_build_object('id', dive.id, 'revision', dive.revision,
       'updatedAt', format_timestamp(dive.updated_at), 'deletedAt', format_timestamp(dive.deleted_at)) END`;
 }

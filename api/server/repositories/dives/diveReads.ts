@@ -7,11 +7,12 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import { number, tuple } from 'yup';
 import { buildPage, buildTimeCursorCondition, decodeCursor, encodeCursor } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { buildJsonSubquery } from '../../lib/sqlFragments.ts';
 import { buildSurvivingIdSubquery } from '../sites/sites.ts';
 import { buildDiveAccessCondition, buildVisibilityCondition } from '../visibility.ts';
 import { buildResolvedDiveId } from './diveAliases.ts';
 import { buildSharedDiveCondition } from './diveCounts.ts';
-import { buildDiveJson, buildDiveVersionJson } from './diveProjection.ts';
+import { buildDiveColumns, buildDiveVersionJson, buildOwnDiveColumns } from './diveProjection.ts';
 import { buildPendingTagSource } from './tagInbox.ts';
 
 const changesCursorSchema = tuple([
@@ -42,7 +43,7 @@ export async function getDiveVersion(database: Queryable, ownerId: string, diveI
 
 function buildVisibleDiveQuery(viewerId: string, diveId: string): Sql {
   return sql`
-    SELECT ${buildDiveJson(viewerId, 'dive')} AS dive FROM dives dive
+    SELECT ${buildJsonSubquery(buildDiveColumns(viewerId, 'dive'))} AS dive FROM dives dive
     WHERE dive.id = ${diveId} AND ${buildDiveAccessCondition(viewerId, 'dive')}`;
 }
 
@@ -63,19 +64,18 @@ export async function findDive(database: Queryable, viewerId: string, diveId: st
   return row?.dive;
 }
 
-/** Pages the dives rows, named `alias`, that meet `condition`, newest first. `diveJson` reads the row named `dive`. */
+/** Pages the dives rows, named `alias`, that meet `condition`, newest first. `columns` reads the row named `dive`. */
 async function listDives<Item extends Dive>(
   database: Queryable,
-  { alias = 'dive', condition, diveJson }: { alias?: string; condition: Sql; diveJson: Sql },
+  { alias = 'dive', condition, columns }: { alias?: string; condition: Sql; columns: Sql },
   { cursor, limit }: PageQuery,
 ): Promise<Page<Item>> {
-  const rows = await database.queryRows<{ dive: Item }>(sql`
-    SELECT ${diveJson} AS dive
+  const dives = await database.queryRows<Item>(sql`
+    SELECT ${columns}
     FROM (
       SELECT * FROM dives ${raw(alias)} WHERE ${condition} AND ${buildTimeCursorCondition(cursor, sql`start_at`, sql`id`)}
       ORDER BY start_at DESC, id DESC LIMIT ${limit + 1}) dive
     ORDER BY dive.start_at DESC, dive.id DESC`);
-  const dives = rows.map((row) => row.dive);
   return buildPage(dives, limit, (dive) => [dive.startAt, dive.id]);
 }
 
@@ -83,7 +83,7 @@ export function listOwnDives(database: Queryable, ownerId: string, pageQuery: Pa
   const isAfterCursor = buildTimeCursorCondition(pageQuery.cursor, sql`counted_dive.start_at`, sql`counted_dive.id`);
   const diveNumber = sql`${buildDiveNumber(ownerId, isAfterCursor)} + 1 - row_number() OVER (ORDER BY dive.start_at DESC, dive.id DESC)`;
   const condition = sql`dive.owner_id = ${ownerId} AND dive.deleted_at IS NULL`;
-  return listDives(database, { condition, diveJson: buildDiveVersionJson(ownerId, diveNumber) }, pageQuery);
+  return listDives(database, { condition, columns: buildOwnDiveColumns(ownerId, diveNumber) }, pageQuery);
 }
 
 export function listMemberDives(
@@ -94,7 +94,7 @@ export function listMemberDives(
 ): Promise<Page<Dive>> {
   if (ownerId === viewerId) return listOwnDives(database, ownerId, pageQuery);
   const condition = sql`dive.owner_id = ${ownerId} AND dive.deleted_at IS NULL AND ${buildVisibilityCondition(viewerId, 'dive')}`;
-  return listDives(database, { condition, diveJson: buildDiveJson(viewerId, 'dive') }, pageQuery);
+  return listDives(database, { condition, columns: buildDiveColumns(viewerId, 'dive') }, pageQuery);
 }
 
 /** The viewer's dives that have `otherUserId` as an accepted buddy. */
@@ -105,7 +105,11 @@ export function listSharedDives(
   pageQuery: PageQuery,
 ): Promise<Page<Dive>> {
   const condition = buildSharedDiveCondition(viewerId, sql`${otherUserId}`);
-  return listDives(database, { alias: 'shared_dive', condition, diveJson: buildDiveJson(viewerId, 'dive') }, pageQuery);
+  return listDives(
+    database,
+    { alias: 'shared_dive', condition, columns: buildDiveColumns(viewerId, 'dive') },
+    pageQuery,
+  );
 }
 
 /** For a merged `siteId`, the dives of the surviving site. */
@@ -117,7 +121,7 @@ export function listSiteDives(
 ): Promise<Page<Dive>> {
   const condition = sql`dive.site_id = ${buildSurvivingIdSubquery(siteId)}
     AND ${buildDiveAccessCondition(viewerId, 'dive')}`;
-  return listDives(database, { condition, diveJson: buildDiveJson(viewerId, 'dive') }, pageQuery);
+  return listDives(database, { condition, columns: buildDiveColumns(viewerId, 'dive') }, pageQuery);
 }
 
 /** One transaction can give several dives the same revision, so the cursor is `[revision, id]`. */

@@ -2,10 +2,15 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { buildSurvivingIdSubquery } from '../sites/sites.ts';
 
-export interface SiteRow {
+interface SiteRow {
   id: string;
   name: string;
   mergedIntoId: string | null;
+}
+
+export interface LockedReferences {
+  site: Pick<SiteRow, 'id' | 'name'> | null;
+  speciesIds: string[];
 }
 
 /** The site that `siteId` redirects to, locked against a merge, rename or deletion until the transaction ends. */
@@ -17,10 +22,14 @@ export async function lockSurvivingSite(transaction: Queryable, siteId: string):
   return site?.mergedIntoId ? lockSurvivingSite(transaction, site.mergedIntoId) : site;
 }
 
-/** The site of the dive `diveId`, locked as in lockSurvivingSite. */
-export function lockDiveSite(transaction: Queryable, diveId: string): Promise<SiteRow | undefined> {
+/** The site and species of the dive `diveId` that are not merged, locked as in lockSurvivingSite. */
+export function lockDiveReferences(transaction: Queryable, diveId: string): Promise<LockedReferences | undefined> {
   return transaction.queryOptionalRow(sql`
-    SELECT id, name, merged_into_id FROM sites WHERE id = (SELECT site_id FROM dives WHERE id = ${diveId}) FOR SHARE`);
+    SELECT
+      (SELECT json_build_object('id', id, 'name', name) FROM sites
+        WHERE id = dives.site_id AND merged_into_id IS NULL FOR SHARE) AS site,
+      ARRAY(SELECT id FROM species WHERE id = ANY(dives.species_ids) AND merged_into_id IS NULL FOR SHARE) AS species_ids
+    FROM dives WHERE id = ${diveId}`);
 }
 
 /** The sorted, distinct ids of the cards that `speciesIds` redirect to. Unknown ids are dropped. */

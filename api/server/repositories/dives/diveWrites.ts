@@ -1,9 +1,10 @@
 import type { ConflictVersion, DiveFields, SourceFacts } from '@shotline/core/dives/types';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
+import { buildJsonSubquery } from '../../lib/sqlFragments.ts';
 import { buildPhotoKeysSubquery, replacePhotos } from '../photos.ts';
 import { buildResolvedDiveId } from './diveAliases.ts';
-import { buildOpenFields } from './diveProjection.ts';
+import { buildOpenColumns } from './diveProjection.ts';
 
 /** What a write needs to know about the stored dive or tombstone. */
 export interface DiveRecord {
@@ -63,11 +64,16 @@ const FIELD_COLUMNS = Object.entries({
   visibility: 'visibility',
 } satisfies Record<string, keyof DiveFields>);
 
+const SAVED_COLUMNS = sql`revision, updated_at, mutation_ids, missing_photo_keys, has_photos,
+  ${raw(FIELD_COLUMNS.map(([column]) => column).join())}`;
+
+const FIELDS_JSON = buildJsonSubquery(sql`${buildOpenColumns(sql`dive`)},
+  dive.notes, dive.buddy_names AS "buddyNames", ${buildPhotoKeysSubquery('dive', sql`dive.id`)} AS "photoKeys"`);
+
 function findRecord(database: Queryable, condition: Sql): Promise<DiveRecord | undefined> {
   return database.queryOptionalRow(sql`
     SELECT id, owner_id, group_id, source_dive_id, updated_at, deleted_at, mutation_ids, hidden_at IS NOT NULL AS is_hidden,
-      json_build_object(${buildOpenFields(sql`dive`)},
-        'notes', notes, 'buddyNames', buddy_names, 'photoKeys', ${buildPhotoKeysSubquery('dive', sql`dive.id`)}) AS fields,
+      ${FIELDS_JSON} AS fields,
       coalesce(conflict_versions, '[]') AS conflict_versions,
       ${buildPhotoKeysSubquery('dive_conflict', sql`dive.id`)} AS conflict_photo_keys,
       EXISTS (SELECT FROM buddy_tags WHERE dive_id = dive.id) AS has_tags,
@@ -97,25 +103,27 @@ export function findCopyRecord(
   return findRecord(database, sql`origin_dive_id = ${originDiveId} AND owner_id = ${ownerId}`);
 }
 
-/** Creates, replaces or restores the dive. Returns false when `row.id` belongs to another member. */
-export async function upsertDive(database: Queryable, row: DiveRow): Promise<boolean> {
-  const { fields } = row;
-  const rowCount = await database.execute(sql`
-    INSERT INTO dives (
-      id, owner_id, group_id, source_dive_id, origin_dive_id, source_baseline, revision, updated_at, mutation_ids,
-      missing_photo_keys, has_photos, shared_at, ${raw(FIELD_COLUMNS.map(([column]) => column).join())})
+/** The values of SAVED_COLUMNS. */
+function buildSavedValues({ revision, updatedAt, mutationIds, missingPhotoKeys = [], fields }: DiveRow): Sql {
+  return sql`${revision}, ${updatedAt}, ${mutationIds}, ${missingPhotoKeys}, ${fields.photoKeys.length > 0},
+    ${join(FIELD_COLUMNS.map(([, field]) => fields[field]))}`;
+}
+
+/** Violates dives_pkey when `row.id` exists. */
+export async function insertDive(database: Queryable, row: DiveRow): Promise<void> {
+  await database.execute(sql`
+    INSERT INTO dives (id, owner_id, group_id, source_dive_id, origin_dive_id, source_baseline, shared_at, ${SAVED_COLUMNS})
     VALUES (
       ${row.id}, ${row.ownerId}, coalesce(${row.groupId}, gen_random_uuid()), ${row.sourceDiveId}, ${row.originDiveId},
-      ${JSON.stringify(row.sourceBaseline)}, ${row.revision}, ${row.updatedAt}, ${row.mutationIds},
-      ${row.missingPhotoKeys ?? []}, ${fields.photoKeys.length > 0}, CASE WHEN ${fields.sharedToFeed} THEN now() END,
-        ${join(FIELD_COLUMNS.map(([, field]) => fields[field]))})
-    ON CONFLICT (id) DO UPDATE SET
-      revision = excluded.revision, updated_at = excluded.updated_at, mutation_ids = excluded.mutation_ids,
-      shared_at = CASE WHEN excluded.shared_at IS NOT NULL THEN coalesce(dives.shared_at, excluded.shared_at) END,
-      missing_photo_keys = excluded.missing_photo_keys, has_photos = excluded.has_photos, deleted_at = NULL,
-      ${raw(FIELD_COLUMNS.map(([column]) => `${column} = excluded.${column}`).join())}
-    WHERE dives.owner_id = excluded.owner_id`);
-  return rowCount > 0;
+      ${JSON.stringify(row.sourceBaseline)}, CASE WHEN ${row.fields.sharedToFeed} THEN now() END, ${buildSavedValues(row)})`);
+}
+
+/** Replaces the dive, or restores it from its tombstone. */
+export async function updateDive(database: Queryable, row: DiveRow): Promise<void> {
+  await database.execute(sql`
+    UPDATE dives SET (${SAVED_COLUMNS}) = (${buildSavedValues(row)}), deleted_at = NULL,
+      shared_at = CASE WHEN ${row.fields.sharedToFeed} THEN coalesce(shared_at, now()) END
+    WHERE id = ${row.id} AND owner_id = ${row.ownerId}`);
 }
 
 /** Turns the dive into a tombstone and erases its text, site, species and photo references. */

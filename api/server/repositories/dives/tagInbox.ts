@@ -1,9 +1,9 @@
 import type { Page, PageQuery } from '@shotline/core/common/paging';
-import type { BuddyTag } from '@shotline/core/dives/types';
+import type { BuddyTag, Dive } from '@shotline/core/dives/types';
 import sql, { type Sql } from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
-import { buildDiveJson } from './diveProjection.ts';
+import { buildDiveColumns } from './diveProjection.ts';
 
 /** FROM and WHERE clauses for the tags in the inbox of `userId`. A block withdraws pending tags, so it needs no term. */
 export function buildPendingTagSource(userId: Sql): Sql {
@@ -22,11 +22,17 @@ export async function listPendingTags(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<BuddyTag>> {
-  const rows = await database.queryRows<BuddyTag>(sql`
-    SELECT pending_tag.dive_id, pending_tag.tagged_user_id, pending_tag.state, pending_tag.created_at,
-      ${buildDiveJson(userId, 'tagged_dive')} AS dive
+  const rows = await database.queryRows<Dive & { taggedAt: string }>(sql`
+    SELECT format_timestamp(pending_tag.created_at) AS tagged_at, ${buildDiveColumns(userId, 'tagged_dive')}
     ${buildPendingTagSource(sql`${userId}`)}
       AND ${buildTimeCursorCondition(cursor, sql`pending_tag.created_at`, sql`pending_tag.dive_id`)}
     ORDER BY pending_tag.created_at DESC, pending_tag.dive_id DESC LIMIT ${limit + 1}`);
-  return buildPage(rows, limit, (row) => [row.createdAt, row.diveId]);
+  const tags = rows.map(({ taggedAt, ...dive }): BuddyTag => ({
+    diveId: dive.id,
+    taggedUserId: userId,
+    state: 'pending',
+    createdAt: taggedAt,
+    dive,
+  }));
+  return buildPage(tags, limit, (tag) => [tag.createdAt, tag.diveId]);
 }

@@ -1,14 +1,18 @@
 import type { Page, PageQuery } from '@shotline/core/common/paging';
+import type { Dive } from '@shotline/core/dives/types';
+import type { Post } from '@shotline/core/feed/posts';
+import type { Reactions } from '@shotline/core/feed/reactions';
 import { getFeedItemTarget, type FeedItem } from '@shotline/core/feed/types';
 import sql, { type Sql } from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
-import { buildDiveJson } from '../dives/diveProjection.ts';
+import { buildDiveColumns } from '../dives/diveProjection.ts';
 import { buildVisibilityCondition } from '../visibility.ts';
 import { POST_JSON } from './posts.ts';
 import { buildReactionColumns } from './reactions.ts';
 
-type FeedRow = Omit<FeedItem, 'dive' | 'post'> & { content: unknown };
+/** The `Dive` columns are unused in the row of a post. */
+type FeedRow = Dive & Reactions & { post: Post | null; entrySharedAt: string };
 
 /**
  * The newest `rowCount` entries come from at most `rowCount` authors. So the query reads each author's newest
@@ -38,16 +42,17 @@ export async function listFeedItems(
   { cursor, limit }: PageQuery,
 ): Promise<Page<FeedItem>> {
   const rows = await database.queryRows<FeedRow>(sql`
-    WITH page AS (${buildEntryQuery(viewerId, cursor, limit + 1)})
-    SELECT kind, shared_at, content, like_count, comment_count, is_liked FROM (
-      SELECT page.*, (SELECT ${buildDiveJson(viewerId, 'dives')} FROM dives WHERE dives.id = page.id) AS content,
-        ${buildReactionColumns(viewerId, 'dive', sql`page.id`)}
-      FROM page WHERE kind = 'dive'
-      UNION ALL
-      SELECT page.*, (SELECT ${POST_JSON} FROM posts WHERE posts.id = page.id),
-        ${buildReactionColumns(viewerId, 'post', sql`page.id`)}
-      FROM page WHERE kind = 'post'
-    ) items ORDER BY shared_at DESC, id DESC`);
-  const items = rows.map(({ content, ...item }) => ({ ...item, [item.kind]: content }) as FeedItem);
+    SELECT format_timestamp(page.shared_at) AS entry_shared_at, reactions.*, ${buildDiveColumns(viewerId, 'dives')},
+      CASE WHEN page.kind = 'post' THEN (SELECT ${POST_JSON} FROM posts WHERE posts.id = page.id) END AS post
+    FROM (${buildEntryQuery(viewerId, cursor, limit + 1)}) page
+    LEFT JOIN LATERAL (SELECT * FROM dives WHERE page.kind = 'dive' AND dives.id = page.id LIMIT 1) dives ON TRUE,
+    LATERAL (
+      SELECT ${buildReactionColumns(viewerId, 'dive', sql`page.id`)} WHERE page.kind = 'dive'
+      UNION ALL SELECT ${buildReactionColumns(viewerId, 'post', sql`page.id`)} WHERE page.kind = 'post') reactions
+    ORDER BY page.shared_at DESC, page.id DESC`);
+  const items = rows.map(({ entrySharedAt: sharedAt, likeCount, commentCount, isLiked, post, ...dive }): FeedItem => {
+    const entry = { sharedAt, likeCount, commentCount, isLiked };
+    return post ? { kind: 'post', post, ...entry } : { kind: 'dive', dive, ...entry };
+  });
   return buildPage(items, limit, (item) => [item.sharedAt, getFeedItemTarget(item).targetId]);
 }

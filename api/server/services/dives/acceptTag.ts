@@ -12,13 +12,13 @@ import {
 } from '../../repositories/dives/buddyTags.ts';
 import { insertDiveAlias } from '../../repositories/dives/diveAliases.ts';
 import { getDiveVersion } from '../../repositories/dives/diveReads.ts';
-import { lockDiveSite, type SiteRow } from '../../repositories/dives/diveReferences.ts';
+import { lockDiveReferences, type LockedReferences } from '../../repositories/dives/diveReferences.ts';
 import { moveGroupDives } from '../../repositories/dives/diveRevisions.ts';
 import { getAcceptGroupKey } from '../../repositories/dives/tagNotifications.ts';
 import { sendNotification } from '../notifications.ts';
 import { resolvePhotos, resolveSiteAndSpecies } from './diveReferences.ts';
+import { storeNewDive } from './diveStorage.ts';
 import { acquireRevision, type LogbookWrite } from './logbookWrite.ts';
-import { storeDive } from './saveDive.ts';
 import { publishTagResponse } from './tagEvents.ts';
 import { clampUpdatedAt } from './writeOrder.ts';
 
@@ -26,7 +26,7 @@ interface CopyRequest {
   copyId: string;
   revision: number;
   input: AcceptInput;
-  sourceSite: SiteRow | undefined;
+  sourceReferences: LockedReferences | undefined;
 }
 
 /**
@@ -48,8 +48,8 @@ function findExistingDive(tag: ReceivedTag, input: AcceptInput): DiveReference |
 async function createCopy(
   write: LogbookWrite,
   tag: ReceivedTag,
-  { copyId, revision, input, sourceSite }: CopyRequest,
-): Promise<DiveReference> {
+  { copyId, revision, input, sourceReferences }: CopyRequest,
+): Promise<void> {
   const { source } = tag;
   if (!source) throw createNotFoundError('Tag on dive', tag.diveId);
   const copyFields = buildCopyFields(source, input);
@@ -57,45 +57,51 @@ async function createCopy(
   if (fieldErrors) throw createValidationError(fieldErrors);
 
   const sourceKeys = source.photos.map((photo) => photo.storageKey);
+  const resolvedFields = await resolveSiteAndSpecies(write, copyFields, sourceReferences);
   const row = {
     id: copyId,
     ownerId: write.userId,
-    fields: await resolvePhotos(write, copyId, await resolveSiteAndSpecies(write, copyFields, sourceSite), sourceKeys),
+    fields: await resolvePhotos(write, copyId, resolvedFields, sourceKeys),
     revision,
     updatedAt: clampUpdatedAt(input.updatedAt),
     mutationIds: [copyId],
-    groupId: source.groupId,
-    sourceDiveId: source.id,
-    originDiveId: source.id,
+    groupId: tag.groupId,
+    sourceDiveId: tag.diveId,
+    originDiveId: tag.diveId,
     sourceBaseline: input.sourceBaseline ? normalizeSourceFacts(input.sourceBaseline) : toSourceFacts(source),
   };
-  if (tag.requestedDive || !(await storeDive(write, row)))
-    throw new ApiError(409, 'dive_id_conflict', `copyId ${copyId} is the id of another dive`);
-  return { id: copyId, groupId: source.groupId, deletedAt: null };
+  const createConflictError = (): ApiError =>
+    new ApiError(409, 'dive_id_conflict', `copyId ${copyId} is the id of another dive`);
+  if (tag.requestedDive) throw createConflictError();
+  storeNewDive(write, row, createConflictError);
 }
 
-/** Records `dive` as the caller's entry for the tagged dive, joins their groups and notifies the tagger. */
-async function completeAccept(write: LogbookWrite, tag: ReceivedTag, dive: DiveReference): Promise<void> {
-  const { transaction, realtime, userId } = write;
+/** Records `diveId` as the caller's entry for the tagged dive, and notifies the tagger. */
+function recordAccept({ transaction, realtime, userId }: LogbookWrite, tag: ReceivedTag, diveId: string): void {
+  transaction.deferWrite(markTagAccepted(transaction, tag, diveId));
+  if (tag.state !== 'pending') return;
+  transaction.deferWrite(
+    sendNotification(transaction, realtime, {
+      userId: tag.taggerId,
+      actorId: userId,
+      type: 'buddy_tag_accepted',
+      targetType: 'dive',
+      targetId: tag.diveId,
+      groupKey: getAcceptGroupKey(userId),
+      details: { count: tag.unreadAcceptCount + 1 },
+    }),
+  );
+}
+
+/** Accepts `tag` as the caller's existing `dive`, and joins their groups. */
+async function linkDive(write: LogbookWrite, tag: ReceivedTag, dive: DiveReference): Promise<void> {
   if (dive.groupId !== tag.groupId) {
     // Members can have joined either group while the first lock statement was waiting.
     await acquireRevision(write, [tag.diveId, dive.id]);
-    write.addChangedUsers(await moveGroupDives(transaction, dive.groupId, tag.groupId));
+    write.addChangedUsers(await moveGroupDives(write.transaction, dive.groupId, tag.groupId));
   }
-  await Promise.all([
-    markTagAccepted(transaction, tag, dive.id),
-    publishTagResponse(write, tag),
-    tag.state === 'pending' &&
-      sendNotification(transaction, realtime, {
-        userId: tag.taggerId,
-        actorId: userId,
-        type: 'buddy_tag_accepted',
-        targetType: 'dive',
-        targetId: tag.diveId,
-        groupKey: getAcceptGroupKey(userId),
-        details: { count: tag.unreadAcceptCount + 1 },
-      }),
-  ]);
+  recordAccept(write, tag, dive.id);
+  await publishTagResponse(write, tag);
 }
 
 /** Accepts the caller's tag on `sourceDiveId` and returns the caller's dive, which is the same on every repeat. */
@@ -103,8 +109,8 @@ export async function acceptTag(write: LogbookWrite, sourceDiveId: string, input
   const { transaction, userId } = write;
   // acceptInputSchema requires one of the two.
   const requestedId = (input.existingDiveId ?? input.copyId) as string;
-  const [sourceSite, revision, tag] = await Promise.all([
-    lockDiveSite(transaction, sourceDiveId),
+  const [sourceReferences, revision, tag] = await Promise.all([
+    lockDiveReferences(transaction, sourceDiveId),
     acquireRevision(write, [sourceDiveId, requestedId]),
     findReceivedTag(transaction, { diveId: sourceDiveId, userId }, requestedId),
   ]);
@@ -113,10 +119,16 @@ export async function acceptTag(write: LogbookWrite, sourceDiveId: string, input
   const existingDive = findExistingDive(tag, input);
   if (input.existingDiveId && !(existingDive && tag.requestedDive)) throw createNotFoundError('Dive', requestedId);
   if (input.existingDiveId && !tag.source && !tag.acceptedDive) throw createNotFoundError('Tag on dive', sourceDiveId);
-  if (existingDive && !tag.requestedDive) await insertDiveAlias(transaction, userId, requestedId, existingDive.id);
 
-  const dive = existingDive ?? (await createCopy(write, tag, { copyId: requestedId, revision, input, sourceSite }));
-  const isRepeat = tag.state === 'accepted' && tag.acceptedDive?.id === dive.id;
-  if (tag.source && dive.deletedAt === null && !isRepeat) await completeAccept(write, tag, dive);
-  return getDiveVersion(transaction, userId, dive.id);
+  if (existingDive) {
+    if (!tag.requestedDive) await insertDiveAlias(transaction, userId, requestedId, existingDive.id);
+    const isRepeat = tag.state === 'accepted' && tag.acceptedDive?.id === existingDive.id;
+    if (tag.source && existingDive.deletedAt === null && !isRepeat) await linkDive(write, tag, existingDive);
+  } else {
+    await createCopy(write, tag, { copyId: requestedId, revision, input, sourceReferences });
+    // The copy has a new revision, so the tag's dives are revised before the copy becomes one of them.
+    transaction.deferWrite(publishTagResponse(write, tag));
+    recordAccept(write, tag, requestedId);
+  }
+  return transaction.commitWithRead(getDiveVersion(transaction, userId, existingDive?.id ?? requestedId));
 }

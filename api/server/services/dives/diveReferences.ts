@@ -1,21 +1,25 @@
 import type { DiveFields } from '@shotline/core/dives/types';
-import { lockSurvivingSite, lockSurvivingSpecies, type SiteRow } from '../../repositories/dives/diveReferences.ts';
+import {
+  lockSurvivingSite,
+  lockSurvivingSpecies,
+  type LockedReferences,
+} from '../../repositories/dives/diveReferences.ts';
 import { filterAttachableKeys } from '../../repositories/photos.ts';
 import type { LogbookWrite } from './logbookWrite.ts';
 
 // A write can arrive weeks after it was made, so a stale reference is redirected or dropped and never refused.
 
-/** A dive whose site is unknown keeps `siteName` as typed text. `lockedSite` saves a query when it is the dive's site. */
+/** A dive whose site is unknown keeps `siteName` as typed text. References in `locked` need no query. */
 export async function resolveSiteAndSpecies(
   { transaction }: LogbookWrite,
   fields: DiveFields,
-  lockedSite?: SiteRow,
+  locked?: LockedReferences,
 ): Promise<DiveFields> {
-  const lockSite = (siteId: string): SiteRow | Promise<SiteRow | undefined> =>
-    lockedSite?.id === siteId && lockedSite.mergedIntoId === null ? lockedSite : lockSurvivingSite(transaction, siteId);
+  const lockedSite = locked?.site?.id === fields.siteId ? locked.site : undefined;
+  const areSpeciesLocked = fields.speciesIds.every((speciesId) => locked?.speciesIds.includes(speciesId));
   const [site, speciesIds] = await Promise.all([
-    fields.siteId === null ? undefined : lockSite(fields.siteId),
-    lockSurvivingSpecies(transaction, fields.speciesIds),
+    fields.siteId === null ? undefined : (lockedSite ?? lockSurvivingSite(transaction, fields.siteId)),
+    areSpeciesLocked ? fields.speciesIds : lockSurvivingSpecies(transaction, fields.speciesIds),
   ]);
   return { ...fields, siteId: site?.id ?? null, siteName: site?.name ?? fields.siteName, speciesIds };
 }

@@ -20,18 +20,22 @@ export function emitLogbookChanges(transaction: Transaction, realtime: Realtime,
   });
 }
 
+/** `operation` must await acquireRevision before its first write. */
 export function runLogbookWrite<Result>(
   { database, realtime }: ServerContext,
   userId: string,
   operation: (write: LogbookWrite) => Promise<Result>,
 ): Promise<Result> {
-  return database.runTransaction(async (transaction) => {
-    const changedUserIds: string[] = [];
-    const addChangedUsers = (userIds: string[]): void => void changedUserIds.push(...userIds);
-    const result = await operation({ transaction, realtime, userId, addChangedUsers });
-    emitLogbookChanges(transaction, realtime, changedUserIds);
-    return result;
-  });
+  return database.runTransaction(
+    async (transaction) => {
+      const changedUserIds: string[] = [];
+      const addChangedUsers = (userIds: string[]): void => void changedUserIds.push(...userIds);
+      const result = await operation({ transaction, realtime, userId, addChangedUsers });
+      emitLogbookChanges(transaction, realtime, changedUserIds);
+      return result;
+    },
+    { startsWithLocks: true },
+  );
 }
 
 /** Locks the logbooks that a change to `diveIds` can affect, and returns the caller's next revision. */

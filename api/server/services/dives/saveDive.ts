@@ -11,13 +11,11 @@ import {
   findGroupRecord,
   updateConflictVersions,
   updateMutationIds,
-  upsertDive,
   type DiveRecord,
-  type DiveRow,
 } from '../../repositories/dives/diveWrites.ts';
-import { replacePhotos } from '../../repositories/photos.ts';
 import { buildConflictVersions } from './conflictVersions.ts';
 import { resolvePhotos, resolveSiteAndSpecies } from './diveReferences.ts';
+import { storeEditedDive, storeNewDive } from './diveStorage.ts';
 import { acquireRevision, findOwnRecord, type LogbookWrite } from './logbookWrite.ts';
 import { publishSourceChange } from './tagEvents.ts';
 import { addMutationIds, clampUpdatedAt, isReplay, isWinningSave } from './writeOrder.ts';
@@ -27,15 +25,6 @@ interface DiveSave {
   input: DiveInput;
   fields: DiveFields;
   revision: number;
-}
-
-/** Stores `row` with its photos. Returns false when `row.id` belongs to another member. */
-export async function storeDive(write: LogbookWrite, row: DiveRow, storedPhotoKeys: string[] = []): Promise<boolean> {
-  if (!(await upsertDive(write.transaction, row))) return false;
-  if (!isDeepStrictEqual(row.fields.photoKeys, storedPhotoKeys))
-    await replacePhotos(write.transaction, { type: 'dive', id: row.id }, row.fields.photoKeys);
-  write.addChangedUsers([write.userId]);
-  return true;
 }
 
 /** The photos that `record` holds and, when a copy is saved with other `photoKeys`, those of its source. */
@@ -80,11 +69,14 @@ async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord
     }
   }
   if (isWinner) {
-    const row = { id, ownerId: userId, fields, revision, updatedAt, mutationIds, originDiveId: input.originDiveId };
     const missingPhotoKeys = save.fields.photoKeys.filter((key) => !fields.photoKeys.includes(key));
-    if (!(await storeDive(write, { ...row, missingPhotoKeys }, record?.fields.photoKeys)))
-      throw createNotFoundError('Dive', id);
-    if (record) await publishSourceChange(write, record, false);
+    const row = { id, ownerId: userId, fields, missingPhotoKeys, revision, updatedAt, mutationIds };
+    if (record) {
+      storeEditedDive(write, row, record);
+      await publishSourceChange(write, record, false);
+    } else {
+      storeNewDive(write, { ...row, originDiveId: input.originDiveId }, () => createNotFoundError('Dive', id));
+    }
   } else {
     await updateMutationIds(transaction, id, mutationIds);
   }
@@ -128,5 +120,5 @@ export async function saveDive(write: LogbookWrite, diveId: string, input: DiveI
   ]);
   const save = { diveId, input, fields, revision };
   const savedId = record ? await replaceDive(write, save, record) : await createDive(write, save);
-  return getDiveVersion(write.transaction, write.userId, savedId);
+  return write.transaction.commitWithRead(getDiveVersion(write.transaction, write.userId, savedId));
 }

@@ -31,8 +31,11 @@ export async function publishSourceChange(write: LogbookWrite, record: DiveRecor
 /** Publishes the recipient's accept or removal of `tag`. Answering a tagger's last tag marks its notification read. */
 export async function publishTagResponse(write: LogbookWrite, tag: ReceivedTag): Promise<void> {
   const { transaction, realtime, userId } = write;
-  write.addChangedUsers([userId, ...(await reviseTaggedDive(transaction, tag.diveId))]);
-  const isLastPendingTag = tag.state === 'pending' && tag.source !== null && tag.pendingTagCount === 1;
-  if (isLastPendingTag && (await markTagNotificationRead(transaction, tag.taggerId, userId)))
-    emitNotificationChange(transaction, realtime, userId);
+  const isLastPendingTag = tag.state === 'pending' && tag.source !== null && !tag.hasOtherPendingTag;
+  const [changedUserIds, isMarkedRead] = await Promise.all([
+    reviseTaggedDive(transaction, tag.diveId),
+    isLastPendingTag && markTagNotificationRead(transaction, tag.taggerId, userId),
+  ]);
+  write.addChangedUsers([userId, ...changedUserIds]);
+  if (isMarkedRead) emitNotificationChange(transaction, realtime, userId);
 }
