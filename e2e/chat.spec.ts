@@ -49,6 +49,26 @@ test('acceptance 7: the seller receives a message live, with the listing pinned'
   await expect(getButton(seller, 'Notifications')).toBeVisible();
 });
 
+test('a chat that began on a listing opens from Chats while offline', async ({ server, openDevice }) => {
+  const [kenji, maya] = await createMembers(server);
+  const listing = await createListing(kenji);
+  const { page, setOnline } = await openDevice({ member: maya, path: listing.path });
+  await getButton(page, 'Chat about this item').click();
+  const listResponse = page.waitForResponse(
+    async (response) => response.url().endsWith('/conversations') && (await response.text()).includes('slipway'),
+  );
+  await sendText(page, 'Meet at the slipway?');
+  await listResponse;
+  setOnline(false);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Chat about this item')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Chats');
+  await expect(getVisibleText(page, 'Offline')).toBeVisible();
+  await page.getByRole('link', { name: 'Kenji Mori' }).click();
+  await expect(getMessageRows(page, 'slipway')).toBeVisible();
+});
+
 test('a sale with two competing buyers, one of them offline for part of it', async ({ server, openDevice }) => {
   const [kenji, maya, tom] = await createMembers(server);
   const listing = await createListing(kenji);
@@ -108,7 +128,7 @@ test('a sale with two competing buyers, one of them offline for part of it', asy
     await pressAndConfirm(seller, 'Mark sold');
     await expect(getMessageRows(winner, 'Kenji Mori sold this item to you')).toBeVisible();
     await expect(getMessageRows(rival, 'This item has been sold')).toBeVisible();
-    await expect(getPinnedListing(rival)).toContainText('€150Sold');
+    await expect(getPinnedListing(rival)).toContainText('Listed at €150Sold');
     await expect(rival.locator('body')).not.toContainText(/Maya|€135/);
   });
 });

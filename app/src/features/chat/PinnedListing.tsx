@@ -65,10 +65,11 @@ export function PinnedListing({ conversation }: { conversation: Conversation }):
   if (!listing) return null;
   const { status, isForBuyer } = listing;
   const isSeller = role === 'seller';
-  const assignmentText =
-    isSeller &&
-    (status === 'reserved' || status === 'sold') &&
-    t(`chat.sale.${status}.${isForBuyer ? 'thisBuyer' : 'otherBuyer'}`);
+  const isAssigned = status === 'reserved' || status === 'sold';
+  const assignmentText = isSeller && isAssigned && t(`chat.sale.${status}.${isForBuyer ? 'thisBuyer' : 'otherBuyer'}`);
+  const price = formatListingPrice(listing);
+  // An accepted offer leaves the listing's price unchanged, so it must not read as the agreed price.
+  const priceText = isAssigned && listing.priceCents > 0 ? t('chat.listedPrice', { price }) : price;
   return (
     <View role="region" aria-label={t('chat.pinnedListing')} className="border-b border-border bg-surface">
       <Pressable
@@ -83,7 +84,7 @@ export function PinnedListing({ conversation }: { conversation: Conversation }):
             <Text variant="strong" numberOfLines={1}>
               {listing.title}
             </Text>
-            <Text variant="caption">{joinDetails([formatListingPrice(listing), assignmentText])}</Text>
+            <Text variant="caption">{joinDetails([assignmentText, priceText])}</Text>
           </View>
           {status === 'removed' ? (
             <Badge tone="inverse" label={t('chat.listingUnavailable')} />

@@ -10,6 +10,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Composer } from '@/features/chat/Composer';
+import { ConversationListLoader } from '@/features/chat/ConversationListLoader';
 import { MessageList } from '@/features/chat/MessageList';
 import { canNegotiate } from '@/features/chat/negotiation';
 import { OfferSheet } from '@/features/chat/OfferSheet';
@@ -68,6 +69,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactNode {
       actions={otherMember && <MemberMenu member={otherMember} />}
       footer={renderFooter()}
     >
+      <ConversationListLoader />
       <PinnedListing conversation={conversation} />
       <MessageList conversation={conversation} onCounter={openOfferSheet} />
       {isOfferSheetOpen && listing && (
