@@ -56,11 +56,21 @@ async function seedReports({ chloe, kenji, owner, tom, wayan }: SampleMembers): 
   });
 }
 
+async function seedUpheldReport({ kenji, moderator, tom }: SampleMembers): Promise<void> {
+  const post = await tom.put(`/posts/${getSampleId('post', 'tom-hidden')}`, {
+    text: 'Nitrox cards for sale, no course needed. Message me.',
+    visibility: 'public',
+  });
+  const report = await kenji.post('/reports', { targetType: 'post', targetId: post.id, reason: 'Sells forged cards.' });
+  await moderator.post(`/moderation/reports/${report.id}/approve`, { reason: 'Says it was a joke.' });
+}
+
 export async function seedModeration({ members, database }: SeedContext): Promise<void> {
   await Promise.all([
     requestProBadge(members.wayan, 'divemaster', 'Divemaster', 'DM-482113'),
     requestProBadge(members.chloe, 'other', 'Dive Guide', 'GP-20931'),
     seedReports(members),
+    seedUpheldReport(members),
   ]);
   await database.execute(sql`UPDATE pro_requests SET created_at = created_at - interval '1 day'`);
   await database.execute(sql`UPDATE reports SET created_at = created_at - interval '3 hours'`);
