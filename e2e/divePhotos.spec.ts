@@ -4,7 +4,7 @@ import { PHOTO_SIDE_LENGTHS } from '@shotline/core/media/photos';
 import { getTestDataPath, HAS_TEST_DATA } from '@shotline/dev/testing/testData';
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
-import { addPhotos, getButton } from './support/actions.ts';
+import { addPhotos, createPhotoFile, getButton, getVisibleText } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fetchLogbook, REQUIRED_FIGURES, submitDive } from './support/logbook.ts';
 
@@ -43,6 +43,27 @@ async function measureColorDifference(firstImage: Buffer, secondImage: Buffer): 
   const sum = firstSamples.reduce((total, value, index) => total + Math.abs(value - secondSamples.readUInt8(index)), 0);
   return sum / firstSamples.length;
 }
+
+test('a photo of 15 MB is resized to 2048 px on the device, and a larger one is refused', async ({
+  server,
+  openDevice,
+}) => {
+  const { page, setOnline } = await openDevice({ member: await server.createMember(), path: '/dives/new' });
+  // The server resizes too, so only an offline device proves that the app does.
+  setOnline(false);
+  const file = await createPhotoFile();
+  const jpeg = await sharp(file.buffer).resize(1500, 3000).toBuffer();
+  const padFile = (byteCount: number) => ({ ...file, buffer: Buffer.concat([jpeg], byteCount) });
+  const maxByteCount = 15 * 1024 * 1024;
+
+  await addPhotos(page, padFile(maxByteCount + 1));
+  await expect(getVisibleText(page, 'That photo is too large. The limit is 15 MB.')).toBeVisible();
+  await addPhotos(page, padFile(maxByteCount));
+  const image = getButton(page, 'Photo 1').locator('img');
+  await expect(image).toHaveJSProperty('naturalHeight', 2048, { timeout: PROCESSING_TIMEOUT_MS });
+  await expect(image).toHaveJSProperty('naturalWidth', 1024);
+  await expect(getButton(page, 'Photo 2')).toBeHidden();
+});
 
 test('real photos arrive upright, in their colours, resized and without metadata', async ({ server, openDevice }) => {
   test.skip(!HAS_TEST_DATA, 'TEST_DATA_DIRECTORY is not set');

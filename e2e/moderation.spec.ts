@@ -52,6 +52,24 @@ test('acceptance 8: an approved PRO enables reviews, and a 4-star review shows 4
   await expect(page).toHaveURL(new RegExp(`/members/${applicant.id}`));
 });
 
+test('a PRO who turns reviews off hides the Reviews tab and keeps the reviews', async ({ server, openDevice }) => {
+  const pro = await server.createMember({ proRole: 'instructor', reviewsEnabled: true });
+  const member = await server.createMember();
+  await member.put(`/reviews/pro/${pro.id}`, { stars: 5, text: 'Patient guide' });
+  const { page: proPage } = await openDevice({ member: pro, path: '/pro-request' });
+  async function toggleReviews(expectedValue: boolean) {
+    await proPage.getByRole('switch', { name: 'Allow reviews', checked: !expectedValue }).click();
+    await expect.poll(async () => (await pro.get('/me')).reviewsEnabled).toBe(expectedValue);
+  }
+
+  await toggleReviews(false);
+  const { page } = await openDevice({ member, path: `/members/${pro.id}?tab=reviews` });
+  await expect(page.getByRole('tab')).toHaveText(['Dives', 'Listings', 'Sites']);
+  await toggleReviews(true);
+  await restartApp(page, `/members/${pro.id}`);
+  await expect(getVisibleText(page, 'Patient guide')).toBeVisible();
+});
+
 test('a rejected applicant reads the reason and sends a new request', async ({ server, openDevice }) => {
   const applicant = await server.createMember();
   const { storageKey } = await applicant.uploadPhoto();
@@ -89,10 +107,10 @@ test('a member reports a post, and a moderator hides it and restores it', async 
   await restartApp(page, `/posts/${post.id}`);
   await expect(getVisibleText(page, 'No longer here')).toBeVisible();
 
-  await moderatorPage.getByRole('radio', { name: 'Upheld reports' }).click();
+  await moderatorPage.getByRole('radio', { name: 'Upheld' }).click();
   await expect(getVisibleText(moderatorPage, post.text)).toBeVisible();
   await decideItem(moderatorPage, 'Restore');
-  await page.reload();
+  await restartApp(page, `/posts/${post.id}`);
   await expect(getVisibleText(page, post.text)).toBeVisible();
 
   await page.goto('/moderation');

@@ -17,6 +17,7 @@ import {
   submitEditor,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { fetchLogbook, REQUIRED_FIGURES, submitDive } from './support/logbook.ts';
 
 const THISTLEGORM = { name: 'SS Thistlegorm', type: 'wreck', lat: 27.8142, lng: 33.92 } as const;
 
@@ -78,6 +79,22 @@ test('acceptance 11: without location the map centres on the home country and di
   await getButton(page, 'Show list').click();
   await expect(page.getByRole('radio', { name: 'Nearest' })).toBeDisabled();
   await expect(getVisibleText(page, /Location is off/)).toBeVisible();
+});
+
+test('without location a dive picks its site by search', async ({ server, openDevice }) => {
+  const creator = await server.createMember();
+  const site = await putSite(creator, { name: 'Far Garden' });
+  await putSite(creator, { name: 'Temple' });
+  const member = await server.createMember();
+  const { page } = await openDevice({ member, path: '/logbook' });
+  await page.context().grantPermissions([]);
+  await getButton(page, 'Log dive').click();
+  await getButton(page, /^Site:/).click();
+  await getTextbox(page, 'Search sites').fill('garden');
+  await expect(page.getByRole('dialog').getByRole('link')).toHaveText([/^Far Garden/]);
+  await page.getByRole('link', { name: 'Far Garden' }).click();
+  await submitDive(page, REQUIRED_FIGURES);
+  await expect.poll(() => fetchLogbook(member)).toMatchObject([{ siteId: site.id }]);
 });
 
 test('three members create, suggest, accept, credit, merge and follow the redirect', async ({ server, openDevice }) => {

@@ -23,6 +23,7 @@ test('a similar name within 200 m needs confirmation', async () => {
     body: { error: { code: 'site_possible_duplicate', candidates: [{ id: existing.id, distanceKm: 0.195 }] } },
   });
   expect((await requestCreation({ ...candidate, lat: -205 / METRES_PER_DEGREE })).status).toBe(200);
+  expect((await requestCreation({ ...candidate, name: 'Rozi' })).status).toBe(200);
   expect((await requestCreation({ ...candidate, confirmDuplicate: true })).status).toBe(200);
 });
 

@@ -26,6 +26,7 @@ test.each([
   { gas: 'nitrox', o2Pct: 22 },
   { gas: 'nitrox', o2Pct: 40 },
   { gas: 'trimix', o2Pct: 10 },
+  { gas: 'trimix', o2Pct: 40 },
 ])('accepts %j', (fields) => {
   expect(findErrors(fields)).toBeNull();
 });
@@ -33,12 +34,15 @@ test.each([
 test.each([
   [{ maxDepthM: -0.1 }, { maxDepthM: { code: 'too_small', min: 0 } }],
   [{ maxDepthM: 330.1 }, { maxDepthM: { code: 'too_large', max: 330 } }],
+  [{ durationMin: 0 }, { durationMin: { code: 'too_small', min: 1 } }],
   [{ durationMin: 601 }, { durationMin: { code: 'too_large', max: 600 } }],
   [{ durationMin: 45.5 }, { durationMin: { code: 'not_an_integer' } }],
   [{ startBar: 50, endBar: 200 }, { endBar: { code: 'end_above_start' } }],
   [{ startBar: 0, endBar: 1 }, { endBar: { code: 'end_above_start' } }],
   [{ gas: 'nitrox', o2Pct: 21 }, { o2Pct: { code: 'o2_out_of_range', min: 22, max: 40 } }],
+  [{ gas: 'nitrox', o2Pct: 41 }, { o2Pct: { code: 'o2_out_of_range', min: 22, max: 40 } }],
   [{ gas: 'nitrox', o2Pct: null }, { o2Pct: { code: 'o2_out_of_range', min: 22, max: 40 } }],
+  [{ gas: 'trimix', o2Pct: 9 }, { o2Pct: { code: 'o2_out_of_range', min: 10, max: 40 } }],
   [{ gas: 'trimix', o2Pct: 41 }, { o2Pct: { code: 'o2_out_of_range', min: 10, max: 40 } }],
   [{ startAt: '2999-12-31T23:00-12:00' }, { startAt: { code: 'invalid' } }],
 ])('refuses %j', (fields, expectedErrors) => {
