@@ -53,7 +53,9 @@ INCLUDE (kind, visibility, hidden_at);
 
 CREATE FUNCTION replace_dive_feed_entry() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  DELETE FROM feed_entries WHERE id = OLD.id AND kind = 'dive';
+  IF OLD.shared_at IS NOT NULL THEN
+    DELETE FROM feed_entries WHERE id = OLD.id AND kind = 'dive';
+  END IF;
   IF NEW.shared_at IS NOT NULL AND NEW.deleted_at IS NULL THEN
     INSERT INTO feed_entries VALUES ('dive', NEW.id, NEW.owner_id, NEW.shared_at, NEW.visibility, NEW.hidden_at);
   END IF;

@@ -1,4 +1,5 @@
 import { putSite } from '@shotline/dev/testing/siteFixtures';
+import { waitForJobs } from '@shotline/dev/testing/waitForJobs';
 import sql from 'sql-template-tag';
 import { beforeEach, expect, test } from 'vitest';
 import { buildDiveTotalsSubquery } from '../../server/repositories/dives/diveCounts.ts';
@@ -70,7 +71,8 @@ test('a species merge joins sightings in a dive and its copy, and redirects a la
 
 test("a member's new name reaches the dives of their buddies", async () => {
   await acceptTag(buddy, (await putTaggedDive(owner, [buddy])).id);
-  expect(await captureChanges(buddy, () => owner.patch('/me', { displayName: 'Ana Ribeiro' }))).toMatchObject([
+  const renameOwner = () => owner.patch('/me', { displayName: 'Ana Ribeiro' }).then(() => waitForJobs(server));
+  expect(await captureChanges(buddy, renameOwner)).toMatchObject([
     { buddies: [{ user: { displayName: 'Ana Ribeiro' } }] },
   ]);
 });

@@ -3,7 +3,7 @@ import type { Account } from '@shotline/core/members/types';
 import { createForbiddenError } from '../../lib/apiError.ts';
 import type { ServerContext } from '../../lib/context.ts';
 import { updateProfile } from '../../repositories/accounts/profiles.ts';
-import { publishMemberChange } from '../dives/diveMaintenance.ts';
+import { enqueueJob } from '../../repositories/jobQueue.ts';
 import { attachPhotos } from '../media.ts';
 import { runAccountChange } from './accountChange.ts';
 
@@ -22,6 +22,6 @@ export function saveProfile(context: ServerContext, userId: string, update: Acco
       );
     await updateProfile(transaction, userId, { ...update, displayName });
     if (isAvatarChanged || displayName !== account.displayName)
-      await publishMemberChange(transaction, context.realtime, userId);
+      await enqueueJob(transaction, 'publish_member_change', { userId });
   });
 }

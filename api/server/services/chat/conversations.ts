@@ -36,8 +36,12 @@ async function resolveProductKey(
   if (!listing) throw createNotFoundError('Listing', listingId);
   if (listing.sellerId === viewerId)
     throw new ApiError(403, 'own_listing', `The caller is the seller of listing ${listingId}`);
-  if (await isBlockedPair(transaction, viewerId, listing.sellerId)) throw createChatBlockedError();
-  if (!(await canDiscussListing(transaction, listingId, viewerId))) throw createNotFoundError('Listing', listingId);
+  const [isBlocked, canDiscuss] = await Promise.all([
+    isBlockedPair(transaction, viewerId, listing.sellerId),
+    canDiscussListing(transaction, listingId, viewerId),
+  ]);
+  if (isBlocked) throw createChatBlockedError();
+  if (!canDiscuss) throw createNotFoundError('Listing', listingId);
   return { userIds: [viewerId, listing.sellerId], listingId };
 }
 
@@ -57,12 +61,16 @@ export function openConversation(
   viewerId: string,
   { userId, listingId }: ConversationInput,
 ): Promise<Conversation> {
-  return database.runTransaction(async (transaction) => {
-    const key = listingId
-      ? await resolveProductKey(transaction, viewerId, listingId)
-      : await resolvePersonalKey(transaction, viewerId, userId);
-    const insertedId = await insertConversation(transaction, key);
-    if (insertedId && listingId) await updateListingSnapshots(transaction, [insertedId]);
-    return getConversation(transaction, viewerId, await revealConversation(transaction, viewerId, key));
-  });
+  return database.runTransaction(
+    async (transaction) => {
+      const key = listingId
+        ? await resolveProductKey(transaction, viewerId, listingId)
+        : await resolvePersonalKey(transaction, viewerId, userId);
+      const insertedId = await insertConversation(transaction, key);
+      if (insertedId && listingId) transaction.deferWrite(updateListingSnapshots(transaction, [insertedId]));
+      const conversationId = await revealConversation(transaction, viewerId, key);
+      return transaction.commitWithRead(getConversation(transaction, viewerId, conversationId));
+    },
+    { startsWithLocks: true },
+  );
 }

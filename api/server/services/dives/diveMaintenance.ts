@@ -47,7 +47,7 @@ export async function detachMemberDives(transaction: Transaction, realtime: Real
   emitLogbookChanges(transaction, realtime, await removeMemberDivePhotos(transaction, userId));
 }
 
-/** Call it after a change to the member's name, avatar or PRO badge. */
+/** Runs as a job after a change to the member's name, avatar or PRO badge, because it can revise thousands of dives. */
 export async function publishMemberChange(transaction: Transaction, realtime: Realtime, userId: string): Promise<void> {
   emitLogbookChanges(transaction, realtime, await reviseDivesShowingMember(transaction, userId));
 }

@@ -3,6 +3,7 @@ import type { ProRequest, ProRequestInput } from '@shotline/core/moderation/proR
 import { ApiError, createNotFoundError } from '../../lib/apiError.ts';
 import type { Realtime, Viewer } from '../../lib/context.ts';
 import type { Database, Transaction } from '../../lib/database.ts';
+import { enqueueJob } from '../../repositories/jobQueue.ts';
 import { getAccount, lockUsers } from '../../repositories/members.ts';
 import {
   findPendingProRequest,
@@ -13,7 +14,6 @@ import {
   updateProRequestState,
 } from '../../repositories/moderation/proRequests.ts';
 import { emitAccountChange } from '../accounts/accountChange.ts';
-import { publishMemberChange } from '../dives/diveMaintenance.ts';
 import { attachPhotos } from '../media.ts';
 import { sendNotification } from '../notifications.ts';
 import { assertNotOwnItem, createAlreadyDecidedError } from './decisionGuards.ts';
@@ -54,7 +54,7 @@ export async function decideProRequest(
   await updateProRequestState(transaction, requestId, state, reason);
   if (isApproved) {
     await grantProBadge(transaction, userId, request.role);
-    await publishMemberChange(transaction, realtime, userId);
+    await enqueueJob(transaction, 'publish_member_change', { userId });
   }
   emitAccountChange(transaction, realtime, userId);
   // Without an actor, the notification also reaches a member who has blocked the moderator.
