@@ -136,3 +136,45 @@ test('the edit that loses a conflict can be restored', async ({ server, openDevi
   await expect(getVisibleText(page, 'Edited on two devices')).toBeHidden();
   await expect.poll(() => fetchLogbook(member)).toMatchObject([{ maxDepthM: 21, conflict: null }]);
 });
+
+test('a restored form keeps the edit and the tag changes that another device made since', async ({
+  server,
+  openDevice,
+}) => {
+  const [member, withdrawnBuddy, addedBuddy] = await Promise.all([0, 1, 2].map(() => server.createMember()));
+  const { id } = await putDive(member, { mutationId: 'first' });
+  await member.put(`/dives/${id}/buddies/${withdrawnBuddy.id}`);
+  const { page } = await openDevice({ member, path: `/dives/${id}/edit` });
+  await fillFields(page, { 'Max depth': '21' });
+  await putDive(member, { notes: 'From the tablet', mutationId: 'second', baseMutationId: 'first' }, id);
+  await member.delete(`/dives/${id}/buddies/${withdrawnBuddy.id}`);
+  await member.put(`/dives/${id}/buddies/${addedBuddy.id}`);
+
+  await page.goto(`/dives/${id}`);
+  await expect(getVisibleText(page, addedBuddy.account.displayName)).toBeVisible();
+  await getButton(page, 'Edit dive').click();
+  await submitDive(page);
+  await expect(getVisibleText(page, 'Edited on two devices')).toBeVisible();
+  await expect(getVisibleText(page, /waiting to sync/)).toBeHidden();
+  expect(await fetchLogbook(member)).toMatchObject([
+    {
+      maxDepthM: 21,
+      buddies: [{ user: { id: addedBuddy.id } }],
+      conflict: { versions: [{ notes: 'From the tablet' }] },
+    },
+  ]);
+});
+
+test('Dive detail offers two losing edits in turn', async ({ server, openDevice }) => {
+  const member = await server.createMember();
+  const { id } = await putDive(member, { mutationId: 'base' });
+  for (const maxDepthM of [21, 23, 25])
+    await putDive(member, { maxDepthM, mutationId: `edit ${maxDepthM}`, baseMutationId: 'base' }, id);
+  const { page } = await openDevice({ member, path: `/dives/${id}` });
+
+  await expect(getFact(page, 'Max depth: from 25 m to 21 m')).toBeVisible();
+  await getButton(page, 'Dismiss').click();
+  await expect(getFact(page, 'Max depth: from 25 m to 23 m')).toBeVisible();
+  await getButton(page, 'Restore').click();
+  await expect.poll(() => fetchLogbook(member)).toMatchObject([{ maxDepthM: 23, conflict: null }]);
+});

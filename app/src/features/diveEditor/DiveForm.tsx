@@ -37,15 +37,12 @@ export function DiveForm({ diveId, initialValues, draftKey, baseDive }: DiveForm
   const { t } = useTranslation();
   const engine = useSyncEngine();
 
-  async function submitDive(
-    fields: DiveFields,
-    { photos, taggedMembers, baseUpdatedAt }: DiveFormValues,
-  ): Promise<void> {
+  async function submitDive(fields: DiveFields, { photos, taggedMembers, baseVersion }: DiveFormValues): Promise<void> {
     await saveDive(engine, {
       diveId,
       values: toDiveValues(fields, photos),
       taggedMembers,
-      baseDive: baseDive && { ...baseDive, updatedAt: baseUpdatedAt ?? baseDive.updatedAt },
+      baseDive: baseDive && { ...baseDive, ...baseVersion },
     });
     if (baseDive) navigateBack();
     else returnToLogbook();

@@ -18,8 +18,8 @@ export interface DiveFormValues extends FigureValues, WallClock, UnconvertedValu
   utcOffsetMin: number | null;
   suit: string;
   taggedMembers: Member[];
-  /** `updatedAt` of the edited version, so that a restored form cannot overwrite a later edit unnoticed. */
-  baseUpdatedAt?: string;
+  /** The edited version, so that a restored form neither overwrites a later edit unnoticed nor reverts a later tag change. */
+  baseVersion?: Pick<LocalDive, 'updatedAt' | 'mutationId' | 'buddies'>;
 }
 
 const SURFACE_INTERVAL_MIN = 60;
@@ -63,7 +63,7 @@ export function toFormValues(dive: LocalDive, unitSystem: UnitSystem): DiveFormV
     buddyNames,
     visibility,
     sharedToFeed,
-    baseUpdatedAt: dive.updatedAt,
+    baseVersion: { updatedAt: dive.updatedAt, mutationId: dive.mutationId, buddies: dive.buddies },
   };
 }
 
