@@ -5,6 +5,9 @@ export interface TokenStore {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** The tokens of sessions that ended on this device and that the server has not yet revoked. */
+  readEndedTokens(): Promise<string[]>;
+  writeEndedTokens(tokens: string[]): Promise<void>;
 }
 
 export interface StoredRecord {
@@ -32,6 +35,8 @@ export interface PickedPhoto {
 export interface PhotoPicker {
   /** Resolves to [] when cancelled. Rejects with AppError `camera_permission_denied`. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PickedPhoto[]>;
+  /** Consumes the result of a pickPhotos call during which Android killed the app. Resolves to [] when there is none. */
+  takePendingPhotos(): Promise<PickedPhoto[]>;
 }
 
 /** Durable storage for resized photos, partitioned by account. */

@@ -30,11 +30,9 @@ for (const fileName of routeContext.keys()) routeContext(fileName);
 export const { members: SAMPLE_MEMBERS, screens: SAMPLE_SCREENS } = JSON.parse(process.env.SAMPLE_SERVER);
 const [[App]] = jest.mocked(registerRootComponent).mock.calls;
 
-/** Starts the production entry from a shotline:// link. A null `memberName` starts it signed out. */
-export async function launchApp(memberName: string | null, path: string) {
+async function renderApp(memberName: string | null, path: string) {
   // Responses and socket events of the real API cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  await AsyncStorage.clear();
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferenceStore.setState(usePreferenceStore.getInitialState());
   if (memberName) {
@@ -44,6 +42,18 @@ export async function launchApp(memberName: string | null, path: string) {
   jest.mocked(Linking.getLinkingURL).mockReturnValue(`shotline:/${path}`);
   jest.mocked(NativeLinking.getInitialURL).mockResolvedValue(`shotline:/${path}`);
   render(<App />);
+}
+
+/** Starts the production entry from a shotline:// link. A null `memberName` starts it signed out. */
+export async function launchApp(memberName: string | null, path: string) {
+  await AsyncStorage.clear();
+  await renderApp(memberName, path);
+}
+
+/** Like launchApp, but replaces the running app and keeps its storage. */
+export async function relaunchApp(memberName: string, path: string) {
+  screen.unmount();
+  await renderApp(memberName, path);
 }
 
 /** Fires the layout event that each MapCanvas needs to mount its MapView. Returns the number of maps. */

@@ -8,12 +8,15 @@ import { createRecordStore } from './recordStore';
 import { shareProvider } from './shareProvider';
 
 const TOKEN_KEY = 'session-token';
+const ENDED_TOKENS_KEY = 'ended-session-tokens';
 
 export const browserAdapters: Adapters = {
   tokenStore: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    readEndedTokens: async () => JSON.parse(localStorage.getItem(ENDED_TOKENS_KEY) ?? '[]') as string[],
+    writeEndedTokens: async (tokens) => localStorage.setItem(ENDED_TOKENS_KEY, JSON.stringify(tokens)),
   },
   contactsProvider: {
     pickContactName: async () => window.prompt('On a phone this opens your contacts. Contact name:', 'Marta Vella'),

@@ -37,4 +37,5 @@ export const photoPicker: PhotoPicker = {
       })),
     );
   },
+  takePendingPhotos: async () => [],
 };

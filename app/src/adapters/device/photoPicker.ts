@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { AppError } from '@/lib/errors';
-import type { PhotoPicker } from '../types';
+import type { PhotoPicker, PickedPhoto } from '../types';
 
 async function takePhoto(): Promise<ImagePicker.ImagePickerResult> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -9,9 +9,13 @@ async function takePhoto(): Promise<ImagePicker.ImagePickerResult> {
   return ImagePicker.launchCameraAsync({ mediaTypes: 'images', quality: 0.9 });
 }
 
+function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
+  return (assets ?? []).map(({ uri }) => ({ uri, byteCount: new File(uri).size }));
+}
+
 export const photoPicker: PhotoPicker = {
   async pickPhotos(source, maxCount) {
-    const { assets } = await (source === 'camera'
+    const result = await (source === 'camera'
       ? takePhoto()
       : ImagePicker.launchImageLibraryAsync({
           mediaTypes: 'images',
@@ -19,6 +23,10 @@ export const photoPicker: PhotoPicker = {
           selectionLimit: maxCount,
           orderedSelection: true,
         }));
-    return (assets ?? []).map(({ uri }) => ({ uri, byteCount: new File(uri).size }));
+    return toPickedPhotos(result);
+  },
+  async takePendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? toPickedPhotos(result) : [];
   },
 };

@@ -88,6 +88,7 @@ function LoadedForm<Values extends FormikValues, Payload>({
           invalidFieldViews,
           isPreparing,
           setIsPreparing,
+          draftKey: props.draftKey,
           isDraftRestored,
           discardDraft,
           closeDraft: draft.closeDraft,

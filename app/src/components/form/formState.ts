@@ -9,6 +9,7 @@ interface FormState {
   /** True while a field prepares a value, such as a picked photo. Submitting is disabled meanwhile. */
   isPreparing: boolean;
   setIsPreparing(isPreparing: boolean): void;
+  draftKey: string | undefined;
   isDraftRestored: boolean;
   /** Resets the form to its initial values. */
   discardDraft(): void;

@@ -59,10 +59,11 @@ export function PhotosField({ name, maxCount, ...fieldProps }: NamedFieldProps &
   const { t } = useTranslation();
   const [{ value: photos }, { error }, { setValue }] = useField<Photo[]>(name);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
-  const { setIsPreparing } = useFormState();
+  const { draftKey, setIsPreparing } = useFormState();
   const { openPicker, isProcessing, sourceSheet } = usePhotoPicker(
     maxCount - photos.length,
     (addedPhotos) => void setValue([...photos, ...addedPhotos]),
+    draftKey,
   );
   useEffect(() => setIsPreparing(isProcessing), [isProcessing, setIsPreparing]);
   return (

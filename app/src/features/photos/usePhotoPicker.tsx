@@ -1,14 +1,16 @@
 import type { Photo } from '@shotline/core/media/photos';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PhotoSource } from '@/adapters/types';
+import type { PhotoSource, PickedPhoto } from '@/adapters/types';
 import { ActionSheet } from '@/components/ActionMenu';
 import { useAdapters } from '@/hooks/useAppServices';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
+import { getDraftStorageKey } from '@/stores/accountStorage';
 import { showErrorToast, showToast } from '@/stores/feedbackStore';
 import { addLocalPhoto } from '@/sync/localPhotos';
+import { claimInterruptedPick, runRecoverablePick } from './interruptedPick';
 import { resizePhoto } from './resizePhoto';
 
 interface PhotoPickerControl {
@@ -18,11 +20,19 @@ interface PhotoPickerControl {
   sourceSheet: ReactNode;
 }
 
-/** Picks up to `maxCount` photos, resizes and stores them, and queues their uploads before calling `onPicked`. */
-export function usePhotoPicker(maxCount: number, onPicked: (photos: Photo[]) => void): PhotoPickerControl {
+/**
+ * Picks up to `maxCount` photos, resizes and stores them, and queues their uploads before calling `onPicked`.
+ * With the form's `draftKey`, a pick during which the system killed the app completes when that form next opens.
+ */
+export function usePhotoPicker(
+  maxCount: number,
+  onPicked: (photos: Photo[]) => void,
+  draftKey?: string,
+): PhotoPickerControl {
   const { t } = useTranslation();
   const { photoPicker } = useAdapters();
   const engine = useSyncEngine();
+  const draftStorageKey = draftKey ? getDraftStorageKey(engine.accountId, draftKey) : null;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isProcessing, setIsProcessing] = useState(false);
   const onPickedRef = useRef(onPicked);
@@ -30,8 +40,7 @@ export function usePhotoPicker(maxCount: number, onPicked: (photos: Photo[]) => 
     onPickedRef.current = onPicked;
   });
 
-  async function pickPhotos(source: PhotoSource): Promise<void> {
-    const pickedPhotos = await photoPicker.pickPhotos(source, maxCount);
+  async function storePhotos(pickedPhotos: PickedPhoto[]): Promise<void> {
     if (pickedPhotos.length > maxCount) showToast(t('photos.tooMany', { count: maxCount }));
     const photos: Photo[] = [];
     // One at a time: a decoded photo takes tens of megabytes.
@@ -43,12 +52,23 @@ export function usePhotoPicker(maxCount: number, onPicked: (photos: Photo[]) => 
     if (photos.length > 0) onPickedRef.current(photos);
   }
 
-  function startPicking(source: PhotoSource): void {
+  function processPick(pickResult: Promise<PickedPhoto[]>): void {
     setIsProcessing(true);
-    void pickPhotos(source)
+    void pickResult
+      .then(storePhotos)
       .catch(showErrorToast)
       .finally(() => setIsProcessing(false));
   }
+
+  function startPicking(source: PhotoSource): void {
+    processPick(runRecoverablePick(draftStorageKey, () => photoPicker.pickPhotos(source, maxCount)));
+  }
+
+  const processPendingPick = useEffectEvent(() => processPick(photoPicker.takePendingPhotos()));
+  useEffect(() => {
+    if (draftStorageKey)
+      claimInterruptedPick(draftStorageKey).then((isClaimed) => isClaimed && processPendingPick(), showErrorToast);
+  }, [draftStorageKey]);
 
   return {
     openPicker: () => setIsSheetOpen(true),

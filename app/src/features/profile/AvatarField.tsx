@@ -19,10 +19,11 @@ export function AvatarField(): ReactNode {
   const account = useAccount();
   const [{ value: avatarKey }, { error }, { setValue }] = useField<string | null>('avatarKey');
   const [{ value: displayName }] = useField<string>('displayName');
-  const { setIsPreparing } = useFormState();
+  const { draftKey, setIsPreparing } = useFormState();
   const { openPicker, isProcessing, sourceSheet } = usePhotoPicker(
     1,
     ([photo]) => void setValue(photo?.storageKey ?? null),
+    draftKey,
   );
   useEffect(() => setIsPreparing(isProcessing), [isProcessing, setIsPreparing]);
   return (
