@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { createApiClient } from '@shotline/dev/server/apiClient';
 import { confirmDialog, fillFields, getButton, getVisibleText, restartApp } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { putDive, REQUIRED_FIGURES, submitDive } from './support/logbook.ts';
@@ -38,6 +39,22 @@ test('Settings confirms a phone number, keeps preferences and exports data', asy
     account: { phone: '+35679123456', isPhoneConfirmed: true },
     dives: [{ siteName: '=1+1' }],
   });
+});
+
+test('a session that ended offline is revoked after a restart, while signed out', async ({ server, openDevice }) => {
+  const { page, setOnline } = await openDevice({ member: await server.createMember(), path: '/settings' });
+  const token = await page.evaluate<string>("localStorage.getItem('session-token')");
+  const fetchSessionStatus = async () => (await createApiClient(server.url, token).request('GET', '/me')).status;
+  await getButton(page, 'Sign out').click();
+  setOnline(false);
+  await confirmDialog(page, 'Sign out');
+  await restartApp(page, '/welcome');
+  await expect(getButton(page, 'Create account')).toBeVisible();
+  expect(await fetchSessionStatus()).toBe(200);
+
+  setOnline(true);
+  await expect.poll(fetchSessionStatus).toBe(401);
+  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain(token);
 });
 
 test('offline sign-out warns about an unsynced dive, which syncs after the next sign-in', async ({

@@ -16,9 +16,9 @@ export interface RootProps {
   adapters: Adapters;
 }
 
-/** Restores local state without using the network. A failed step is reported and does not stop the app. */
+/** Restores local state without waiting for the network. A failed step is reported and does not stop the app. */
 async function startAppServices({ apiUrl, adapters }: RootProps): Promise<AppServices> {
-  const sessionManager = createSessionManager(adapters);
+  const sessionManager = createSessionManager(adapters, apiUrl);
   const results = await Promise.allSettled([
     sessionManager.restoreSession(),
     usePreferenceStore.persist.rehydrate(),

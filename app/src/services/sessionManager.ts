@@ -5,13 +5,14 @@ import pLimit from 'p-limit';
 import type { Adapters } from '@/adapters/types';
 import { deleteAccountStorage } from '@/stores/accountStorage';
 import { useSessionStore } from '@/stores/sessionStore';
+import { createSessionRevoker } from './sessionRevoker';
 
 /** Keeps useSessionStore and its stored copy equal. */
 export interface SessionManager {
   restoreSession(): Promise<void>;
   startSession(result: AuthResult): Promise<void>;
   updateAccount(account: Account): Promise<void>;
-  /** Signs out locally. The account's logbook and outbox stay on the device. */
+  /** Signs out, and revokes the session once the server is reachable. The account's logbook and outbox stay. */
   endSession(): Promise<void>;
   /** Signs out locally and deletes all of the account's data from the device. */
   eraseAccount(): Promise<void>;
@@ -20,13 +21,20 @@ export interface SessionManager {
 
 const ACCOUNT_KEY = 'session-account';
 
-export function createSessionManager({ tokenStore, recordStore, photoFileStore }: Adapters): SessionManager {
+export function createSessionManager(adapters: Adapters, baseUrl: string): SessionManager {
+  const { tokenStore, recordStore, photoFileStore } = adapters;
+  const sessionRevoker = createSessionRevoker(adapters, baseUrl);
   const runExclusively = pLimit(1);
+
+  async function revokeStoredToken(): Promise<void> {
+    const token = await tokenStore.readToken();
+    if (token) await sessionRevoker.queueRevocation(token);
+    await tokenStore.deleteToken();
+  }
 
   async function endSession(): Promise<void> {
     useSessionStore.setState({ account: null, token: null });
-    await tokenStore.deleteToken();
-    await AsyncStorage.removeItem(ACCOUNT_KEY);
+    await AsyncStorage.removeItem(ACCOUNT_KEY).finally(revokeStoredToken);
   }
 
   async function eraseAccount(): Promise<void> {
@@ -43,16 +51,17 @@ export function createSessionManager({ tokenStore, recordStore, photoFileStore }
 
   return {
     async restoreSession() {
+      sessionRevoker.sendRevocations();
       const serializedAccount = await AsyncStorage.getItem(ACCOUNT_KEY);
-      // The iOS keychain survives a reinstall; a token without its account is from an earlier installation.
-      if (serializedAccount === null) return tokenStore.deleteToken();
+      // A token without its account is from an interrupted sign-out, or from an earlier installation on iOS.
+      if (serializedAccount === null) return revokeStoredToken();
       useSessionStore.setState({ account: JSON.parse(serializedAccount) as Account });
       useSessionStore.setState({ token: await tokenStore.readToken() });
     },
     startSession: ({ token, user }) =>
       runExclusively(async () => {
         // In this order an interruption never pairs one account's data with another account's token.
-        await tokenStore.deleteToken();
+        await revokeStoredToken();
         await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(user));
         await tokenStore.writeToken(token);
         useSessionStore.setState({ account: user, token });
