@@ -16,7 +16,7 @@ interface BadgeProps {
 export function Badge({ label, tone = 'info', icon, className }: BadgeProps): ReactNode {
   const { backgroundClass, color } = TONES[tone];
   return (
-    <View className={cn('flex-row items-center gap-1 rounded-full px-2 py-0.5', backgroundClass, className)}>
+    <View className={cn('max-w-full flex-row items-center gap-1 rounded-full px-2 py-0.5', backgroundClass, className)}>
       {icon && <Icon icon={icon} color={color} size={13} />}
       <Text variant="micro" color={color} className="shrink">
         {label}

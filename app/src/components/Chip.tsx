@@ -33,8 +33,9 @@ export function Chip({
   const pill = (
     <View
       className={cn(
-        'min-h-[34px] max-w-full flex-row items-center gap-1.5 rounded-full border px-3 py-1',
+        'min-h-[34px] max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1',
         tone ? ['border-transparent', TONES[tone].backgroundClass] : 'border-border bg-surface',
+        !onPress && 'my-1',
       )}
     >
       {icon && <Icon icon={icon} color={color} size={15} isFilled={isIconFilled} />}
@@ -51,7 +52,7 @@ export function Chip({
       aria-checked={role === 'radio' || role === 'checkbox' ? isSelected : undefined}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={cn('min-h-11 min-w-11 max-w-full justify-center active:opacity-70', isDisabled && 'opacity-50')}
+      className={cn('min-w-11 max-w-full py-[5px] active:opacity-70', isDisabled && 'opacity-50')}
     >
       {pill}
     </Pressable>
@@ -65,7 +66,7 @@ export function ChipRow({
   children,
 }: PropsWithChildren<{ isScrollable?: boolean; className?: string }>): ReactNode {
   if (!isScrollable)
-    return <View className={cn('flex-row flex-wrap items-center gap-x-2 gap-y-1', className)}>{children}</View>;
+    return <View className={cn('flex-row flex-wrap items-center gap-x-2', className)}>{children}</View>;
   return (
     <ScrollView
       horizontal

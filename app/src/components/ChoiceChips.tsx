@@ -28,7 +28,7 @@ export function ChoiceChips<Value>({
 }: ChoiceProps<Value> & { isScrollable?: boolean }): ReactNode {
   return (
     <View role="radiogroup" aria-label={label}>
-      <ChipRow isScrollable={isScrollable} className="gap-y-0">
+      <ChipRow isScrollable={isScrollable}>
         {choices.map(({ value: choiceValue, ...chipProps }) => (
           <Chip
             key={String(choiceValue)}

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { cn } from '@/lib/classNames';
 import { Button, type ButtonProps } from './Button';
 import type { IconComponent } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -14,9 +16,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, actions = [] }: EmptyStateProps): ReactNode {
+  // In a short window the full-size layout would put the actions under a Fab.
+  const { isShort } = useWindowLayout();
   return (
-    <View className="items-center gap-2 px-6 py-10">
-      <IconCircle icon={icon} size={72} />
+    <View className={cn('items-center gap-2 px-6', isShort ? 'py-4' : 'py-10')}>
+      <IconCircle icon={icon} size={isShort ? 52 : 72} />
       <Text role="heading" aria-level={2} variant="heading" className="mt-2 text-center">
         {title}
       </Text>

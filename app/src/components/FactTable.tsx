@@ -21,12 +21,12 @@ export function FactTable({ title, facts }: { title?: string; facts: Fact[] }): 
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className={cn('flex-row justify-between gap-4 border-border py-2.5', index > 0 && 'border-t')}
+          className={cn('flex-row flex-wrap gap-x-4 border-border py-2.5', index > 0 && 'border-t')}
         >
-          <Text color="textMuted" className="max-w-[60%]">
+          <Text color="textMuted" className="shrink">
             {label}
           </Text>
-          <Text variant="strong" className="flex-1 text-right">
+          <Text variant="strong" className="shrink grow text-right">
             {value}
           </Text>
         </View>

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Dialog, Snackbar } from 'react-native-paper';
 import { useFeedbackStore } from '@/stores/feedbackStore';
@@ -9,10 +9,12 @@ import { Button } from './Button';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
+const DIALOG_HEIGHT_RATIO = 0.8;
 
 /** Renders the dialog of confirmAction and the snackbar of showToast. */
 export function FeedbackHost(): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { toastText, confirmation } = useFeedbackStore();
 
   useEffect(() => {
@@ -25,8 +27,12 @@ export function FeedbackHost(): ReactNode {
   return (
     <>
       {confirmation && (
-        <Dialog visible onDismiss={() => confirmation.resolve(false)} style={{ borderRadius: RADII.card }}>
-          <View role="alertdialog" aria-label={confirmation.title} className="gap-2 px-5 pb-4">
+        <Dialog
+          visible
+          onDismiss={() => confirmation.resolve(false)}
+          style={{ borderRadius: RADII.card, maxHeight: height * DIALOG_HEIGHT_RATIO }}
+        >
+          <ScrollView role="alertdialog" aria-label={confirmation.title} contentContainerClassName="gap-2 px-5 pb-4">
             <Text role="heading" variant="heading">
               {confirmation.title}
             </Text>
@@ -39,7 +45,7 @@ export function FeedbackHost(): ReactNode {
               onPress={() => confirmation.resolve(true)}
             />
             <Button label={t('common.cancel')} variant="ghost" onPress={() => confirmation.resolve(false)} />
-          </View>
+          </ScrollView>
         </Dialog>
       )}
       {toastText !== null && (

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { cn } from '@/lib/classNames';
 import type { ColorName } from '@/theme/tokens';
 import { Icon } from './Icon';
@@ -32,19 +33,21 @@ export function ListRow({
   role = 'link',
   className,
 }: ListRowProps): ReactNode {
+  const { isLargeText } = useWindowLayout();
+  const lineCount = isLargeText ? undefined : 2;
   const contentClasses = 'min-h-11 flex-1 flex-row items-center gap-3';
   const content = (
     <>
       {leading}
       <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="strong" color={titleColor} numberOfLines={2} className="shrink">
+        <View className={cn('flex-row items-center gap-x-1.5', isLargeText && 'flex-wrap')}>
+          <Text variant="strong" color={titleColor} numberOfLines={lineCount} className="shrink">
             {title}
           </Text>
           {titleAccessory}
         </View>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -27,6 +27,15 @@ export interface ScreenProps {
   isTab?: boolean;
 }
 
+/** The fixed bar of a screen's or sheet's main action, above the home indicator. */
+export function FooterBar({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={{ paddingBottom: useSafeAreaInsets().bottom }} className="border-t border-border bg-surface">
+      <View className="gap-2 px-4 py-3">{children}</View>
+    </View>
+  );
+}
+
 /** Header, banner, body and footer, clear of the system bars and the keyboard. The body does not scroll. */
 export function Screen({
   title,
@@ -71,11 +80,7 @@ export function Screen({
         <View className="flex-1" style={{ marginBottom: footer ? 0 : bottomInset }}>
           {children}
         </View>
-        {footer ? (
-          <View style={{ paddingBottom: bottomInset }} className="border-t border-border bg-surface">
-            <View className="gap-2 px-4 py-3">{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <FooterBar>{footer}</FooterBar> : null}
       </KeyboardAvoidingView>
     </View>
   );

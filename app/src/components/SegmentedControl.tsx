@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { cn } from '@/lib/classNames';
+import { MAX_FONT_SCALES } from '@/theme/tokens';
 import type { ChoiceProps } from './ChoiceChips';
 import { Text } from './Text';
 
@@ -28,6 +29,7 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
                 variant={isSelected ? 'strong' : 'body'}
                 color={isSelected ? 'primaryText' : 'text'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
               >
                 {choice.label}
               </Text>

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { cn } from '@/lib/classNames';
-import type { ColorName } from '@/theme/tokens';
+import { MAX_FONT_SCALES, type ColorName } from '@/theme/tokens';
 
 const getTextClasses = cva('', {
   variants: {
@@ -35,6 +35,9 @@ export const Text = memo(function Text({
     <NativeText
       className={cn(getTextClasses({ variant }), className)}
       style={[{ color: colors[color] }, style]}
+      maxFontSizeMultiplier={
+        variant === 'display' || variant === 'title' ? MAX_FONT_SCALES.title : MAX_FONT_SCALES.body
+      }
       {...props}
     />
   );

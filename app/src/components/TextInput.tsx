@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextInput as PaperTextInput, type TextInputProps as PaperTextInputProps } from 'react-native-paper';
 import { useColors } from '@/hooks/useColors';
-import { FONT_SIZES, RADII } from '@/theme/tokens';
+import { FONT_SIZES, MAX_FONT_SCALES, RADII } from '@/theme/tokens';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -42,6 +42,7 @@ export const TextInput = memo(function TextInput({
         dense
         aria-label={label}
         aria-invalid={props.error}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         placeholderTextColor={colors.textMuted}
         outlineStyle={{ borderRadius: RADII.input }}
         style={{
@@ -71,7 +72,7 @@ export const TextInput = memo(function TextInput({
           onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
         >
           {unit ? (
-            <Text variant="caption" className="pl-1 pr-3">
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALES.fixed} className="pl-1 pr-3">
               {unit}
             </Text>
           ) : null}

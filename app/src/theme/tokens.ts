@@ -66,6 +66,9 @@ export const FONT_SIZES = {
   '2xl': { size: 28, lineHeight: 34 },
 };
 
+/** Limits on the system's text size: for body text, for titles, and for controls that cannot wrap or scroll. */
+export const MAX_FONT_SCALES = { body: 2, title: 1.6, fixed: 1.3 };
+
 export const RADII = { card: 22, button: 16, input: 14 };
 export const SCREEN_PADDING = 16;
 

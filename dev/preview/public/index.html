@@ -19,6 +19,10 @@
         margin: 0 auto;
         box-shadow: 0 0 40px #07141d33;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       @media (prefers-color-scheme: dark) {
         html,
         body {

@@ -1,5 +1,5 @@
-import { useContext, useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Children, useContext, useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { cn } from '@/lib/classNames';
 import { Text } from '../Text';
 import { FormStateContext } from './formState';
@@ -8,7 +8,6 @@ export interface FieldProps {
   label: string;
   /** Shown under the input while there is no error. */
   hint?: string;
-  /** In a FieldRow, pass "flex-1". */
   className?: string;
 }
 
@@ -44,6 +43,16 @@ export function Field({
   );
 }
 
-export function FieldRow({ children }: PropsWithChildren): ReactNode {
-  return <View className="flex-row gap-2.5">{children}</View>;
+/** Fields side by side. They wrap when one would be narrower than `minFieldWidth`, which scales with the text. */
+export function FieldRow({ minFieldWidth = 88, children }: PropsWithChildren<{ minFieldWidth?: number }>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {Children.map(children, (field) => (
+        <View style={{ flexBasis: minFieldWidth * fontScale }} className="shrink grow">
+          {field}
+        </View>
+      ))}
+    </View>
+  );
 }

@@ -27,7 +27,7 @@ export function LinkedSitesField(): ReactNode {
 
   return (
     <Field label={t('centres.sitesLabel')} errorText={errors.siteIds}>
-      <ChipRow className="gap-y-0">
+      <ChipRow>
         {values.sites.map(({ id, name }) => (
           <Chip
             key={id}

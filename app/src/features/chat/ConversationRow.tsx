@@ -12,6 +12,7 @@ import { Avatar } from '@/features/members/Avatar';
 import { getMemberName } from '@/features/members/memberText';
 import { useAccount } from '@/hooks/useAccount';
 import { useLocalCollection } from '@/hooks/useSyncEngine';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { formatRelativeTime } from '@/lib/dateFormat';
 import { listMessageEntries } from '@/sync/chat/messageOutbox';
 import { describeMessage } from './chatText';
@@ -36,23 +37,24 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const entry = listMessageEntries(useLocalCollection('outbox'), id).at(-1);
   const message = entry?.state === 'pending' ? entry.payload : conversation.lastMessage;
   const hasUnread = unreadCount > 0;
+  const lineClasses = useWindowLayout().isLargeText ? 'items-start' : 'flex-row items-center gap-1.5';
   return (
     <Card onPress={() => router.push(`/conversations/${id}`)} className="flex-row items-center gap-3.5 py-3">
       <ConversationPicture conversation={conversation} />
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+        <View className={lineClasses}>
+          <Text variant="strong" numberOfLines={1} className="max-w-full shrink grow">
             {getMemberName(otherMember)}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={1.3}>
-            {formatRelativeTime(message?.sentAt ?? conversation.lastMessageAt)}
-          </Text>
+          <Text variant="caption">{formatRelativeTime(message?.sentAt ?? conversation.lastMessageAt)}</Text>
         </View>
-        <View className="flex-row items-center gap-1.5">
+        <View className={lineClasses}>
           <Badge label={t(`chat.kinds.${kind}`)} tone={listing ? 'info' : 'success'} />
-          <Text variant="caption" color="text" numberOfLines={1} className="flex-1">
-            {listing?.title}
-          </Text>
+          {listing && (
+            <Text variant="caption" color="text" numberOfLines={1} className="max-w-full shrink">
+              {listing.title}
+            </Text>
+          )}
         </View>
         <View className="min-h-5 flex-row items-center gap-2">
           <Text variant={hasUnread ? 'label' : 'caption'} numberOfLines={1} className="flex-1">

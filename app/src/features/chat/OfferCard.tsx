@@ -10,6 +10,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/components/tones';
 import { getMemberName } from '@/features/members/memberText';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { cn } from '@/lib/classNames';
 import { confirmAction } from '@/stores/feedbackStore';
 import { canNegotiate } from './negotiation';
@@ -76,6 +77,7 @@ function OfferActions({ offer, conversation, isOwn, onCounter }: OfferCardProps)
 export function OfferCard(props: OfferCardProps): ReactNode {
   const { t } = useTranslation();
   const { offer, conversation, isOwn } = props;
+  const { isLargeText } = useWindowLayout();
   const { state } = offer;
   const title = isOwn ? t('chat.offer.own') : t('chat.offer.other', { name: getMemberName(conversation.otherMember) });
   const priceText = formatPrice(offer.priceCents, offer.currency);
@@ -84,7 +86,7 @@ export function OfferCard(props: OfferCardProps): ReactNode {
     <View
       role="group"
       aria-label={`${title}: ${priceText}`}
-      className={cn('w-[230px]', isOwn ? 'self-end' : 'self-start')}
+      className={cn(isLargeText ? 'w-full' : 'w-[230px]', isOwn ? 'self-end' : 'self-start')}
     >
       <Card className="gap-2.5 py-3">
         <View className="gap-0.5">

@@ -4,7 +4,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -120,21 +120,17 @@ function ReviewCard({ kind, onApply, onDismiss, ...props }: ReviewCardProps): Re
         {t(`diveDetail.${kind}.message`, { count: conflict?.versions.length })}
       </Text>
       <ChangeList {...props} />
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          label={t(`diveDetail.${kind}.dismiss`)}
-          onPress={() => void onDismiss().catch(showErrorToast)}
-        />
-        <Button
-          size="small"
-          className="flex-1"
-          label={t(`diveDetail.${kind}.apply`)}
-          onPress={() => void onApply().catch(showErrorToast)}
-        />
-      </View>
+      <ButtonRow
+        size="small"
+        buttons={[
+          {
+            variant: 'secondary',
+            label: t(`diveDetail.${kind}.dismiss`),
+            onPress: () => void onDismiss().catch(showErrorToast),
+          },
+          { label: t(`diveDetail.${kind}.apply`), onPress: () => void onApply().catch(showErrorToast) },
+        ]}
+      />
     </Card>
   );
 }

@@ -4,9 +4,8 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -32,10 +31,12 @@ export function MemberDiveDetail({ dive, isTagPending }: { dive: Dive; isTagPend
   const handleRemove = (): void => void confirmAndRemoveTag(engine, dive, navigateBack);
 
   const footer = isTagPending && (
-    <View className="flex-row gap-2">
-      <Button variant="secondary" className="flex-1" label={t('tags.remove')} onPress={handleRemove} />
-      <Button className="flex-1" label={t('tags.accept')} onPress={() => setIsAcceptSheetOpen(true)} />
-    </View>
+    <ButtonRow
+      buttons={[
+        { variant: 'secondary', label: t('tags.remove'), onPress: handleRemove },
+        { label: t('tags.accept'), onPress: () => setIsAcceptSheetOpen(true) },
+      ]}
+    />
   );
 
   const notices = (

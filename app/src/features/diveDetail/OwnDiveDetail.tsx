@@ -5,9 +5,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -82,21 +82,19 @@ export function OwnDiveDetail({ dive }: { dive: LocalDive }): ReactNode {
   );
 
   const footer = (
-    <View className="flex-row gap-2">
-      <Button
-        variant={dive.sharedToFeed ? 'primary' : 'secondary'}
-        className="flex-1 px-2"
-        label={t('dive.logNext')}
-        onPress={() => openNextDive(dive.id)}
-      />
-      {!dive.sharedToFeed && (
-        <Button
-          className="flex-1 px-2"
-          label={t('diveDetail.share')}
-          onPress={() => (dive.visibility === 'private' ? setIsAudienceSheetOpen(true) : changeSharing(true))}
-        />
-      )}
-    </View>
+    <ButtonRow
+      buttons={[
+        {
+          variant: dive.sharedToFeed ? 'primary' : 'secondary',
+          label: t('dive.logNext'),
+          onPress: () => openNextDive(dive.id),
+        },
+        !dive.sharedToFeed && {
+          label: t('diveDetail.share'),
+          onPress: () => (dive.visibility === 'private' ? setIsAudienceSheetOpen(true) : changeSharing(true)),
+        },
+      ]}
+    />
   );
 
   return (

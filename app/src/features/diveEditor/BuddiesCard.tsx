@@ -39,7 +39,7 @@ export function BuddiesCard({ savedBuddies }: { savedBuddies: DiveBuddy[] }): Re
         errorText={errors.buddyNames as string | undefined}
         hint={values.taggedMembers.length > 0 ? t(`diveEditor.buddyAccess.${values.visibility}`) : undefined}
       >
-        <ChipRow className="gap-y-0">
+        <ChipRow>
           {readOnlyBuddies
             .filter((buddy) => buddy.isInherited)
             .map(({ user }) => (

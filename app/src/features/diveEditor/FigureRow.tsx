@@ -2,8 +2,8 @@ import { getUnitSymbol } from '@shotline/core/units/units';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View, type KeyboardTypeOptions } from 'react-native';
-import { Field } from '@/components/form/Field';
+import { Platform, type KeyboardTypeOptions } from 'react-native';
+import { Field, FieldRow } from '@/components/form/Field';
 import { useTextChangeHandler } from '@/components/form/useTextChangeHandler';
 import { TextInput } from '@/components/TextInput';
 import { FIGURE_QUANTITIES, type FigureName, type FigureValues } from './figureValues';
@@ -22,7 +22,7 @@ function FigureInput({ name }: { name: FigureName }): ReactNode {
   const label = t(`dive.fields.${name}`);
   const quantity = FIGURE_QUANTITIES[name];
   return (
-    <Field label={t(`dive.shortFields.${name}`, { defaultValue: label })} className="min-w-[92px] flex-1 justify-end">
+    <Field label={t(`dive.shortFields.${name}`, { defaultValue: label })}>
       <TextInput
         label={label}
         unit={quantity ? getUnitSymbol(quantity, values.unitSystem) : t(`dive.units.${name}`, { defaultValue: '' })}
@@ -46,11 +46,11 @@ export function FigureRow({ names }: { names: readonly FigureName[] }): ReactNod
   );
   return (
     <Field errorText={errorLines.join('\n')}>
-      <View className="flex-row flex-wrap gap-2.5">
+      <FieldRow>
         {names.map((name) => (
           <FigureInput key={name} name={name} />
         ))}
-      </View>
+      </FieldRow>
     </Field>
   );
 }

@@ -11,7 +11,9 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Avatar } from '@/features/members/Avatar';
 import { PhotoImage } from '@/features/photos/PhotoImage';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useUnitSystem } from '@/stores/preferenceStore';
+import { MAX_FONT_SCALES } from '@/theme/tokens';
 import { formatDuration, getDiveTitle } from './diveText';
 
 interface DiveRowProps {
@@ -37,7 +39,12 @@ function DiveTile({ dive, showsOwner, number = dive.number }: DiveRowProps): Rea
       {number === undefined ? (
         <Icon icon={Waves} color="primaryText" />
       ) : (
-        <Text variant="strong" color="primaryText">
+        <Text
+          variant="strong"
+          color="primaryText"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+          style={{ fontVariant: ['tabular-nums'] }}
+        >
           {t('dive.number', { number })}
         </Text>
       )}
@@ -49,6 +56,13 @@ function DiveTile({ dive, showsOwner, number = dive.number }: DiveRowProps): Rea
 export function DiveSummary(props: DiveRowProps): ReactNode {
   const { dive, showsOwner, datePattern, badge } = props;
   const unitSystem = useUnitSystem();
+  const { isLargeText } = useWindowLayout();
+  const figures = (
+    <View className={isLargeText ? 'flex-row flex-wrap items-center gap-x-3' : 'items-end gap-0.5'}>
+      <Text variant="strong">{formatQuantity(dive.maxDepthM, 'length', unitSystem)}</Text>
+      <Text variant="caption">{formatDuration(dive.durationMin)}</Text>
+    </View>
+  );
   return (
     <View className="flex-row items-center gap-3">
       <DiveTile {...props} />
@@ -60,11 +74,9 @@ export function DiveSummary(props: DiveRowProps): ReactNode {
           <Text variant="caption">{formatDiveDateTime(dive, datePattern)}</Text>
           {badge}
         </View>
+        {isLargeText && figures}
       </View>
-      <View className="items-end gap-0.5">
-        <Text variant="strong">{formatQuantity(dive.maxDepthM, 'length', unitSystem)}</Text>
-        <Text variant="caption">{formatDuration(dive.durationMin)}</Text>
-      </View>
+      {!isLargeText && figures}
     </View>
   );
 }

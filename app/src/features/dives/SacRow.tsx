@@ -1,7 +1,7 @@
 import type { UnitSystem } from '@shotline/core/units/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '@/components/ListRow';
+import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatSac } from './diveText';
 
@@ -14,14 +14,14 @@ export function SacRow({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ListRow
-      title={t('diveDetail.sac')}
-      subtitle={t('diveDetail.sacBasis')}
-      trailing={
-        <Text variant="strong" color="primaryText">
-          {formatSac(litresPerMinute, unitSystem)}
-        </Text>
-      }
-    />
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="shrink">
+        <Text variant="strong">{t('diveDetail.sac')}</Text>
+        <Text variant="caption">{t('diveDetail.sacBasis')}</Text>
+      </View>
+      <Text variant="strong" color="primaryText">
+        {formatSac(litresPerMinute, unitSystem)}
+      </Text>
+    </View>
   );
 }

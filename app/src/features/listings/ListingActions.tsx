@@ -3,9 +3,9 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
 import { useOpenConversation } from '@/features/chat/useOpenConversation';
 import { createReportAction } from '@/features/reports/ReportDialog';
@@ -53,18 +53,16 @@ export function ListingHeaderActions({ listing }: ListingActionsProps): ReactNod
 function StatusButtons({ listing }: ListingActionsProps): ReactNode {
   const { statusActions, isChangingStatus, buyerPicker } = useStatusActions(listing);
   return (
-    <View className="flex-row gap-2.5">
-      {statusActions.map((action) => (
-        <Button
-          key={action.label}
-          {...action}
-          variant={action === statusActions.at(-1) ? 'primary' : 'secondary'}
-          isDisabled={isChangingStatus}
-          className="flex-1 px-2"
-        />
-      ))}
+    <>
+      <ButtonRow
+        buttons={statusActions.map((action) => ({
+          ...action,
+          variant: action === statusActions.at(-1) ? 'primary' : 'secondary',
+          isDisabled: isChangingStatus,
+        }))}
+      />
       {buyerPicker}
-    </View>
+    </>
   );
 }
 

@@ -25,8 +25,8 @@ function PriceFields(): ReactNode {
       : t('listingEditor.freeHint');
   return (
     <FieldRow>
-      <NumberField name="priceCents" label={t('listing.fields.price')} hint={hint} className="flex-1" />
-      <SelectField name="currency" label={t('listing.fields.currency')} choices={CURRENCY_CHOICES} className="flex-1" />
+      <NumberField name="priceCents" label={t('listing.fields.price')} hint={hint} />
+      <SelectField name="currency" label={t('listing.fields.currency')} choices={CURRENCY_CHOICES} />
     </FieldRow>
   );
 }
@@ -69,13 +69,8 @@ export function ListingFields(): ReactNode {
       <Card title={t('listingEditor.pickup')}>
         <PositionField label={t('listing.fields.position')} hint={t('listingEditor.positionHint')} />
         <FieldRow>
-          <TextField name="locality" label={t('listing.fields.locality')} autoCapitalize="words" className="flex-1" />
-          <SelectField
-            name="countryCode"
-            label={t('listing.fields.country')}
-            choices={COUNTRY_CHOICES}
-            className="flex-1"
-          />
+          <TextField name="locality" label={t('listing.fields.locality')} autoCapitalize="words" />
+          <SelectField name="countryCode" label={t('listing.fields.country')} choices={COUNTRY_CHOICES} />
         </FieldRow>
       </Card>
     </>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/PagedList';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SCREEN_PADDING } from '@/theme/tokens';
 import { ListingCard } from './ListingCard';
 
@@ -24,10 +25,11 @@ function renderCell({ item }: { item: Listing }): ReactElement {
 }
 
 export function ListingGrid({ header, ...props }: ListingGridProps): ReactNode {
+  const { isLargeText } = useWindowLayout();
   return (
     <PagedList
       {...props}
-      numColumns={2}
+      numColumns={isLargeText ? 1 : 2}
       padding={SCREEN_PADDING - CELL_STYLE.padding}
       ItemSeparatorComponent={null}
       ListHeaderComponent={header && <View className="-mt-1.5 gap-3 px-1.5 pb-1.5">{header}</View>}

@@ -12,7 +12,7 @@ import { formatListingPrice } from './listingText';
 
 interface ListingRowProps {
   listing: Listing;
-  /** Shown after the status badge. */
+  /** Shown under the condition. */
   badges?: ReactNode;
   /** A control at the right, outside the link. */
   trailing?: ReactNode;
@@ -34,12 +34,12 @@ export function ListingRow({ listing, badges, trailing, children }: PropsWithChi
             <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
               <Text variant="heading">{formatListingPrice(listing)}</Text>
               <ListingStatusBadge status={listing.status} />
-              {badges}
             </View>
             <Text numberOfLines={2}>{listing.title}</Text>
             <Text variant="caption" numberOfLines={1}>
               {joinDetails([t(`listing.conditions.${listing.condition}`), listing.locality])}
             </Text>
+            {badges ? <View className="mt-1 flex-row flex-wrap gap-1">{badges}</View> : null}
           </View>
         </Pressable>
         {trailing}

@@ -26,7 +26,8 @@ export function ListingSummary({ listing }: { listing: Listing }): ReactNode {
   const previousPrice = previousPriceCents === null ? null : formatPrice(previousPriceCents, currency);
   return (
     <View className="gap-0.5">
-      <View className="flex-row items-start gap-2">
+      <ListingStatusBadge status={listing.status} isForViewer={listing.buyerId === account.id} className="self-start" />
+      <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
           <Text variant="display">{formatListingPrice(listing)}</Text>
           {previousPrice !== null && (
@@ -36,7 +37,6 @@ export function ListingSummary({ listing }: { listing: Listing }): ReactNode {
               </Text>
             </View>
           )}
-          <ListingStatusBadge status={listing.status} isForViewer={listing.buyerId === account.id} />
         </View>
         <Chip tone="info" label={t(`listing.conditions.${listing.condition}`)} />
       </View>

@@ -7,13 +7,13 @@ import { useFormikContext } from 'formik';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { FilterButtons } from '@/components/FilterButtons';
 import { FieldRow } from '@/components/form/Field';
 import { ChoiceField, NumberField, SelectField } from '@/components/form/fields';
 import { Form } from '@/components/form/Form';
-import { SubmitButton } from '@/components/form/SubmitButton';
 import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
+import { Overlay } from '@/components/Overlay';
+import { SheetPanel } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useUserLocation } from '@/features/map/useUserLocation';
 import { useAccount } from '@/hooks/useAccount';
@@ -101,24 +101,25 @@ function GearFilterFields(): ReactNode {
       ))}
       <ChoiceField name="condition" label={t('listing.fields.condition')} choices={getConditionChoices()} isOptional />
       <FieldRow>
-        <NumberField name="minPriceCents" label={t('market.filters.minPrice')} unit={currency} className="flex-1" />
-        <NumberField name="maxPriceCents" label={t('market.filters.maxPrice')} unit={currency} className="flex-1" />
+        <NumberField name="minPriceCents" label={t('market.filters.minPrice')} unit={currency} />
+        <NumberField name="maxPriceCents" label={t('market.filters.maxPrice')} unit={currency} />
       </FieldRow>
       <FieldRow>
-        <SelectField
-          name="currency"
-          label={t('listing.fields.currency')}
-          choices={CURRENCY_CHOICES}
-          className="flex-1"
-        />
-        <SelectField
-          name="countryCode"
-          label={t('listing.fields.country')}
-          choices={countryChoices}
-          className="flex-1"
-        />
+        <SelectField name="currency" label={t('listing.fields.currency')} choices={CURRENCY_CHOICES} />
+        <SelectField name="countryCode" label={t('listing.fields.country')} choices={countryChoices} />
       </FieldRow>
       <Text variant="caption">{t('market.filters.currencyHint', { currency })}</Text>
+    </>
+  );
+}
+
+function FilterFormButtons({ onClear }: { onClear(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { isValid, submitForm } = useFormikContext();
+  return (
+    <>
+      {!isValid && <Notice tone="error" text={t('errors.validation_failed')} />}
+      <FilterButtons applyLabel={t('market.filters.apply')} onApply={() => void submitForm()} onClear={onClear} />
     </>
   );
 }
@@ -140,7 +141,7 @@ export function MarketFilterSheet({ search, onApply, onClose }: MarketFilterShee
   }
 
   return (
-    <Sheet title={t('common.filters')} onClose={onClose}>
+    <Overlay title={t('common.filters')} onClose={onClose}>
       <Form<FilterValues, ListingSearch>
         initialValues={toFilterValues(search, getDefaultCurrency(account.countryCode))}
         toPayload={(values) => resolveSearch(toSelection(values), position)}
@@ -148,11 +149,15 @@ export function MarketFilterSheet({ search, onApply, onClose }: MarketFilterShee
         refineErrors={refinePriceErrors}
         onSubmit={async (nextSearch) => applySearch(nextSearch)}
       >
-        <SortAndDistanceFields />
-        <GearFilterFields />
-        <SubmitButton label={t('market.filters.apply')} />
-        <Button variant="ghost" label={t('market.filters.clear')} onPress={() => applySearch({})} />
+        <SheetPanel
+          title={t('common.filters')}
+          onClose={onClose}
+          footer={<FilterFormButtons onClear={() => applySearch({})} />}
+        >
+          <SortAndDistanceFields />
+          <GearFilterFields />
+        </SheetPanel>
       </Form>
-    </Sheet>
+    </Overlay>
   );
 }

@@ -3,8 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Notice } from '@/components/Notice';
 import { useDraftEntries } from './useListingDrafts';
 
@@ -18,18 +17,15 @@ export function MarketShortcuts(): ReactNode {
   ];
   return (
     <>
-      <View className="flex-row gap-3">
-        {shortcuts.map(({ path, ...buttonProps }) => (
-          <Button
-            key={path}
-            {...buttonProps}
-            variant="secondary"
-            size="small"
-            className="flex-1"
-            onPress={() => router.push(path)}
-          />
-        ))}
-      </View>
+      <ButtonRow
+        size="small"
+        className="gap-x-3"
+        buttons={shortcuts.map(({ path, ...button }) => ({
+          ...button,
+          variant: 'secondary',
+          onPress: () => router.push(path),
+        }))}
+      />
       {failedCount > 0 && <Notice tone="error" text={t('ownListings.failedCount', { count: failedCount })} />}
     </>
   );

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { FilterButtons } from '@/components/FilterButtons';
 import { Field } from '@/components/form/Field';
 import { SelectInput } from '@/components/SelectInput';
 import { Sheet } from '@/components/Sheet';
@@ -42,17 +42,21 @@ export function LogbookFilterSheet({
 }: LogbookFilterProps & { matchCount: number; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('common.filters')} onClose={onClose}>
+    <Sheet
+      title={t('common.filters')}
+      onClose={onClose}
+      footer={
+        <FilterButtons
+          applyLabel={t('logbook.showMatches', { count: matchCount })}
+          canClear={listActiveFilterNames(filterProps.filters).length > 0}
+          onApply={onClose}
+          onClear={() => filterProps.onChangeFilters({})}
+        />
+      }
+    >
       {FILTER_NAMES.map((name) => (
         <FilterSelect key={name} name={name} {...filterProps} />
       ))}
-      <Button label={t('logbook.showMatches', { count: matchCount })} className="mt-2" onPress={onClose} />
-      <Button
-        variant="ghost"
-        label={t('logbook.clearFilters')}
-        isDisabled={listActiveFilterNames(filterProps.filters).length === 0}
-        onPress={() => filterProps.onChangeFilters({})}
-      />
     </Sheet>
   );
 }

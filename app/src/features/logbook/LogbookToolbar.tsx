@@ -38,7 +38,7 @@ export function LogbookToolbar({ searchText, onChangeSearchText, ...sheetProps }
         <IconButton icon={Users} label={t('buddies.title')} onPress={() => router.push('/buddies')} />
       </View>
       {activeFilterNames.length > 0 && (
-        <ChipRow className="gap-y-0">
+        <ChipRow>
           {activeFilterNames.map((name) => (
             <Chip
               key={name}

@@ -4,8 +4,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, type ButtonProps } from '@/components/Button';
+import { type ButtonProps } from '@/components/Button';
 import { Fab } from '@/components/Fab';
+import { FilterButtons } from '@/components/FilterButtons';
 import { IconButton } from '@/components/IconButton';
 import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
@@ -107,18 +108,19 @@ export function PlaceBrowser<Place extends NamedPlace>({
         </>
       )}
       {filters && isFilterSheetOpen && (
-        <Sheet title={t('common.filters')} onClose={() => setIsFilterSheetOpen(false)}>
-          {filters.content}
-          <View className="flex-row gap-2.5">
-            <Button
-              variant="secondary"
-              label={t('map.clearFilters')}
-              isDisabled={filters.activeCount === 0}
-              onPress={filters.onClear}
-              className="flex-1"
+        <Sheet
+          title={t('common.filters')}
+          onClose={() => setIsFilterSheetOpen(false)}
+          footer={
+            <FilterButtons
+              applyLabel={t('common.done')}
+              canClear={filters.activeCount > 0}
+              onApply={() => setIsFilterSheetOpen(false)}
+              onClear={filters.onClear}
             />
-            <Button label={t('common.done')} onPress={() => setIsFilterSheetOpen(false)} className="flex-1" />
-          </View>
+          }
+        >
+          {filters.content}
         </Sheet>
       )}
     </View>

@@ -7,7 +7,9 @@ import { Keyboard, View } from 'react-native';
 import type { ButtonProps } from '@/components/Button';
 import { Fab } from '@/components/Fab';
 import { Notice } from '@/components/Notice';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getErrorText } from '@/lib/errorText';
+import { useIsOnline } from '@/stores/connectionStore';
 import { NEARBY_ZOOM } from './cameras';
 import { ClusterList } from './ClusterList';
 import { MapCanvas } from './MapCanvas';
@@ -38,6 +40,8 @@ export function PlaceMap<Place extends NamedPlace>({
   createAction,
 }: PlaceMapProps<Place>): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { isShort } = useWindowLayout();
   const query = useClusters(source, searchQuery, controller);
   const criteriaKey = hashKey([...source.queryKey, searchQuery]);
   const revealedCriteriaRef = useRef<string>(null);
@@ -45,7 +49,7 @@ export function PlaceMap<Place extends NamedPlace>({
   const offlinePlaces = query.isError ? searchOfflinePlaces(source, searchQuery) : undefined;
   const clusters = query.data ?? offlinePlaces?.slice(0, MAX_OFFLINE_MARKER_COUNT).map(toSingleCluster) ?? [];
   const selectedCluster = clusters.find((cluster) => getClusterId(cluster) === selectedId);
-  const showsClusterList = selectedCluster !== undefined && !selectedCluster.place;
+  const hasRoomForFab = !selectedCluster || (Boolean(selectedCluster.place) && !isShort);
   const hasCurrentClusters = query.isSuccess && !query.isPlaceholderData;
 
   /** Selects and centres a sole match. Moves to several matches only when none is in view. */
@@ -102,14 +106,20 @@ export function PlaceMap<Place extends NamedPlace>({
           <Notice
             tone="warning"
             text={offlinePlaces ? t('map.offlinePlaces') : getErrorText(query.error)}
-            actions={[{ label: t('common.retry'), onPress: () => void query.refetch() }]}
+            // Reconnecting refetches, so the offline notice needs no button over the map.
+            actions={isOnline ? [{ label: t('common.retry'), onPress: () => void query.refetch() }] : []}
           />
         )}
         {!query.isError && matches?.length === 0 && <Notice tone="warning" text={t('map.noMatches')} />}
+        {createAction && !matches && query.isSuccess && clusters.length === 0 && (
+          <View pointerEvents="none">
+            <Notice text={t('map.emptyArea')} />
+          </View>
+        )}
       </View>
       <View pointerEvents="box-none" className="absolute inset-0 pb-1">
         <View pointerEvents="box-none" className="flex-1">
-          {createAction && !showsClusterList && <Fab {...createAction} />}
+          {createAction && hasRoomForFab && <Fab {...createAction} />}
         </View>
         {selectedCluster && (
           <View className="shrink px-3 pb-4">

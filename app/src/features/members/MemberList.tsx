@@ -40,7 +40,11 @@ export function MemberList({ rowAction, ...props }: MemberListProps): ReactNode 
       keyExtractor={(member) => member.id}
       renderItem={({ item: member }) => (
         <Card className="py-3">
-          <MemberRow member={member} subtitle={describeMember(member)} trailing={renderAction(member)} />
+          <MemberRow
+            member={member}
+            subtitle={rowAction ? undefined : describeMember(member)}
+            trailing={renderAction(member)}
+          />
         </Card>
       )}
     />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import type { DecisionPrompt } from './DecisionSheet';
 
 export interface QueueCardProps<Item> {
@@ -28,17 +27,13 @@ export function DecisionButtons({
     { label: t('moderation.approve'), ...approval, isApproved: true },
   ];
   return (
-    <View className="flex-row gap-2">
-      {options.map(({ label, title, isApproved }) => (
-        <Button
-          key={label}
-          label={label}
-          size="small"
-          variant={isApproved ? 'primary' : 'secondary'}
-          className="flex-auto"
-          onPress={() => onPrompt({ itemId: item.id, isApproved, title, confirmLabel: label })}
-        />
-      ))}
-    </View>
+    <ButtonRow
+      size="small"
+      buttons={options.map(({ label, title, isApproved }) => ({
+        label,
+        variant: isApproved ? 'primary' : 'secondary',
+        onPress: () => onPrompt({ itemId: item.id, isApproved, title, confirmLabel: label }),
+      }))}
+    />
   );
 }

@@ -28,7 +28,7 @@ export function QueueSelector(props: QueueSelectorProps): ReactNode {
       aria-label={t('moderation.queueLabel')}
       className="border-b border-border bg-surface px-4 py-1.5"
     >
-      <ChipRow className="gap-y-0">
+      <ChipRow>
         {MODERATION_QUEUES.map((queue) => (
           <QueueChip key={queue} queue={queue} {...props} />
         ))}

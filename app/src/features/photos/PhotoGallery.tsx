@@ -49,9 +49,7 @@ export function PhotoGallery({
         </ScrollView>
       )}
       <View pointerEvents="none" className="absolute inset-x-3 bottom-3 flex-row items-end gap-2">
-        <View className="flex-1 items-start">
-          {caption ? <Badge tone="inverse" label={caption} className="max-w-full" /> : null}
-        </View>
+        <View className="flex-1 items-start">{caption ? <Badge tone="inverse" label={caption} /> : null}</View>
         {photos.length > 1 && (
           <Badge tone="inverse" label={t('photos.position', { position: pageIndex + 1, total: photos.length })} />
         )}

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -60,25 +61,24 @@ function ContactActions({ profile }: { profile: MemberProfile }): ReactNode {
   }
   if (!profile.canContact) return null;
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        size="small"
-        className="min-w-[45%] grow px-2"
-        variant={profile.isFollowing ? 'secondary' : 'primary'}
-        icon={profile.isFollowing ? UserRoundCheck : UserRoundPlus}
-        label={t(profile.isFollowing ? 'profile.following' : 'profile.follow')}
-        onPress={() => setFollowing(!profile.isFollowing)}
-      />
-      <Button
-        size="small"
-        className="min-w-[45%] grow px-2"
-        variant="secondary"
-        icon={MessageCircle}
-        label={t('profile.message')}
-        isLoading={openConversation.isPending}
-        onPress={() => openConversation.mutate({ userId: profile.id })}
-      />
-    </View>
+    <ButtonRow
+      size="small"
+      buttons={[
+        {
+          variant: profile.isFollowing ? 'secondary' : 'primary',
+          icon: profile.isFollowing ? UserRoundCheck : UserRoundPlus,
+          label: t(profile.isFollowing ? 'profile.following' : 'profile.follow'),
+          onPress: () => setFollowing(!profile.isFollowing),
+        },
+        {
+          variant: 'secondary',
+          icon: MessageCircle,
+          label: t('profile.message'),
+          isLoading: openConversation.isPending,
+          onPress: () => openConversation.mutate({ userId: profile.id }),
+        },
+      ]}
+    />
   );
 }
 

@@ -20,7 +20,7 @@ export function ProfileShortcuts(): ReactNode {
   const { t } = useTranslation();
   const { role } = useAccount();
   return (
-    <ChipRow className="-my-1 gap-y-0">
+    <ChipRow className="-my-1">
       {SHORTCUTS.filter(({ name }) => name !== 'moderation' || role === 'moderator').map(({ name, icon, path }) => (
         <Chip
           key={name}

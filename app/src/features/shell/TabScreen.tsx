@@ -3,16 +3,15 @@ import Bell from 'lucide-react-native/icons/bell';
 import Search from 'lucide-react-native/icons/search';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { Avatar } from '@/features/members/Avatar';
 import { useUnreadNotificationCount } from '@/features/notifications/useNotifications';
 import { useAccount } from '@/hooks/useAccount';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { cn } from '@/lib/classNames';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /** A Screen with the tabs' header: logo, title, member search, notifications and the member's avatar. */
 export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
@@ -20,13 +19,13 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
   const account = useAccount();
   const unreadCount = useUnreadNotificationCount();
   const isFocused = useIsFocused();
-  const { width } = useWindowDimensions();
+  const { isNarrow, isLargeText } = useWindowLayout();
   return (
     <View className={cn('flex-1', !isFocused && 'web:invisible')}>
       <Screen
         isTab
         title={title}
-        leading={<Logo size={width < NARROW_WINDOW_WIDTH ? 28 : 38} />}
+        leading={isLargeText ? null : <Logo size={isNarrow ? 28 : 38} />}
         actions={
           <>
             <IconButton icon={Search} label={t('shell.findMembers')} onPress={() => router.push('/members')} />

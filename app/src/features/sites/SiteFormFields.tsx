@@ -29,16 +29,16 @@ export function SiteFormFields({ maxPhotoCount = MAX_SITE_PHOTOS }: { maxPhotoCo
         <Card title={t('sites.wreck')} accessory={<Text variant="caption">{t('siteEditor.wreckHint')}</Text>}>
           <TextField {...getFieldProps('vesselName')} autoCapitalize="words" autoCorrect={false} />
           <FieldRow>
-            <NumberField {...getFieldProps('yearSunk')} keyboardType="number-pad" className="flex-1" />
-            <NumberField {...getFieldProps('lengthM')} unit={unit} className="flex-1" />
+            <NumberField {...getFieldProps('yearSunk')} keyboardType="number-pad" />
+            <NumberField {...getFieldProps('lengthM')} unit={unit} />
           </FieldRow>
         </Card>
       )}
       <SitePositionCard siteId={values.siteId} positionText={values.position} />
       <Card title={t('siteEditor.dive')}>
         <FieldRow>
-          <NumberField {...getFieldProps('minDepthM')} unit={unit} className="flex-1" />
-          <NumberField {...getFieldProps('maxDepthM')} unit={unit} className="flex-1" />
+          <NumberField {...getFieldProps('minDepthM')} unit={unit} />
+          <NumberField {...getFieldProps('maxDepthM')} unit={unit} />
         </FieldRow>
         <ChoiceField
           {...getFieldProps('level')}

@@ -61,7 +61,7 @@ export function SitePicker({
       ({ siteId, siteName }) => (allowsTypedName || siteId !== null) && matchesSearch(siteName, name),
     );
     return (
-      <ChipRow className="gap-y-0">
+      <ChipRow>
         {matchingSites.slice(0, MAX_LOGBOOK_SITE_COUNT).map((selection) => (
           <Chip
             key={selection.siteId ?? selection.siteName}

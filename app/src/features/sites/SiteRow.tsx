@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatDistance } from '@/features/map/formatDistance';
 import { PhotoImage } from '@/features/photos/PhotoImage';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { cn } from '@/lib/classNames';
 import { joinDetails } from '@/lib/textFormat';
 import { useUnitSystem } from '@/stores/preferenceStore';
@@ -71,13 +72,14 @@ export function SiteOverview({
 
 /** A site in a list. Opens Site detail unless `onPress` is given. */
 export function SiteRow({ onPress, ...props }: SiteOverviewProps & { onPress?(): void }): ReactNode {
+  const { isNarrow } = useWindowLayout();
   return (
     <Card
       className="flex-row items-center gap-1 p-3"
       onPress={onPress ?? (() => router.push(`/sites/${props.site.id}`))}
     >
       <SiteOverview {...props} />
-      <Icon icon={ChevronRight} color="textMuted" />
+      {!isNarrow && <Icon icon={ChevronRight} color="textMuted" />}
     </Card>
   );
 }

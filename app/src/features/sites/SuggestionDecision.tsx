@@ -2,8 +2,7 @@ import { suggestionRejectionSchema } from '@shotline/core/sites/schemas';
 import type { SiteFieldName, SiteSuggestion } from '@shotline/core/sites/types';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { TextField } from '@/components/form/fields';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -60,22 +59,24 @@ export function SuggestionDecision({
     () => showToast(t('siteSuggestion.credited', { name: suggestion.author.displayName })),
   );
   return (
-    <View className="flex-row gap-2.5">
-      <Button
-        variant="secondary"
-        label={t('siteSuggestion.reject')}
-        isDisabled={acceptance.isPending}
-        onPress={() => setIsRejecting(true)}
-        className="flex-1"
-      />
-      <Button
-        label={t(fieldNames ? 'siteSuggestion.acceptSelected' : 'siteSuggestion.accept')}
-        isLoading={acceptance.isPending}
-        isDisabled={fieldNames?.length === 0}
-        onPress={acceptance.mutate}
-        className="flex-1 px-2"
+    <>
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'secondary',
+            label: t('siteSuggestion.reject'),
+            isDisabled: acceptance.isPending,
+            onPress: () => setIsRejecting(true),
+          },
+          {
+            label: t(fieldNames ? 'siteSuggestion.acceptSelected' : 'siteSuggestion.accept'),
+            isLoading: acceptance.isPending,
+            isDisabled: fieldNames?.length === 0,
+            onPress: acceptance.mutate,
+          },
+        ]}
       />
       {isRejecting && <RejectionSheet suggestion={suggestion} onClose={() => setIsRejecting(false)} />}
-    </View>
+    </>
   );
 }

@@ -9,7 +9,7 @@ import { useSpeciesCatalog } from './useSpeciesCatalog';
 export function SpeciesChips({ speciesIds }: { speciesIds: string[] }): ReactNode {
   const { data: catalog } = useSpeciesCatalog();
   return (
-    <ChipRow className="gap-y-0">
+    <ChipRow>
       {speciesIds.map((speciesId) => {
         const species = catalog && findCatalogSpecies(catalog, speciesId);
         return (

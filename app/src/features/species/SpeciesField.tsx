@@ -29,7 +29,7 @@ export function SpeciesField({ name }: { name: string }): ReactNode {
 
   return (
     <Field label={t('species.seen')} errorText={error}>
-      <ChipRow className="gap-y-0">
+      <ChipRow>
         {speciesIds.map((speciesId) => {
           const label = (catalog && findCatalogSpecies(catalog, speciesId))?.commonName ?? t('common.unknown');
           return (

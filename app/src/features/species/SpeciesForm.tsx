@@ -92,8 +92,8 @@ export function SpeciesForm({ species }: { species?: Species }): ReactNode {
         <Card>
           <NumberField name="maxSizeCm" label={t('species.maxSize')} unit={getUnitSymbol('size', unitSystem)} />
           <FieldRow>
-            <NumberField name="depthMinM" label={t('species.minDepth')} unit={depthUnit} className="flex-1" />
-            <NumberField name="depthMaxM" label={t('species.maxDepth')} unit={depthUnit} className="flex-1" />
+            <NumberField name="depthMinM" label={t('species.minDepth')} unit={depthUnit} />
+            <NumberField name="depthMaxM" label={t('species.maxDepth')} unit={depthUnit} />
           </FieldRow>
           <TextField name="habitat" label={t('species.habitat')} multiline lineCount={2} />
         </Card>

@@ -2,11 +2,10 @@ import { buildCopyFields } from '@shotline/core/dives/diveCopy';
 import { diveFieldsSchema } from '@shotline/core/dives/schemas';
 import type { Dive, DiveFields } from '@shotline/core/dives/types';
 import { useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Form } from '@/components/form/Form';
-import { SubmitButton } from '@/components/form/SubmitButton';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SwitchRow } from '@/components/SwitchRow';
 import { FigureRow } from '@/features/diveEditor/FigureRow';
@@ -24,15 +23,14 @@ import {
   type AcceptFormValues,
 } from './acceptFormValues';
 
-function OwnFigureFields({ source }: { source: Dive }): ReactNode {
+export function OwnFigureFields({ source }: { source: Dive }): ReactNode {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext<AcceptFormValues>();
   const hasPersonalFields = source.suit !== null || PERSONAL_FIGURE_NAMES.some((name) => source[name] !== null);
   return (
     <View className="gap-2">
-      <SectionHeading title={t('tags.ownFigures')} accessory={<GasChips />} />
-      {values.gas !== 'air' && <FigureRow names={['o2Pct']} />}
-      <FigureRow names={['maxDepthM', 'durationMin', 'tankL']} />
+      <SectionHeading title={t('tags.ownFigures')} />
+      <FigureRow names={['maxDepthM', 'durationMin']} />
       <FigureRow names={PERSONAL_FIGURE_NAMES} />
       {hasPersonalFields && (
         <SwitchRow
@@ -41,12 +39,18 @@ function OwnFigureFields({ source }: { source: Dive }): ReactNode {
           onChange={() => void setValues(togglePersonalFields(values, source))}
         />
       )}
+      <SectionHeading title={t('dive.fields.gas')} accessory={<GasChips />} />
+      <FigureRow names={values.gas === 'air' ? ['tankL'] : ['tankL', 'o2Pct']} />
     </View>
   );
 }
 
 /** Copies `source` into the logbook with the member's own figures. */
-export function AcceptForm({ source, onAccepted }: { source: Dive; onAccepted(diveId: string): void }): ReactNode {
+export function AcceptForm({
+  source,
+  onAccepted,
+  children,
+}: PropsWithChildren<{ source: Dive; onAccepted(diveId: string): void }>): ReactNode {
   const { t } = useTranslation();
   const engine = useSyncEngine();
   return (
@@ -58,8 +62,7 @@ export function AcceptForm({ source, onAccepted }: { source: Dive; onAccepted(di
       onSubmit={(_fields, values) => acceptTag(engine, source, toCopyOptions(values, source)).then(onAccepted)}
       draftKey={`tag/${source.id}`}
     >
-      <OwnFigureFields source={source} />
-      <SubmitButton label={t('tags.acceptAndAdd')} />
+      {children}
     </Form>
   );
 }

@@ -8,8 +8,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { Overlay } from '@/components/Overlay';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { Sheet } from '@/components/Sheet';
+import { SheetPanel } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { DiveSummary } from '@/features/dives/DiveRow';
 import { formatDiveFacts, getDiveTitle } from '@/features/dives/diveText';
@@ -18,11 +20,12 @@ import { Avatar } from '@/features/members/Avatar';
 import { getShortName } from '@/features/members/memberText';
 import { PhotoImage } from '@/features/photos/PhotoImage';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { joinDetails } from '@/lib/textFormat';
 import { showErrorToast, showToast } from '@/stores/feedbackStore';
 import { useUnitSystem } from '@/stores/preferenceStore';
 import { findMatchingDive, linkTag } from '@/sync/dives/tagResponses';
-import { AcceptForm } from './AcceptForm';
+import { AcceptForm, OwnFigureFields } from './AcceptForm';
 import { confirmAndRemoveTag } from './tagActions';
 
 interface AcceptSheetProps {
@@ -37,11 +40,12 @@ interface AcceptSheetProps {
 /** `isCompared` adds the facts that tell it apart from the member's own dive. */
 function SourcePreview({ source, isCompared }: { source: Dive; isCompared: boolean }): ReactNode {
   const facts = formatDiveFacts(source, useUnitSystem());
+  const { isShort } = useWindowLayout();
   const [cover] = source.photos;
   return (
     <Card className="gap-0 overflow-hidden p-0">
-      {cover && <PhotoImage storageKey={cover.storageKey} size="medium" className="h-28" />}
-      <View className="gap-2 px-4 py-3">
+      {cover && !isShort && <PhotoImage storageKey={cover.storageKey} size="medium" className="h-28" />}
+      <View className="gap-1 px-4 pb-2 pt-3">
         <View>
           <Text variant="strong">{getDiveTitle(source)}</Text>
           <Text variant="caption">
@@ -83,50 +87,60 @@ export function AcceptSheet({ source, onClose, onAccepted, onRemoved }: AcceptSh
     onRemoved?.();
   }
 
+  const footer = linkedDive ? (
+    <Button
+      label={t('tags.link', { number })}
+      onPress={() =>
+        void linkTag(engine, source, linkedDive.id).then(() => completeAccept(linkedDive.id), showErrorToast)
+      }
+    />
+  ) : (
+    <SubmitButton label={t('tags.acceptAndAdd')} />
+  );
+
   return (
-    <Sheet
-      title={t('tags.sheetTitle')}
-      subtitle={joinDetails([
-        t('tags.taggedYou', { name: getShortName(source.owner) }),
-        !linkedDive && t('tags.becomesDive', { number }),
-      ])}
-      leading={<Avatar member={source.owner} size={44} />}
-      onClose={onClose}
-    >
-      <SourcePreview source={source} isCompared={linkedDive !== undefined} />
-      {matchingDive && !isInGroup && (
-        <SegmentedControl
-          label={t('tags.mode')}
-          choices={[
-            { value: true, label: t('tags.modes.link') },
-            { value: false, label: t('tags.modes.copy') },
-          ]}
-          value={prefersLink}
-          onChange={setPrefersLink}
-        />
-      )}
-      {linkedDive ? (
-        <>
-          <Text color="textMuted">{t(isInGroup ? 'tags.groupExplanation' : 'tags.linkExplanation')}</Text>
-          <Card className="py-3">
-            <DiveSummary dive={linkedDive} number={number} />
-          </Card>
+    <Overlay title={t('tags.sheetTitle')} onClose={onClose}>
+      <AcceptForm source={source} onAccepted={completeAccept}>
+        <SheetPanel
+          title={t('tags.sheetTitle')}
+          subtitle={joinDetails([
+            t('tags.taggedYou', { name: getShortName(source.owner) }),
+            !linkedDive && t('tags.becomesDive', { number }),
+          ])}
+          leading={<Avatar member={source.owner} size={44} />}
+          footer={footer}
+          onClose={onClose}
+        >
+          <SourcePreview source={source} isCompared={linkedDive !== undefined} />
+          {matchingDive && !isInGroup && (
+            <SegmentedControl
+              label={t('tags.mode')}
+              choices={[
+                { value: true, label: t('tags.modes.link') },
+                { value: false, label: t('tags.modes.copy') },
+              ]}
+              value={prefersLink}
+              onChange={setPrefersLink}
+            />
+          )}
+          {linkedDive ? (
+            <>
+              <Text color="textMuted">{t(isInGroup ? 'tags.groupExplanation' : 'tags.linkExplanation')}</Text>
+              <Card className="py-3">
+                <DiveSummary dive={linkedDive} number={number} />
+              </Card>
+            </>
+          ) : (
+            <OwnFigureFields source={source} />
+          )}
           <Button
-            label={t('tags.link', { number })}
-            onPress={() =>
-              void linkTag(engine, source, linkedDive.id).then(() => completeAccept(linkedDive.id), showErrorToast)
-            }
+            variant="ghost"
+            size="small"
+            label={t('tags.remove')}
+            onPress={() => void confirmAndRemoveTag(engine, source, completeRemoval)}
           />
-        </>
-      ) : (
-        <AcceptForm source={source} onAccepted={completeAccept} />
-      )}
-      <Button
-        variant="ghost"
-        size="small"
-        label={t('tags.remove')}
-        onPress={() => void confirmAndRemoveTag(engine, source, completeRemoval)}
-      />
-    </Sheet>
+        </SheetPanel>
+      </AcceptForm>
+    </Overlay>
   );
 }

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { DiveSummary } from '@/features/dives/DiveRow';
 import { useDiveNumber, useLogbook } from '@/features/dives/useLogbook';
@@ -25,22 +25,18 @@ export function TagCard({ source, onAccept }: { source: Dive; onAccept(): void }
         <DiveSummary dive={source} />
       </Pressable>
       {matchingDive && <Badge icon={Link} label={t('tags.matchesDive', { number })} className="self-start" />}
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          label={t('tags.remove')}
-          onPress={() => void confirmAndRemoveTag(engine, source)}
-        />
-        <Button
-          variant="secondary"
-          size="small"
-          className="flex-1 border-transparent bg-primary-container"
-          label={t('tags.accept')}
-          onPress={onAccept}
-        />
-      </View>
+      <ButtonRow
+        size="small"
+        buttons={[
+          { variant: 'secondary', label: t('tags.remove'), onPress: () => void confirmAndRemoveTag(engine, source) },
+          {
+            variant: 'secondary',
+            className: 'border-transparent bg-primary-container',
+            label: t('tags.accept'),
+            onPress: onAccept,
+          },
+        ]}
+      />
     </Card>
   );
 }

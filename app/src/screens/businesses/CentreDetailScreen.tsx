@@ -45,7 +45,7 @@ function CentreHeading({ business }: { business: Business }): ReactNode {
           position && formatDistance(getDistanceKm(position, business), unitSystem),
         ])}
       </Text>
-      <ChipRow className="mt-2.5 gap-y-2">
+      <ChipRow className="mt-1.5">
         <Chip tone="info" icon={BUSINESS_ICONS[business.type]} label={t(`centres.types.${business.type}`)} />
         {business.ratingCount > 0 && <Chip icon={Star} label={formatRating(business)} />}
         {business.verified ? (

@@ -6,7 +6,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { DetailBody } from '@/components/DetailBody';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -31,21 +31,19 @@ function SiteFooter({ site }: { site: Site }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   return (
-    <View className="flex-row gap-2.5">
-      {!canEditSite(account, site) && (
-        <Button
-          variant="secondary"
-          label={t('sites.suggest')}
-          onPress={() => router.push(`/sites/${site.id}/suggest`)}
-          className="flex-1 px-2"
-        />
-      )}
-      <Button
-        label={t('sites.logDive')}
-        onPress={() => router.push({ pathname: '/dives/new', params: { siteId: site.id, siteName: site.name } })}
-        className="flex-1 px-2"
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        !canEditSite(account, site) && {
+          variant: 'secondary',
+          label: t('sites.suggest'),
+          onPress: () => router.push(`/sites/${site.id}/suggest`),
+        },
+        {
+          label: t('sites.logDive'),
+          onPress: () => router.push({ pathname: '/dives/new', params: { siteId: site.id, siteName: site.name } }),
+        },
+      ]}
+    />
   );
 }
 
