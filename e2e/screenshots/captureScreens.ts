@@ -1,11 +1,17 @@
 import type { Page } from '@playwright/test';
+import { createListing } from '@shotline/dev/testing/listingFixtures';
+import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { expect, test } from '../support/fixtures.ts';
-import { setColorScheme, SHARD_INDEXES, visitScreens, waitForContent } from '../support/screens.ts';
+import { SCREEN_PATTERN, setColorScheme, SHARD_INDEXES, visitScreens, waitForContent } from '../support/screens.ts';
+import { lengthenNames } from './longNames.ts';
+import { visitScenarios } from './scenarios.ts';
 
 const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
+
+const NAMELESS_SCREEN_PATTERN = /anonymous|settings|species|explore|pro-request|-new$/;
 
 const EMPTY_STATE_PATHS = [
   '/',
@@ -20,6 +26,11 @@ const EMPTY_STATE_PATHS = [
   '/chats',
   '/notifications',
   '/members',
+  '/members/[member]',
+  '/members/[member]/followers',
+  '/members/[member]/following',
+  '/buddies/[pro]',
+  '/reviews/pro/[pro]',
   '/moderation',
 ];
 
@@ -29,6 +40,8 @@ async function captureVariants(page: Page, stateName: string, screenName: string
     for (const colorScheme of ['dark', 'light'] as const) {
       await setColorScheme(page, colorScheme);
       await waitForContent(page);
+      for (const heading of await page.getByRole('dialog').getByRole('heading').first().elementHandles())
+        await heading.waitForElementState('stable');
       await page.screenshot({ path: `screenshots/${stateName}/${colorScheme}-${viewport.width}/${screenName}.png` });
     }
   }
@@ -42,6 +55,17 @@ for (const shardIndex of SHARD_INDEXES) {
   test(`loaded screens of shard ${shardIndex}`, async ({ server, openDevice }) => {
     await visitScreens({ server, openDevice }, shardIndex, ({ page }, { name }) =>
       captureVariants(page, 'loaded', name),
+    );
+  });
+
+  test(`long names of shard ${shardIndex}`, async ({ server, openDevice }) => {
+    await visitScreens(
+      { server, openDevice },
+      shardIndex,
+      async ({ page }, { name }) => {
+        if (!NAMELESS_SCREEN_PATTERN.test(name)) await captureVariants(page, 'long-names', name);
+      },
+      lengthenNames,
     );
   });
 
@@ -68,21 +92,35 @@ for (const shardIndex of SHARD_INDEXES) {
   });
 }
 
+test('sheets and pickers', ({ server, openDevice }) =>
+  visitScenarios({ server, openDevice }, (page, name) => captureVariants(page, 'loaded', name)));
+
+test('sheets and pickers with long names', ({ server, openDevice }) =>
+  visitScenarios({ server, openDevice }, (page, name) => captureVariants(page, 'long-names', name), lengthenNames));
+
 test('empty states', async ({ server, openDevice }) => {
   const member = await server.createMember({ displayName: 'Maximiliane Oberhuber-Wolkenstein', role: 'moderator' });
+  const pro = await server.createMember({ displayName: 'Ana Ribeiro', proRole: 'instructor', reviewsEnabled: true });
   const { page } = await openDevice({ member });
-  for (const path of [...EMPTY_STATE_PATHS, `/members/${member.id}`]) {
+
+  async function captureEmptyState(name: string, path: string) {
+    if (!SCREEN_PATTERN.test(name)) return;
     await page.goto(path);
     await expect(page.getByRole('heading').first()).toBeVisible();
-    await captureVariants(
-      page,
-      'empty',
-      path
-        .replace(member.id, 'id')
-        .match(/[a-z]+/g)
-        ?.join('-') ?? 'feed',
-    );
+    await captureVariants(page, 'empty', name);
   }
+
+  for (const path of EMPTY_STATE_PATHS) {
+    const name = path.match(/[a-z]+/g)?.join('-') ?? 'feed';
+    await captureEmptyState(name, path.replace('[member]', member.id).replace('[pro]', pro.id));
+  }
+  // These records are created last, because they would fill the lists above.
+  const site = await putSite(member, { description: '' });
+  await captureEmptyState('sites-id', `/sites/${site.id}`);
+  await captureEmptyState('sites-id-dives', `/sites/${site.id}/dives`);
+  const conversation = await member.post('/conversations', { listingId: (await createListing(pro)).id });
+  await captureEmptyState('conversations-id', `/conversations/${conversation.id}`);
+
   const newDevice = await openDevice({ member: await server.createMember({ displayName: '' }) });
   await expect(newDevice.page.getByText('Set up your profile')).toBeVisible();
   await captureVariants(newDevice.page, 'empty', 'profile-setup');

@@ -4,13 +4,21 @@ import { listScreens, type ScreenEntry } from '@shotline/dev/testing/screenCatal
 import type { TestServer } from '@shotline/dev/testing/testServer';
 import type { Device, DeviceOptions } from './device.ts';
 
+export interface ScreenFixtures {
+  server: TestServer;
+  openDevice(options: DeviceOptions): Promise<Device>;
+}
+
+export type PrepareContent = (server: TestServer) => Promise<void>;
+
 /** SCREEN_PATTERN limits a run to the screens whose name matches it. */
-const SCREEN_PATTERN = new RegExp(process.env.SCREEN_PATTERN ?? '');
+export const SCREEN_PATTERN = new RegExp(process.env.SCREEN_PATTERN ?? '');
 
 export const SHARD_INDEXES = [0, 1, 2, 3];
 
 export async function waitForContent(page: Page) {
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  // A submit button spins for as long as its prompt is open.
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).and(page.locator(':not(button *)'))).toHaveCount(0);
   // An image outside the viewport loads lazily.
   await page.waitForFunction(() =>
     [...document.images].every((image) => {
@@ -27,13 +35,15 @@ export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') 
   );
 }
 
-/** Loads the sample content, then opens each catalog screen of the shard and calls `visitScreen`. */
+/** Loads the sample content, runs `prepareContent`, then opens each catalog screen of the shard and calls `visitScreen`. */
 export async function visitScreens(
-  { server, openDevice }: { server: TestServer; openDevice(options: DeviceOptions): Promise<Device> },
+  { server, openDevice }: ScreenFixtures,
   shardIndex: number,
   visitScreen: (device: Device, screen: ScreenEntry) => Promise<void>,
+  prepareContent?: PrepareContent,
 ) {
   const members = await loadSampleContent(server.database, server.url);
+  await prepareContent?.(server);
   const screens = (await listScreens(members)).filter(
     ({ name }, index) => index % SHARD_INDEXES.length === shardIndex && SCREEN_PATTERN.test(name),
   );
