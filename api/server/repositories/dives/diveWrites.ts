@@ -152,8 +152,15 @@ export async function insertTombstone(
 }
 
 /** Records a write that lost, so that its replay is recognized. */
-export async function updateMutationIds(database: Queryable, diveId: string, mutationIds: string[]): Promise<void> {
-  await database.execute(sql`UPDATE dives SET mutation_ids = ${mutationIds} WHERE id = ${diveId}`);
+export async function updateMutationIds(
+  database: Queryable,
+  diveId: string,
+  revision: number,
+  mutationIds: string[],
+): Promise<void> {
+  await database.execute(
+    sql`UPDATE dives SET mutation_ids = ${mutationIds}, revision = ${revision} WHERE id = ${diveId}`,
+  );
 }
 
 /** Replaces the dive's conflict versions, and references their photos that are among `existingPhotoKeys`. */

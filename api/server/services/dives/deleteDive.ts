@@ -29,8 +29,8 @@ export async function deleteDive(write: LogbookWrite, diveId: string, deletion: 
     await markDiveDeleted(transaction, record.id, { revision, updatedAt, mutationIds });
     write.addChangedUsers([userId]);
     await publishSourceChange(write, record, true);
-  } else {
-    await updateMutationIds(transaction, record.id, mutationIds);
+  } else if (!isReplay(record, deletion)) {
+    await updateMutationIds(transaction, record.id, revision, mutationIds);
   }
   return getDiveVersion(transaction, userId, record?.id ?? diveId);
 }

@@ -78,7 +78,7 @@ async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord
       storeNewDive(write, { ...row, originDiveId: input.originDiveId }, () => createNotFoundError('Dive', id));
     }
   } else {
-    await updateMutationIds(transaction, id, mutationIds);
+    await updateMutationIds(transaction, id, revision, mutationIds);
   }
 }
 
