@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createSession } from '@shotline/api/repositories/sessions';
 import { getDiveNumber } from '@shotline/core/dives/numbering';
+import { millisecondsInDay } from 'date-fns/constants';
 import sql from 'sql-template-tag';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { saveDiveDraft } from '@/sync/dives/diveDrafts';
 import { getFirstSyncProgress, hasPulledLogbook } from '@/sync/dives/divePull';
 import { dismissConflict, getOfferedConflictValues, restoreConflict } from '@/sync/dives/diveReviews';
 import { deleteDive, retryDive, saveDive, updateDive } from '@/sync/dives/diveWrites';
+import { maintainLocalPhotos } from '@/sync/localPhotos';
 import { buildDiveValues, logDive, readLogbook, syncDevices } from '../../app/test/logbookDevice.ts';
 import { createMemoryRecordStore, openSyncDevice, type SyncDevice } from '../../app/test/syncDevice.ts';
 import { startTestServer, type TestMember } from '../testing/testServer.ts';
@@ -55,20 +57,54 @@ test('a refused dive is failed with its values kept, delays no other dive, and s
   expect((await member.get(`/dives/${diveId}`)).maxDepthM).toBe(40);
 });
 
-test('a dive syncs without a refused photo, keeps it on the device, and attaches it after a retry', async () => {
+/** Syncs a public dive to both devices without its refused photo, whose file is then readable again. */
+async function logDiveWithRefusedPhoto() {
   const photo = await phone.addPhoto();
   const file = phone.photoFiles.get(photo.storageKey);
   phone.photoFiles.set(photo.storageKey, new Blob(['not an image']));
-  const diveId = await logDive(phone, buildDiveValues(0, { photos: [photo] }));
-  await phone.syncChanges();
+  const diveId = await logDive(phone, buildDiveValues(0, { photos: [photo], visibility: 'public' }));
+  await syncDevices(phone, tablet);
+  phone.photoFiles.set(photo.storageKey, file);
+  return { diveId, photo };
+}
+
+test('a dive syncs without a refused photo, keeps it on the device, and attaches it after a retry', async () => {
+  const { diveId, photo } = await logDiveWithRefusedPhoto();
   expect((await member.get(`/dives/${diveId}`)).photos).toEqual([]);
   expect(readLogbook(phone).findDive(diveId)).toMatchObject({ photos: [photo], sync: { state: 'failed' } });
 
-  phone.photoFiles.set(photo.storageKey, file);
   await retryDive(phone.engine, diveId);
   await phone.syncChanges();
   expect(await member.get(`/dives/${diveId}`)).toMatchObject({ photos: [photo], conflict: null });
   expect(phone.listOutbox()).toEqual([]);
+});
+
+test('photo maintenance keeps the file of a refused photo', async () => {
+  const { diveId, photo } = await logDiveWithRefusedPhoto();
+  await updateDive(tablet.engine, diveId, { notes: 'Tablet' });
+  await syncDevices(tablet, phone);
+  phone.clockErrorMs = 15 * millisecondsInDay;
+  await maintainLocalPhotos(phone.engine, []);
+  phone.clockErrorMs = 0;
+
+  await retryDive(phone.engine, diveId);
+  await phone.syncChanges();
+  expect(await member.get(`/dives/${diveId}`)).toMatchObject({ photos: [photo], notes: 'Tablet' });
+});
+
+test.each([
+  ['a deletion', deleteDive, []],
+  [
+    'a visibility change',
+    (engine, diveId) => updateDive(engine, diveId, { visibility: 'private' }),
+    [{ visibility: 'private' }],
+  ],
+])('attaching a late photo does not undo %s on another device', async (_name, changeDive, expectedDives) => {
+  const { diveId } = await logDiveWithRefusedPhoto();
+  await retryDive(phone.engine, diveId);
+  await changeDive(tablet.engine, diveId);
+  await syncDevices(tablet, phone);
+  expect((await member.get('/dives')).items).toMatchObject(expectedDives);
 });
 
 test('24 dives with photos persist across a revoked token, a restart and another account on the device', async () => {

@@ -3,7 +3,7 @@ import { MAX_SUPERSEDED_MUTATIONS } from '@shotline/core/dives/limits';
 import type { DiveValues } from '@shotline/core/dives/types';
 import { getCollection } from '../localStore';
 import { buildDequeueOperation, buildEnqueueOperations, getPhotoEntryId, getSiteEntryId } from '../outbox';
-import type { LocalOperation, LocalState, SyncContext } from '../types';
+import type { LocalOperation, LocalState, OutboxRequest, SyncContext } from '../types';
 import {
   findQueuedWrite,
   getDiveDependencies,
@@ -17,7 +17,7 @@ import { getLogbook } from './logbook';
 import type { DivePayloads, DiveWrite, LocalDive } from './types';
 
 /** The request for `write`. It replaces the dive's queued write and runs after the dive's site and photos. */
-export function toWriteRequest(state: LocalState, write: DiveWrite): DiveRequest {
+export function toWriteRequest(state: LocalState, write: DiveWrite): OutboxRequest<'dive'> {
   const entries = listDiveEntries(state, write.diveId);
   return {
     id: findQueuedWrite(state, write.diveId)?.id ?? getDiveEntryId(write.diveId),
@@ -38,7 +38,7 @@ export function buildWriteRequest(
   diveId: string,
   values: DiveValues | null,
   editedDive?: LocalDive,
-): DiveRequest {
+): OutboxRequest<'dive'> {
   const state = context.store.getState();
   const queuedWrite = findQueuedWrite(state, diveId)?.payload;
   const currentDive = getLogbook(context.store).findDive(diveId);
@@ -59,11 +59,21 @@ export function buildWriteRequest(
   });
 }
 
+export function getNextTimestamp(timestamp: string): string {
+  return new Date(Date.parse(timestamp) + 1).toISOString();
+}
+
+/** A save that the member did not make. It is stamped 1 ms after `dive`, so that it loses to any later edit or deletion. */
+export function buildAutomaticWriteRequest(context: SyncContext, dive: LocalDive): DiveRequest {
+  const request = buildWriteRequest(context, dive.id, dive);
+  return { ...request, payload: { ...request.payload, updatedAt: getNextTimestamp(dive.updatedAt) } };
+}
+
 /** The request that adds `payload.photo` to the dive after its upload has succeeded. */
 export function buildDeferredPhotoRequest(payload: DivePayloads['deferredDivePhoto']): DiveRequest {
   const { storageKey } = payload.photo;
   const id = `deferredDivePhoto:${payload.diveId}:${storageKey}`;
-  return { id, kind: 'deferredDivePhoto', payload, requires: [getPhotoEntryId(storageKey)] };
+  return { id, kind: 'deferredDivePhoto', payload, requires: [getPhotoEntryId(storageKey)], photoKeys: [storageKey] };
 }
 
 /** The request that tags `user` on `diveId` or withdraws the tag. It replaces the queued one for that pair. */

@@ -2,7 +2,7 @@ import { ignoreNotFound } from '@/lib/errors';
 import { deleteDiveConflict, deleteOwnTag, putSourceBaseline } from '@/services/dives';
 import type { OutboxCommit, SyncContext, SyncModule } from '../types';
 import { pullLogbook } from './divePull';
-import { buildRequestOperations, buildWriteRequest } from './diveRequests';
+import { buildAutomaticWriteRequest, buildRequestOperations } from './diveRequests';
 import { getLogbook } from './logbook';
 import { sendBuddyTag } from './sendBuddyTag';
 import { commitResponse, sendDiveWrite } from './sendDiveWrite';
@@ -12,7 +12,7 @@ import { sendTagAccept } from './sendTagAccept';
 async function saveDeferredReference(context: SyncContext, { diveId }: { diveId: string }): Promise<OutboxCommit> {
   return (state, isSuperseded) => {
     const dive = getLogbook(context.store).findDive(diveId);
-    return dive && !isSuperseded ? buildRequestOperations(state, [buildWriteRequest(context, dive.id, dive)]) : [];
+    return dive && !isSuperseded ? buildRequestOperations(state, [buildAutomaticWriteRequest(context, dive)]) : [];
   };
 }
 

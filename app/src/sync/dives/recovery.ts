@@ -5,7 +5,7 @@ import { getCollection } from '../localStore';
 import { buildEnqueueOperations, getPhotoEntryId } from '../outbox';
 import type { LocalOperation, LocalState } from '../types';
 import { findQueuedWrite, getDiveEntryId, listDiveEntries, type DiveRequest } from './diveEntries';
-import { buildDeferredPhotoRequest, buildTagRequest, toWriteRequest } from './diveRequests';
+import { buildDeferredPhotoRequest, buildTagRequest, getNextTimestamp, toWriteRequest } from './diveRequests';
 import { getTaggedMembers, subtractMembers } from './logbook';
 import type { DiveWrite, ReplicaDive, ReplicaRecord } from './types';
 
@@ -57,7 +57,7 @@ function rebaseWrite(queuedWrite: DiveWrite, lostWrite: DiveWrite, revision: num
   const includedIds = [lostWrite, queuedWrite].flatMap((write) => [...write.supersededMutationIds, write.mutationId]);
   return {
     ...queuedWrite,
-    updatedAt: new Date(Date.parse(queuedWrite.updatedAt) + 1).toISOString(),
+    updatedAt: getNextTimestamp(queuedWrite.updatedAt),
     mutationId: getRecoveryMutationId({ id: queuedWrite.mutationId, revision }),
     supersededMutationIds: [...new Set(includedIds)].slice(-MAX_SUPERSEDED_MUTATIONS),
   };
@@ -127,7 +127,7 @@ function buildMissingPhotoRequests(state: LocalState, current: ReplicaDive): Div
     if (!file || latestWrite.mutationId !== current.mutationId) return [];
     const photo = { storageKey, width: file.width, height: file.height };
     const error = getCollection(state, 'outbox').get(getPhotoEntryId(storageKey))?.error;
-    return { ...buildDeferredPhotoRequest({ diveId: current.id, photo, error }), photoKeys: [storageKey] };
+    return buildDeferredPhotoRequest({ diveId: current.id, photo, error });
   });
 }
 
