@@ -166,10 +166,10 @@ test('offline, the Market is cached and a new listing stays pending across a res
   await submitEditor(page, 'Publish listing');
   await expect(page.getByText('Saved on this phone')).toBeVisible();
   await page.goto('/listings/own');
-  await expectListings(page, [/^€1,250PendingPony bottle/]);
+  await expectListings(page, [/^€1,250Pony bottleGoodPending/]);
 
   setOnline(true);
-  await expectListings(page, [/^€1,250Pony bottle/]);
+  await expectListings(page, [/^€1,250Pony bottleGood$/]);
   expect((await otherSeller.get('/listings?q=pony')).items).toMatchObject([{ priceCents: 125_000, photos: [{}] }]);
 });
 
@@ -188,10 +188,10 @@ test('a listing whose upload failed keeps its draft, and is published by Retry',
   await expect(page.getByText("A photo didn't upload")).toBeVisible();
 
   await page.goto('/listings/own');
-  await expectListings(page, [/^€19.99FailedStage tank/]);
+  await expectListings(page, [/^€19.99Stage tankGoodFailed/]);
   await page.unroute('**/media');
   await getButton(page, 'Retry').click();
-  await expectListings(page, [/^€19.99Stage tank/]);
+  await expectListings(page, [/^€19.99Stage tankGood$/]);
   expect((await seller.get('/listings')).items).toMatchObject([{ priceCents: 1999 }]);
 });
 

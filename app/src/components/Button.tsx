@@ -2,7 +2,7 @@ import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { cn } from '@/lib/classNames';
-import type { ColorName } from '@/theme/tokens';
+import { MAX_FONT_SCALES, type ColorName } from '@/theme/tokens';
 import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -38,6 +38,7 @@ export interface ButtonProps {
   isLoading?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  maxFontScale?: number;
   className?: string;
 }
 
@@ -50,6 +51,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontScale = MAX_FONT_SCALES.body,
   className,
 }: ButtonProps): ReactNode {
   const color = CONTENT_COLORS[variant];
@@ -63,7 +65,7 @@ export function Button({
       className={cn(getButtonClasses({ variant, size }), isDisabled && 'opacity-50', className)}
     >
       {isLoading ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} />}
-      <Text variant="strong" color={color} className="shrink text-center">
+      <Text variant="strong" color={color} maxFontSizeMultiplier={maxFontScale} className="shrink text-center">
         {label}
       </Text>
     </Pressable>

@@ -26,7 +26,7 @@ export function FactTable({ title, facts }: { title?: string; facts: Fact[] }): 
           <Text color="textMuted" className="shrink">
             {label}
           </Text>
-          <Text variant="strong" className="shrink grow text-right">
+          <Text variant="strong" className="min-w-0 shrink grow text-right">
             {value}
           </Text>
         </View>

@@ -10,6 +10,8 @@ import { Text } from './Text';
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** Never truncates the title, for a sentence that contains a name. */
+  showsFullTitle?: boolean;
   /** Shown after the title, such as a Badge. */
   titleAccessory?: ReactNode;
   subtitle?: string;
@@ -25,6 +27,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  showsFullTitle = false,
   titleAccessory,
   subtitle,
   leading,
@@ -40,8 +43,13 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <View className={cn('flex-row items-center gap-x-1.5', isLargeText && 'flex-wrap')}>
-          <Text variant="strong" color={titleColor} numberOfLines={lineCount} className="shrink">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text
+            variant="strong"
+            color={titleColor}
+            numberOfLines={showsFullTitle ? undefined : lineCount}
+            className="min-w-0 shrink"
+          >
             {title}
           </Text>
           {titleAccessory}

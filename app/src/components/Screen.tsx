@@ -8,6 +8,7 @@ import { useInputScrolling } from '@/hooks/useInputScrolling';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { cn } from '@/lib/classNames';
 import { navigateBack } from '@/lib/navigation';
+import { MAX_FONT_SCALES } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -65,7 +66,7 @@ export function Screen({
                   role="heading"
                   variant={isTab ? 'title' : 'heading'}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
                 >
                   {title}
                 </Text>

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_FONT_SCALES } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
@@ -33,6 +34,7 @@ export function SearchInput({ value, onChangeText, ...props }: SearchInputProps)
       icon={Search}
       placeholder={props.label}
       maxLength={MAX_SEARCH_LENGTH}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

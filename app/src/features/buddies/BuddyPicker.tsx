@@ -50,6 +50,7 @@ export function BuddyPicker({ selection, onChange, onClose }: BuddySelectionProp
     ) : (
       <ListRow
         role="button"
+        showsFullTitle
         title={t('buddies.addName', { name: typedName })}
         subtitle={t('buddies.addNameHint')}
         leading={<IconCircle icon={UserRoundPlus} />}

@@ -46,7 +46,9 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           <Text variant="strong" numberOfLines={1} className="max-w-full shrink grow">
             {getMemberName(otherMember)}
           </Text>
-          <Text variant="caption">{formatRelativeTime(message?.sentAt ?? conversation.lastMessageAt)}</Text>
+          <Text variant="caption" className="shrink-0">
+            {formatRelativeTime(message?.sentAt ?? conversation.lastMessageAt)}
+          </Text>
         </View>
         <View className={lineClasses}>
           <Badge label={t(`chat.kinds.${kind}`)} tone={listing ? 'info' : 'success'} />

@@ -17,6 +17,7 @@ import { formatListingPrice } from '@/features/listings/listingText';
 import { useListingStatusMutation } from '@/features/listings/useListings';
 import { joinDetails } from '@/lib/textFormat';
 import { confirmAction } from '@/stores/feedbackStore';
+import { MAX_FONT_SCALES } from '@/theme/tokens';
 
 const SALE_ACTION_ICONS = { reserved: Bookmark, available: BookmarkX, sold: BadgeCheck };
 
@@ -43,7 +44,7 @@ function SaleActions({ listing, buyer }: { listing: ConversationListing; buyer: 
   }
 
   return (
-    <ChipRow className="-mt-1.5 px-4 pb-1.5">
+    <ChipRow isScrollable className="-mt-1.5 mb-1.5">
       {nextStatuses.map((status) => (
         <Chip
           key={status}
@@ -81,10 +82,12 @@ export function PinnedListing({ conversation }: { conversation: Conversation }):
         <ListingCover listing={listing} className="size-[52px] rounded-input" />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="min-w-[140px] flex-1">
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}>
               {listing.title}
             </Text>
-            <Text variant="caption">{joinDetails([assignmentText, priceText])}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}>
+              {joinDetails([assignmentText, priceText])}
+            </Text>
           </View>
           {status === 'removed' ? (
             <Badge tone="inverse" label={t('chat.listingUnavailable')} />

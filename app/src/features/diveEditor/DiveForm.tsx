@@ -4,8 +4,8 @@ import { diveFieldsSchema } from '@shotline/core/dives/schemas';
 import type { DiveFields } from '@shotline/core/dives/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { FieldRow } from '@/components/form/Field';
 import { DateTimeField, TextField } from '@/components/form/fields';
 import { Form } from '@/components/form/Form';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -63,10 +63,10 @@ export function DiveForm({ diveId, initialValues, draftKey, baseDive }: DiveForm
         actions={!baseDive && <SaveDraftButton diveId={diveId} />}
       >
         <Card title={t('diveEditor.whenAndWhere')} accessory={<UtcOffsetChip />} className="gap-2 pt-2">
-          <View className="flex-row flex-wrap gap-2.5">
-            <DateTimeField name="date" mode="date" label={t('dive.fields.date')} className="min-w-[140px] flex-1" />
-            <DateTimeField name="time" mode="time" label={t('dive.fields.time')} className="min-w-[140px] flex-1" />
-          </View>
+          <FieldRow minFieldWidth={140}>
+            <DateTimeField name="date" mode="date" label={t('dive.fields.date')} />
+            <DateTimeField name="time" mode="time" label={t('dive.fields.time')} />
+          </FieldRow>
           <SiteField />
         </Card>
         <Card>

@@ -8,6 +8,7 @@ import { confirmAndDeleteDive, returnToLogbook } from '@/features/dives/diveActi
 import { useLocalRecord, useSyncEngine } from '@/hooks/useSyncEngine';
 import { confirmAction, showErrorToast, showToast } from '@/stores/feedbackStore';
 import { deleteDiveDraft, saveDiveDraft } from '@/sync/dives/diveDrafts';
+import { MAX_FONT_SCALES } from '@/theme/tokens';
 import { getFormUtcOffsetMin, type DiveFormValues } from './diveFormValues';
 
 /** Returns a press handler that runs `action` and, when it resolves to true, closes the editor. */
@@ -39,6 +40,7 @@ export function SaveDraftButton({ diveId }: { diveId: string }): ReactNode {
       variant="ghost"
       size="small"
       className="-mr-3"
+      maxFontScale={MAX_FONT_SCALES.fixed}
       label={t('diveEditor.saveDraft')}
       isDisabled={isPreparing || isSubmitting}
       onPress={handlePress}

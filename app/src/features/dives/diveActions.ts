@@ -13,6 +13,10 @@ export function openNewDive(): void {
   router.push('/dives/new');
 }
 
+export function openNewDiveAtSite(site: { id: string; name: string }): void {
+  router.push({ pathname: '/dives/new', params: { siteId: site.id, siteName: site.name } });
+}
+
 export function openNextDive(previousDiveId: string): void {
   router.push({ pathname: '/dives/new', params: { previousDiveId } });
 }

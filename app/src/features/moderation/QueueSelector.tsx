@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { cn } from '@/lib/classNames';
 import { useModerationQueue } from './useModeration';
 
 interface QueueSelectorProps {
@@ -22,13 +24,14 @@ function QueueChip({ queue, value, onChange }: QueueSelectorProps & { queue: Mod
 /** One chip for each queue, with its number of undecided items, and one for the upheld reports. */
 export function QueueSelector(props: QueueSelectorProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
   return (
     <View
       role="radiogroup"
       aria-label={t('moderation.queueLabel')}
-      className="border-b border-border bg-surface px-4 py-1.5"
+      className={cn('border-b border-border bg-surface py-1.5', !isShort && 'px-4')}
     >
-      <ChipRow>
+      <ChipRow isScrollable={isShort}>
         {MODERATION_QUEUES.map((queue) => (
           <QueueChip key={queue} queue={queue} {...props} />
         ))}

@@ -16,6 +16,7 @@ import { useFormState } from '@/components/form/formState';
 import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
+import { MAX_FONT_SCALES } from '@/theme/tokens';
 import { PhotoImage } from './PhotoImage';
 import { UploadStatus } from './UploadStatus';
 import { usePhotoPicker } from './usePhotoPicker';
@@ -94,7 +95,12 @@ export function PhotosField({ name, maxCount, ...fieldProps }: NamedFieldProps &
             className="min-h-[100px] w-[100px] items-center justify-center gap-1 rounded-input border border-dashed border-primary-text bg-primary-container active:opacity-70"
           >
             {isProcessing ? <Spinner /> : <Icon icon={ImagePlus} color="primaryText" size={24} />}
-            <Text variant="label" color="primaryText" className="text-center">
+            <Text
+              variant="label"
+              color="primaryText"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+              className="text-center"
+            >
               {t('photos.add')}
             </Text>
           </Pressable>

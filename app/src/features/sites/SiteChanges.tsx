@@ -68,12 +68,12 @@ function ChangedValue({ changes, side }: { changes: SiteChange[]; side: keyof ty
       accessible
       role="group"
       aria-label={`${label}: ${text}`}
-      className={cn('flex-row gap-2 rounded-input px-3 py-2', backgroundClass)}
+      className={cn('flex-row flex-wrap gap-x-2 rounded-input px-3 py-2', backgroundClass)}
     >
       <Text variant="micro" color={color} className="min-w-10 pt-[3px]">
         {label}
       </Text>
-      <Text color={color} className="flex-1">
+      <Text color={color} className="min-w-0 shrink">
         {text}
       </Text>
     </View>

@@ -25,6 +25,7 @@ export function SiteCredit({ site, isSynced }: { site: Site; isSynced: boolean }
         <MemberRow
           member={site.creator}
           title={formatSiteCredit(site)}
+          showsFullTitle
           titleAccessory={null}
           trailing={historyButton}
           subtitle={

@@ -61,7 +61,7 @@ export function SiteOverview({
         </Text>
         {locationText !== '' && <Text variant="caption">{locationText}</Text>}
         {showsCredit && site.attribution === null && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {formatSiteCredit(site)}
           </Text>
         )}

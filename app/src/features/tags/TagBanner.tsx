@@ -17,6 +17,7 @@ export function TagBanner(): ReactNode {
     <ListRow
       className="rounded-card bg-primary-container px-4 py-2.5"
       leading={<Avatar member={latestTagger} />}
+      showsFullTitle
       title={
         taggerCount === 1
           ? t('tags.banner', { name: latestTagger.displayName, count })

@@ -21,6 +21,7 @@ import { ProBadge } from '@/features/members/ProBadge';
 import { useBlockAction, useRelationshipAction } from '@/features/members/useRelationships';
 import { createReportAction } from '@/features/reports/ReportDialog';
 import { getErrorText } from '@/lib/errorText';
+import { MAX_FONT_SCALES } from '@/theme/tokens';
 
 function MemberTitle({ member }: { member: Member }): ReactNode {
   return (
@@ -29,7 +30,13 @@ function MemberTitle({ member }: { member: Member }): ReactNode {
       onPress={() => router.push(`/members/${member.id}`)}
       className="min-h-11 flex-row items-center gap-2 pr-2 active:opacity-70"
     >
-      <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+        className="shrink"
+      >
         {member.displayName}
       </Text>
       {member.isPro && <ProBadge />}

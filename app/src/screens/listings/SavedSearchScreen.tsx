@@ -22,7 +22,7 @@ function SearchResults({ filters }: { filters: ListingFilters }): ReactNode {
     <ListingGrid
       query={query}
       header={
-        <ChipRow className="pt-2">
+        <ChipRow className="pt-1">
           {phrases.map((phrase, index) => (
             <Chip key={index} tone="info" label={phrase} />
           ))}

@@ -11,6 +11,7 @@ import { DetailBody } from '@/components/DetailBody';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SiteCentres } from '@/features/businesses/SiteCentres';
+import { openNewDiveAtSite } from '@/features/dives/diveActions';
 import { MiniMap } from '@/features/map/MiniMap';
 import { getMemberName } from '@/features/members/memberText';
 import { PhotoGallery } from '@/features/photos/PhotoGallery';
@@ -40,7 +41,7 @@ function SiteFooter({ site }: { site: Site }): ReactNode {
         },
         {
           label: t('sites.logDive'),
-          onPress: () => router.push({ pathname: '/dives/new', params: { siteId: site.id, siteName: site.name } }),
+          onPress: () => openNewDiveAtSite(site),
         },
       ]}
     />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { openNewDiveAtSite } from '@/features/dives/diveActions';
 import { DiveRow } from '@/features/dives/DiveRow';
 import { useSiteDives } from '@/features/dives/useDiveLists';
 import { useSite } from '@/features/sites/useSites';
@@ -20,7 +21,14 @@ export function SiteDivesScreen(): ReactNode {
         query={query}
         keyExtractor={(dive) => dive.id}
         renderItem={({ item }) => <DiveRow dive={item} showsOwner />}
-        emptyState={<EmptyState icon={Waves} title={t('sites.noDivesTitle')} message={t('sites.noDivesMessage')} />}
+        emptyState={
+          <EmptyState
+            icon={Waves}
+            title={t('sites.noDivesTitle')}
+            message={t('sites.noDivesMessage')}
+            actions={site && [{ label: t('sites.logDive'), onPress: () => openNewDiveAtSite(site) }]}
+          />
+        }
       />
     </Screen>
   );
