@@ -54,11 +54,14 @@ CREATE TABLE saved_searches (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   -- The filter parameters of GET /listings.
   filters jsonb NOT NULL,
-  term_variants text[] COLLATE "C" GENERATED ALWAYS AS (list_term_variants(filters ->> 'q')) STORED,
+  -- A matching listing has one of these keys: a variant of the text or, without text, "category/countryCode".
+  match_keys text[] COLLATE "C" GENERATED ALWAYS AS (coalesce(
+    list_term_variants(filters ->> 'q'),
+    ARRAY[coalesce(filters ->> 'category', '') || '/' || coalesce(filters ->> 'countryCode', '')])) STORED,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX saved_searches_user_idx ON saved_searches (user_id, created_at, id);
-CREATE INDEX saved_searches_term_idx ON saved_searches USING gin (term_variants) WITH (fastupdate = off);
+CREATE INDEX saved_searches_match_idx ON saved_searches USING gin (match_keys) WITH (fastupdate = off);
 
 -- A member is notified once for each listing, however many searches, edits or job retries match it.
 CREATE TABLE saved_search_matches (

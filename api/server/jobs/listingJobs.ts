@@ -17,7 +17,8 @@ export const listingJobs = {
   notify_price_drop: ({ database, realtime }, event) =>
     database.runTransaction((transaction) => notifyPriceDrop(transaction, realtime, event)),
 
-  notify_search_matches: notifySearchMatches,
+  notify_search_matches: ({ database, realtime }, event) =>
+    database.runTransaction((transaction) => notifySearchMatches(transaction, realtime, event)),
 
   delete_unused_listing_words: ({ database }) => deleteUnusedSearchWords(database, 'listings'),
 } satisfies Partial<JobHandlers>;

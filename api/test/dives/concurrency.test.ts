@@ -77,3 +77,20 @@ test('a reader of the change feed misses none of 40 concurrent saves', async () 
   const saves = Promise.all(Array.from({ length: 40 }, () => putDive(member)));
   expect((await followChanges(member, saves)).size).toBe(40);
 });
+
+test('of two members who create the same dive id at once, one succeeds and the other changes nothing', async () => {
+  const members = await Promise.all([server.createMember(), server.createMember()]);
+  const photos = await Promise.all(members.map((member) => member.uploadPhoto()));
+  for (let iteration = 0; iteration < 10; iteration++) {
+    const path = `/dives/${randomUUID()}`;
+    const responses = await Promise.all(
+      members.map((member, index) =>
+        member.request('PUT', path, buildDiveInput({ photoKeys: [photos[index].storageKey] })),
+      ),
+    );
+    const statuses = responses.map((response) => response.status);
+    expect(statuses.toSorted()).toEqual([200, 404]);
+    const ownerIndex = statuses.indexOf(200);
+    expect((await members[ownerIndex].get(path)).photos).toMatchObject([photos[ownerIndex]]);
+  }
+});

@@ -29,6 +29,9 @@ test('returns every saved field unchanged', async () => {
   const dive = await putDive(member, { ...fields, photoKeys: [photo.storageKey] });
   expect(dive).toMatchObject({ ...buildDiveInput(fields), photos: [photo], buddies: [], sourceDiveId: null });
   expect(await member.get(`/dives/${dive.id}`)).toEqual(dive);
+  expect((await member.get('/dives')).items).toContainEqual(dive);
+  const viewer = await server.createMember();
+  expect((await viewer.get(`/users/${member.id}/dives`)).items).toContainEqual(await viewer.get(`/dives/${dive.id}`));
 });
 
 test.each([

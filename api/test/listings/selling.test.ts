@@ -83,6 +83,18 @@ test("refuses another member's photo and stores nothing", async () => {
   expect((await stranger.request('GET', path)).status).toBe(404);
 });
 
+test('of two members who create the same listing id at once, one succeeds and the other changes nothing', async () => {
+  const members = await Promise.all([server.createMember(), server.createMember()]);
+  const inputs = await Promise.all(members.map((member) => createListingInput(member)));
+  for (let iteration = 0; iteration < 10; iteration++) {
+    const path = `/listings/${randomUUID()}`;
+    const responses = await Promise.all(members.map((member, index) => member.request('PUT', path, inputs[index])));
+    const [created, refused] = responses.toSorted((first, second) => first.status - second.status);
+    expect([created.status, refused.status]).toEqual([200, 403]);
+    expect(await buyer.get(path)).toMatchObject(created.body);
+  }
+});
+
 test('an edit reorders the photos and keeps the status', async () => {
   const photos = [await seller.uploadPhoto(), await seller.uploadPhoto()];
   const photoKeys = photos.map((photo) => photo.storageKey);

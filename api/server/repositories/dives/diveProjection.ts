@@ -118,24 +118,35 @@ const SOURCE_UPDATE_SUBQUERY = sql`(
     AND NOT (source_facts = dive.source_baseline - 'photoKeys' AND dive.source_baseline @> source_keys)
     AND ${buildTagAccessCondition(sql`dive.owner_id`, 'source_dive')})`;
 
+const RELATED_COLUMNS = sql`
+  ${buildBuddiesSubquery(sql`dive`, sql`TRUE`)} AS buddies,
+  CASE WHEN dive.conflict_versions IS NOT NULL THEN json_build_object(
+    'versions', dive.conflict_versions, 'photos', ${buildDivePhotosSubquery('dive_conflict', sql`dive`)}) END AS conflict,
+  CASE WHEN dive.source_dive_id IS NOT NULL THEN ${SOURCE_UPDATE_SUBQUERY} END AS "sourceUpdate"`;
+
+const EMPTY_RELATED_COLUMNS = sql`'[]'::json AS buddies, NULL AS conflict, NULL AS "sourceUpdate"`;
+
+interface OwnDiveOptions {
+  diveNumber?: Sql;
+  /** True for a dive that a save has just created. PostgreSQL initializes a subquery even when it never runs it. */
+  isNew?: boolean;
+}
+
 /** The select list of an `OwnDive`, for the live dives row named `dive`, which belongs to `ownerId`. */
-export function buildOwnDiveColumns(ownerId: string, diveNumber?: Sql): Sql {
+export function buildOwnDiveColumns(ownerId: string, { diveNumber, isNew }: OwnDiveOptions): Sql {
   const dive = sql`dive`;
   return sql`${buildRecordColumns(dive, sql`${ownerId}`)}, ${buildOpenColumns(dive)},
     ${diveNumber ? sql`${diveNumber} AS number,` : empty}
     dive.source_dive_id AS "sourceDiveId", dive.notes, ${buildDivePhotosSubquery('dive', dive)} AS photos,
-    ${buildBuddiesSubquery(dive, sql`TRUE`)} AS buddies, dive.buddy_names AS "buddyNames", dive.revision,
+    dive.buddy_names AS "buddyNames", dive.revision,
     nullif(dive.mutation_ids[1], '') AS "mutationId", dive.mutation_ids[2:] AS "earlierMutationIds",
     dive.origin_dive_id AS "originDiveId", dive.missing_photo_keys AS "missingPhotoKeys",
-    dive.hidden_at IS NOT NULL AS "isHidden",
-    CASE WHEN dive.conflict_versions IS NOT NULL THEN json_build_object(
-      'versions', dive.conflict_versions, 'photos', ${buildDivePhotosSubquery('dive_conflict', dive)}) END AS conflict,
-    CASE WHEN dive.source_dive_id IS NOT NULL THEN ${SOURCE_UPDATE_SUBQUERY} END AS "sourceUpdate"`;
+    dive.hidden_at IS NOT NULL AS "isHidden", ${isNew ? EMPTY_RELATED_COLUMNS : RELATED_COLUMNS}`;
 }
 
 /** A `DiveVersion` JSON value for the dives row named `dive`, which belongs to `ownerId`. */
-export function buildDiveVersionJson(ownerId: string, diveNumber?: Sql): Sql {
-  return sql`CASE WHEN dive.deleted_at IS NULL THEN ${buildJsonSubquery(buildOwnDiveColumns(ownerId, diveNumber))}
+export function buildDiveVersionJson(ownerId: string, options: OwnDiveOptions = {}): Sql {
+  return sql`CASE WHEN dive.deleted_at IS NULL THEN ${buildJsonSubquery(buildOwnDiveColumns(ownerId, options))}
     ELSE json_build_object('id', dive.id, 'revision', dive.revision,
       'updatedAt', format_timestamp(dive.updated_at), 'deletedAt', format_timestamp(dive.deleted_at)) END`;
 }

@@ -29,16 +29,21 @@ function buildDiveNumber(ownerId: string, condition: Sql): Sql {
     WHERE counted_dive.owner_id = ${ownerId} AND counted_dive.deleted_at IS NULL AND ${condition})`;
 }
 
-function buildVersionQuery(ownerId: string, diveId: string): Sql {
+function buildVersionQuery(ownerId: string, diveId: string, isNew = false): Sql {
   const isNotLater = sql`(counted_dive.start_at, counted_dive.id) <= (dive.start_at, dive.id)`;
   return sql`
-    SELECT ${buildDiveVersionJson(ownerId, buildDiveNumber(ownerId, isNotLater))} AS dive FROM dives dive
+    SELECT ${buildDiveVersionJson(ownerId, { diveNumber: buildDiveNumber(ownerId, isNotLater), isNew })} AS dive FROM dives dive
     WHERE dive.id = ${buildResolvedDiveId(ownerId, diveId)} AND dive.owner_id = ${ownerId}`;
 }
 
-/** The owner's dive or its tombstone. Throws when `ownerId` has neither. */
-export async function getDiveVersion(database: Queryable, ownerId: string, diveId: string): Promise<DiveVersion> {
-  return (await database.queryRow<{ dive: DiveVersion }>(buildVersionQuery(ownerId, diveId))).dive;
+/** The owner's dive or its tombstone. Throws when `ownerId` has neither. `isNew` is that of `OwnDiveOptions`. */
+export async function getDiveVersion(
+  database: Queryable,
+  ownerId: string,
+  diveId: string,
+  { isNew = false } = {},
+): Promise<DiveVersion> {
+  return (await database.queryRow<{ dive: DiveVersion }>(buildVersionQuery(ownerId, diveId, isNew))).dive;
 }
 
 function buildVisibleDiveQuery(viewerId: string, diveId: string): Sql {
@@ -83,7 +88,7 @@ export function listOwnDives(database: Queryable, ownerId: string, pageQuery: Pa
   const isAfterCursor = buildTimeCursorCondition(pageQuery.cursor, sql`counted_dive.start_at`, sql`counted_dive.id`);
   const diveNumber = sql`${buildDiveNumber(ownerId, isAfterCursor)} + 1 - row_number() OVER (ORDER BY dive.start_at DESC, dive.id DESC)`;
   const condition = sql`dive.owner_id = ${ownerId} AND dive.deleted_at IS NULL`;
-  return listDives(database, { condition, columns: buildOwnDiveColumns(ownerId, diveNumber) }, pageQuery);
+  return listDives(database, { condition, columns: buildOwnDiveColumns(ownerId, { diveNumber }) }, pageQuery);
 }
 
 export function listMemberDives(

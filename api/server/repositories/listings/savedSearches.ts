@@ -2,9 +2,10 @@ import type { Page, PageQuery } from '@shotline/core/common/paging';
 import { getDistanceKm } from '@shotline/core/geo/coordinates';
 import type { Coordinates } from '@shotline/core/geo/types';
 import type { ListingFilters, SavedSearch } from '@shotline/core/listings/schemas';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { buildPage, buildTimeCursorCondition } from '../../lib/cursor.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { enqueueJob } from '../jobQueue.ts';
 import { buildListingAccessCondition } from './listingAccess.ts';
 import { buildStoredFilterCondition } from './listingFilters.ts';
 
@@ -56,34 +57,43 @@ function isWithinRadius({ lat, lng, radiusKm }: ListingFilters, position: Coordi
   return lat == null || lng == null || radiusKm == null || getDistanceKm({ lat, lng }, position) <= radiusKm;
 }
 
-/** The members with a saved search that the listing matches, except those who were notified of it before. */
-export async function listMatchingUserIds(
-  database: Queryable,
-  { listingId, isRelisted = false, previousPriceCents }: ListingMatchEvent,
-): Promise<string[]> {
-  // OFFSET 0 selects the index on term_variants, so that build_search_query runs for few searches.
-  const candidates = await database.queryRows<Coordinates & { userId: string; filters: ListingFilters }>(sql`
+/** The `match_keys` of the saved searches that the row named `listings` can match. */
+const LISTING_MATCH_KEYS = sql`list_matched_variants(listings.search_vector)
+  || ARRAY['/', listings.category || '/', '/' || listings.country_code, listings.category || '/' || listings.country_code]`;
+
+/**
+ * The saved searches that the listing matches apart from their radius, of members who were not notified of it before.
+ * OFFSET 0 selects the index on match_keys, so that build_search_query runs for few searches.
+ */
+function buildCandidateQuery({ listingId, isRelisted = false, previousPriceCents }: ListingMatchEvent): Sql {
+  return sql`
     SELECT search.user_id, search.filters, listings.lat, listings.lng
-    FROM listings, LATERAL (
-      SELECT * FROM saved_searches WHERE term_variants && (SELECT list_matched_variants(listings.search_vector)) OFFSET 0) search
+    FROM listings, LATERAL (SELECT * FROM saved_searches WHERE match_keys && (SELECT ${LISTING_MATCH_KEYS}) OFFSET 0) search
     WHERE listings.id = ${listingId} AND search.user_id <> listings.seller_id
       AND (listings.created_at >= search.created_at OR ${isRelisted}
         OR ${previousPriceCents} > (search.filters ->> 'maxPriceCents')::bigint)
       AND ${buildStoredFilterCondition(sql`search.filters`)}
       AND (search.filters ->> 'q' IS NULL OR listings.search_vector @@ build_search_query('listings', search.filters ->> 'q'))
       AND ${buildListingAccessCondition(sql`search.user_id`, 'listings')}
-      AND search.user_id <> ALL(ARRAY(SELECT user_id FROM saved_search_matches WHERE listing_id = ${listingId}))`);
-  return candidates.filter((row) => isWithinRadius(row.filters, row)).map((row) => row.userId);
+      AND search.user_id <> ALL(ARRAY(SELECT user_id FROM saved_search_matches WHERE listing_id = ${listingId}))`;
 }
 
-/** Records that the members are notified of the listing, and returns those not recorded before. */
-export async function insertSearchMatches(
-  database: Queryable,
-  listingId: string,
-  userIds: string[],
-): Promise<string[]> {
+/** Queues notify_search_matches unless no saved search can match, because a job costs more than this check. */
+export function enqueueSearchAlerts(database: Queryable, event: ListingMatchEvent): Promise<void> {
+  return enqueueJob(database, 'notify_search_matches', event, {
+    condition: sql`EXISTS (${buildCandidateQuery(event)})`,
+  });
+}
+
+/** Records the members with a saved search that the listing matches, and returns those not recorded before. */
+export async function insertSearchMatches(database: Queryable, event: ListingMatchEvent): Promise<string[]> {
+  const candidates = await database.queryRows<Coordinates & { userId: string; filters: ListingFilters }>(
+    buildCandidateQuery(event),
+  );
+  const userIds = candidates.filter((row) => isWithinRadius(row.filters, row)).map((row) => row.userId);
+  if (userIds.length === 0) return [];
   const rows = await database.queryRows<{ userId: string }>(sql`
-    INSERT INTO saved_search_matches (listing_id, user_id) SELECT ${listingId}, unnest(${userIds}::uuid[])
+    INSERT INTO saved_search_matches (listing_id, user_id) SELECT ${event.listingId}, unnest(${userIds}::uuid[])
     ON CONFLICT DO NOTHING RETURNING user_id`);
   return rows.map((row) => row.userId);
 }

@@ -120,5 +120,6 @@ export async function saveDive(write: LogbookWrite, diveId: string, input: DiveI
   ]);
   const save = { diveId, input, fields, revision };
   const savedId = record ? await replaceDive(write, save, record) : await createDive(write, save);
-  return write.transaction.commitWithRead(getDiveVersion(write.transaction, write.userId, savedId));
+  const isNew = !record && savedId === diveId;
+  return write.transaction.commitWithRead(getDiveVersion(write.transaction, write.userId, savedId, { isNew }));
 }

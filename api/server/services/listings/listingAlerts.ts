@@ -1,12 +1,8 @@
-import type { Realtime, ServerContext } from '../../lib/context.ts';
+import type { Realtime } from '../../lib/context.ts';
 import type { Transaction } from '../../lib/database.ts';
 import { lockListing, type ListingState } from '../../repositories/listings/listingStatus.ts';
 import { listSaverIds } from '../../repositories/listings/savedListings.ts';
-import {
-  insertSearchMatches,
-  listMatchingUserIds,
-  type ListingMatchEvent,
-} from '../../repositories/listings/savedSearches.ts';
+import { insertSearchMatches, type ListingMatchEvent } from '../../repositories/listings/savedSearches.ts';
 import { sendNotification } from '../notifications.ts';
 
 export interface PriceDropEvent {
@@ -47,19 +43,18 @@ export async function notifyPriceDrop(
   await notifyMembers(transaction, realtime, 'price_drop', listing, await listSaverIds(transaction, listing.id));
 }
 
-/** Locks the listing only when it has a match, and then matches it again under the lock. */
 export async function notifySearchMatches(
-  { database, realtime }: ServerContext,
+  transaction: Transaction,
+  realtime: Realtime,
   event: ListingMatchEvent,
 ): Promise<void> {
-  if ((await listMatchingUserIds(database, event)).length === 0) return;
-  await database.runTransaction(async (transaction) => {
-    const [listing, matchingUserIds] = await Promise.all([
-      lockListing(transaction, event.listingId),
-      listMatchingUserIds(transaction, event),
-    ]);
-    if (listing?.status !== 'available') return;
-    const userIds = await insertSearchMatches(transaction, listing.id, matchingUserIds);
-    await notifyMembers(transaction, realtime, 'saved_search_match', listing, userIds);
-  });
+  const listing = await lockListing(transaction, event.listingId);
+  if (listing?.status !== 'available') return;
+  await notifyMembers(
+    transaction,
+    realtime,
+    'saved_search_match',
+    listing,
+    await insertSearchMatches(transaction, event),
+  );
 }

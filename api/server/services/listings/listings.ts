@@ -8,6 +8,7 @@ import { enqueueJob } from '../../repositories/jobQueue.ts';
 import { getOwnListing, isListingVisible } from '../../repositories/listings/listingReads.ts';
 import { lockListing, updateListingStatus, type ListingState } from '../../repositories/listings/listingStatus.ts';
 import { insertListing, updateListing } from '../../repositories/listings/listingWrites.ts';
+import { enqueueSearchAlerts } from '../../repositories/listings/savedSearches.ts';
 import { lockUsers } from '../../repositories/members.ts';
 import { isBlockedPair } from '../../repositories/visibility.ts';
 import { announceListingChange } from '../chat/listingEvents.ts';
@@ -49,7 +50,7 @@ async function editListing(
   const isPriceDrop = currency === previous.currency && priceCents < previous.priceCents;
   if (isPriceDrop) await enqueueJob(transaction, 'notify_price_drop', { listingId, priceCents, currency });
   const previousPriceCents = isPriceDrop ? previous.priceCents : undefined;
-  await enqueueJob(transaction, 'notify_search_matches', { listingId, previousPriceCents });
+  await enqueueSearchAlerts(transaction, { listingId, previousPriceCents });
 }
 
 /** Creates the listing, or replaces its fields and keeps its status. */
@@ -66,7 +67,7 @@ export async function saveListing(
     } else {
       transaction.deferWrite(insertListing(transaction, sellerId, listingId, input));
       transaction.deferWrite(attachPhotos(transaction, sellerId, { type: 'listing', id: listingId }, input.photoKeys));
-      transaction.deferWrite(enqueueJob(transaction, 'notify_search_matches', { listingId }));
+      transaction.deferWrite(enqueueSearchAlerts(transaction, { listingId }));
     }
     return transaction.commitWithRead(getOwnListing(transaction, sellerId, listingId));
   }
@@ -116,7 +117,7 @@ export function changeListingStatus(
       await updateListingStatus(transaction, listingId, status, buyerId);
       await announceListingChange(transaction, realtime, listingId, previous);
       if (status === 'available') {
-        await enqueueJob(transaction, 'notify_search_matches', { listingId, isRelisted: previous.status === 'sold' });
+        await enqueueSearchAlerts(transaction, { listingId, isRelisted: previous.status === 'sold' });
       }
     }
     return getOwnListing(transaction, sellerId, listingId);
