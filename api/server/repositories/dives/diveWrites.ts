@@ -151,16 +151,16 @@ export async function insertTombstone(
   return rowCount > 0;
 }
 
-/** Records a write that lost, so that its replay is recognized. */
+/** Records a write that lost, so that its replay is recognized. Unchanged `mutationIds` keep the revision. */
 export async function updateMutationIds(
   database: Queryable,
   diveId: string,
   revision: number,
   mutationIds: string[],
 ): Promise<void> {
-  await database.execute(
-    sql`UPDATE dives SET mutation_ids = ${mutationIds}, revision = ${revision} WHERE id = ${diveId}`,
-  );
+  await database.execute(sql`
+    UPDATE dives SET mutation_ids = ${mutationIds}, revision = ${revision}
+    WHERE id = ${diveId} AND mutation_ids <> ${mutationIds}`);
 }
 
 /** Replaces the dive's conflict versions, and references their photos that are among `existingPhotoKeys`. */
