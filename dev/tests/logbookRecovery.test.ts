@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { withdrawTag } from '@/sync/dives/buddyTags';
 import { deleteDive, saveDive, updateDive } from '@/sync/dives/diveWrites';
 import { acceptTag } from '@/sync/dives/tagResponses';
 import { buildDiveValues, listInboxDives, logDive, readLogbook, syncDevices } from '../../app/test/logbookDevice.ts';
 import { openSyncDevice, type SyncDevice } from '../../app/test/syncDevice.ts';
+import { saveTestDive } from '../testing/diveFixtures.ts';
 import { createLogbookBackup } from '../testing/logbookBackup.ts';
 import { startTestServer, type TestMember } from '../testing/testServer.ts';
 
@@ -32,6 +34,14 @@ async function fetchConvergedDives() {
     expect(readLogbook(device).dives).toEqual(dives);
   }
   return dives.reverse();
+}
+
+async function acceptBuddyDive() {
+  const sourceId = await logDive(buddyPhone, buildDiveValues(0), [member.account]);
+  await syncDevices(buddyPhone, phone);
+  const copyId = await acceptTag(phone.engine, listInboxDives(phone)[0]);
+  await phone.syncChanges();
+  return { sourceId, copyId };
 }
 
 describe.each(['phone', 'tablet'])('after a restore, when the %s syncs first', (firstDeviceName) => {
@@ -179,6 +189,20 @@ test('an old version that the server revises after the restore does not replace 
   ]);
 });
 
+test('a lost edit is kept when the retry of its base is clamped to a later time', async () => {
+  const restoreBackup = await createLogbookBackup(server.database);
+  phone.clockErrorMs = 3_600_000;
+  const diveId = await logDive(phone);
+  await phone.flushOutbox('responses_lost');
+  await tablet.syncChanges();
+  await updateDive(tablet.engine, diveId, { notes: 'Tablet' });
+  await tablet.syncChanges();
+
+  await restoreBackup();
+  await recoverDevices(phone, tablet);
+  expect(await fetchConvergedDives()).toMatchObject([{ conflict: { versions: [{ notes: 'Tablet' }] } }]);
+});
+
 test('a lost tag is sent again, and a lost withdrawal is repeated', async () => {
   const withdrawnId = await logDive(phone, buildDiveValues(0), [buddy.account]);
   await phone.syncChanges();
@@ -225,4 +249,27 @@ test('a pull from a server that lost nothing reads the change feed once', async 
   await logDive(tablet);
   await syncDevices(phone, tablet, phone);
   expect(phone.requestPaths.filter((path) => path === '/dives/changes')).toHaveLength(2);
+});
+
+test('an edit that the server redirects to another copy is not treated as a loss', async () => {
+  const { sourceId, copyId } = await acceptBuddyDive();
+  await member.delete(`/dives/${copyId}`);
+  await member.post(`/dives/${sourceId}/buddies/me/accept`, { copyId: randomUUID() });
+  await updateDive(phone.engine, copyId, { notes: 'Edited' });
+  phone.requestPaths.length = 0;
+  await syncDevices(phone, tablet);
+  expect(phone.requestPaths.filter((path) => path.startsWith('/dives'))).toEqual([
+    `/dives/${copyId}`,
+    '/dives/changes',
+  ]);
+  expect(await fetchConvergedDives()).toMatchObject([{ notes: 'Edited' }]);
+});
+
+test('an edit of a copy that has no mutationId is not ignored as a repeated creation', async () => {
+  const { copyId } = await acceptBuddyDive();
+  await saveTestDive(member, { mutationId: null }, copyId);
+  await phone.syncChanges();
+  await updateDive(phone.engine, copyId, { notes: 'Edited' });
+  await syncDevices(phone, tablet);
+  expect(await fetchConvergedDives()).toMatchObject([{ notes: 'Edited' }]);
 });

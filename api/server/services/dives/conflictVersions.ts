@@ -21,7 +21,9 @@ export function buildConflictVersions(
   const versions = record.conflictVersions.filter(
     (version) => !includedIds.includes(version.id) && !areDiveFieldsEqual(version, saved.fields),
   );
-  if (!isConcurrent(record, input) || areDiveFieldsEqual(record.fields, saved.fields)) return versions;
+  // After a server restore, a write can lose to its own base when the retry of that base was clamped to a later time.
+  const isConflict = isConcurrent(record, input) || (!isWinner && includedIds.includes(record.mutationIds[0] ?? ''));
+  if (!isConflict || areDiveFieldsEqual(record.fields, saved.fields)) return versions;
   if (versions.length >= MAX_CONFLICT_VERSIONS)
     throw new ApiError(409, 'too_many_conflicts', `Dive ${record.id} already has ${versions.length} conflict versions`);
   const { fields, updatedAt } = isWinner ? record : saved;

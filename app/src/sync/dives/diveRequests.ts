@@ -45,28 +45,27 @@ export function buildWriteRequest(
   const latestVersion = queuedWrite ?? currentDive ?? getCollection(state, 'dives').get(diveId);
   const earliestTime = latestVersion ? Date.parse(latestVersion.updatedAt) + 1 : 0;
   const baseDive = editedDive ?? currentDive;
+  const baseMutationId = queuedWrite ? queuedWrite.baseMutationId : (baseDive?.mutationId ?? null);
   return toWriteRequest(state, {
     diveId,
     values: values && toDiveValues(toDiveFields(values), values.photos),
     updatedAt: new Date(Math.max(context.getServerTime(), earliestTime)).toISOString(),
     baseUpdatedAt: queuedWrite ? queuedWrite.baseUpdatedAt : (baseDive?.updatedAt ?? null),
-    baseMutationId: queuedWrite ? queuedWrite.baseMutationId : (baseDive?.mutationId ?? null),
+    baseMutationId,
     mutationId: context.createId(),
     supersededMutationIds: queuedWrite
       ? [...queuedWrite.supersededMutationIds, queuedWrite.mutationId].slice(-MAX_SUPERSEDED_MUTATIONS)
       : [],
-    originDiveId: (queuedWrite ?? baseDive)?.originDiveId ?? null,
+    // Without a baseMutationId, the server would ignore the write as a repeated creation of the copy.
+    originDiveId: baseMutationId && ((queuedWrite ?? baseDive)?.originDiveId ?? null),
   });
-}
-
-export function getNextTimestamp(timestamp: string): string {
-  return new Date(Date.parse(timestamp) + 1).toISOString();
 }
 
 /** A save that the member did not make. It is stamped 1 ms after `dive`, so that it loses to any later edit or deletion. */
 export function buildAutomaticWriteRequest(context: SyncContext, dive: LocalDive): DiveRequest {
   const request = buildWriteRequest(context, dive.id, dive);
-  return { ...request, payload: { ...request.payload, updatedAt: getNextTimestamp(dive.updatedAt) } };
+  const updatedAt = new Date(Date.parse(dive.updatedAt) + 1).toISOString();
+  return { ...request, payload: { ...request.payload, updatedAt } };
 }
 
 /** The request that adds `payload.photo` to the dive after its upload has succeeded. */

@@ -4,8 +4,8 @@ import { buildReuploadOperations } from '../localPhotos';
 import { getCollection } from '../localStore';
 import { buildEnqueueOperations, getPhotoEntryId } from '../outbox';
 import type { LocalOperation, LocalState } from '../types';
-import { findQueuedWrite, getDiveEntryId, listDiveEntries, type DiveRequest } from './diveEntries';
-import { buildDeferredPhotoRequest, buildTagRequest, getNextTimestamp, toWriteRequest } from './diveRequests';
+import { findQueuedWrite, getDiveEntryId, resolveDiveId, type DiveRequest } from './diveEntries';
+import { buildDeferredPhotoRequest, buildTagRequest, toWriteRequest } from './diveRequests';
 import { getTaggedMembers, subtractMembers } from './logbook';
 import type { DiveWrite, ReplicaDive, ReplicaRecord } from './types';
 
@@ -48,16 +48,16 @@ function toRepeatedWrite(acknowledged: ReplicaRecord): DiveWrite {
   };
 }
 
+/** Replaces the suffix of an `id` that already has one, which keeps the result within the length limit. */
 function getRecoveryMutationId({ id, revision }: Pick<ReplicaRecord, 'id' | 'revision'>): string {
   return `${id.split(':')[0]}:${revision}`;
 }
 
-/** `queuedWrite` as the successor of `lostWrite` and its history. The new id prevents a replay, if it was already sent. */
+/** `queuedWrite` as the successor of `lostWrite` and its history. If it was already sent, the new id is no replay and wins the tie. */
 function rebaseWrite(queuedWrite: DiveWrite, lostWrite: DiveWrite, revision: number): DiveWrite {
   const includedIds = [lostWrite, queuedWrite].flatMap((write) => [...write.supersededMutationIds, write.mutationId]);
   return {
     ...queuedWrite,
-    updatedAt: getNextTimestamp(queuedWrite.updatedAt),
     mutationId: getRecoveryMutationId({ id: queuedWrite.mutationId, revision }),
     supersededMutationIds: [...new Set(includedIds)].slice(-MAX_SUPERSEDED_MUTATIONS),
   };
@@ -77,6 +77,7 @@ function toLostVersionRequest(state: LocalState, write: DiveWrite): DiveRequest 
 
 function buildLostWriteRequest(state: LocalState, acknowledged: ReplicaRecord): DiveRequest {
   const lostWrite = toRepeatedWrite(acknowledged);
+  if (resolveDiveId(state, acknowledged.id) !== acknowledged.id) return toLostVersionRequest(state, lostWrite);
   const queuedWrite = findQueuedWrite(state, acknowledged.id)?.payload;
   if (!queuedWrite) return toWriteRequest(state, lostWrite);
   const { mutationId, baseMutationId, supersededMutationIds } = queuedWrite;
@@ -112,11 +113,10 @@ function buildTagRequests(state: LocalState, acknowledged: ReplicaDive, current?
   const withdrawnMembers = isOlderRevision(current, acknowledged)
     ? subtractMembers(getTaggedMembers({ buddies }), taggedMembers)
     : [];
-  const queuedIds = listDiveEntries(state, diveId).map((entry) => entry.id);
   return [
     ...withdrawnMembers.map((user) => buildTagRequest(state, { diveId, user, isTagged: false })),
     ...lostMembers.map((user) => buildTagRequest(state, { diveId, user, isTagged: true })),
-  ].filter((request) => !queuedIds.includes(request.id));
+  ].filter((request) => !getCollection(state, 'outbox').has(request.id));
 }
 
 /** Attaches the `missingPhotoKeys` whose files this device has, unless a later queued write sets the dive's photos. */

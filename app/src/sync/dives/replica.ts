@@ -43,11 +43,7 @@ export function buildReplicaOperations(state: LocalState, version: DiveVersion):
 
 /** Stores the response to a write on `diveId`, and the alias when the server resolved it to another dive. */
 export function buildResponseOperations(state: LocalState, diveId: string, version: DiveVersion): LocalOperation[] {
-  const operations = buildReplicaOperations(state, version);
-  if (version.id === diveId) return operations;
-  return [
-    ...operations,
-    ...buildReplaceOperations(state, diveId, undefined),
-    { collection: 'diveAliases', key: diveId, value: { diveId: version.id } },
-  ];
+  const aliasOperations: LocalOperation[] =
+    version.id === diveId ? [] : [{ collection: 'diveAliases', key: diveId, value: { diveId: version.id } }];
+  return [...buildReplicaOperations(state, version), ...aliasOperations];
 }
