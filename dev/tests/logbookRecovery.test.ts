@@ -227,9 +227,9 @@ test('a tag that was queued during the outage applies to a lost dive', async () 
   expect((await buddy.get('/buddy-tags')).items).toMatchObject([{ diveId }]);
 });
 
-test('a lost copy returns with its inherited photo, and accepting its tag again adds no dive', async () => {
+test('a lost copy returns with its source and inherited photo, and accepting its tag again adds no dive', async () => {
   const photo = await buddyPhone.addPhoto();
-  await logDive(buddyPhone, buildDiveValues(0, { photos: [photo] }), [member.account]);
+  const sourceDiveId = await logDive(buddyPhone, buildDiveValues(0, { photos: [photo] }), [member.account]);
   await syncDevices(buddyPhone, phone);
   const restoreBackup = await createLogbookBackup(server.database);
   const copyId = await acceptTag(phone.engine, listInboxDives(phone)[0]);
@@ -240,7 +240,7 @@ test('a lost copy returns with its inherited photo, and accepting its tag again 
   await acceptTag(tablet.engine, listInboxDives(tablet)[0]);
   await syncDevices(tablet, phone);
   expect(await fetchConvergedDives()).toMatchObject([
-    { id: copyId, photos: [photo], buddies: [{ user: { id: buddy.id } }] },
+    { id: copyId, sourceDiveId, photos: [photo], buddies: [{ user: { id: buddy.id } }] },
   ]);
 });
 

@@ -180,3 +180,13 @@ test('a constraint refuses a second live dive of one owner in a group', async ()
     server.database.execute(sql`UPDATE dives SET group_id = ${firstDive.groupId} WHERE id = ${secondDive.id}`),
   ).rejects.toMatchObject({ constraint: 'dives_group_owner_key' });
 });
+
+test('a copy saved after its tag was withdrawn is not doubled by a late edit of an earlier copy', async () => {
+  const source = await putTaggedDive(owner, [buddy]);
+  const firstCopy = await acceptTag(buddy, source.id);
+  await buddy.delete(`/dives/${firstCopy.id}?updatedAt=${getStamp('09:00')}`);
+  await owner.delete(`/dives/${source.id}/buddies/${buddy.id}`);
+  const secondCopy = await putDive(buddy, { originDiveId: source.id, updatedAt: getStamp('10:00') });
+  await putDive(buddy, { updatedAt: getStamp('11:00') }, firstCopy.id);
+  expect(await listIds(buddy)).toEqual([secondCopy.id]);
+});

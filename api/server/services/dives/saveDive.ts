@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { normalizeDiveFields } from '@shotline/core/dives/diveFields';
+import { normalizeDiveFields, toSourceFacts } from '@shotline/core/dives/diveFields';
 import type { DiveInput } from '@shotline/core/dives/schemas';
 import type { DiveFields, DiveVersion } from '@shotline/core/dives/types';
 import { createNotFoundError } from '../../lib/apiError.ts';
-import { findReceivedTag } from '../../repositories/dives/buddyTags.ts';
+import { findReceivedTag, type ReceivedTag } from '../../repositories/dives/buddyTags.ts';
 import { insertDiveAlias } from '../../repositories/dives/diveAliases.ts';
 import { findVisibleDive, getDiveVersion } from '../../repositories/dives/diveReads.ts';
 import {
@@ -12,6 +12,7 @@ import {
   updateConflictVersions,
   updateMutationIds,
   type DiveRecord,
+  type DiveRow,
 } from '../../repositories/dives/diveWrites.ts';
 import { buildConflictVersions } from './conflictVersions.ts';
 import { resolvePhotos, resolveSiteAndSpecies } from './diveReferences.ts';
@@ -25,6 +26,8 @@ interface DiveSave {
   input: DiveInput;
   fields: DiveFields;
   revision: number;
+  /** For a new copy, the caller's tag on `input.originDiveId`, in any state. */
+  originTag?: ReceivedTag;
 }
 
 /** The photos that `record` holds and, when a copy is saved with other `photoKeys`, those of its source. */
@@ -39,13 +42,14 @@ async function listHeldPhotoKeys(
   return [...heldKeys, ...(source?.photos.map((photo) => photo.storageKey) ?? [])];
 }
 
-/** The photos of `originDiveId` that the caller's tag on it gives access to. */
-async function listOriginPhotoKeys(
-  { transaction, userId }: LogbookWrite,
-  { originDiveId }: DiveInput,
-): Promise<string[]> {
-  const tag = originDiveId ? await findReceivedTag(transaction, { diveId: originDiveId, userId }) : undefined;
-  return tag?.source?.photos.map((photo) => photo.storageKey) ?? [];
+/** A new copy joins the group of `originTag`, and follows its source while that tag gives access. */
+function getOriginColumns({ input, originTag }: DiveSave): Partial<DiveRow> {
+  const source = originTag?.source;
+  return {
+    originDiveId: input.originDiveId,
+    groupId: originTag?.groupId,
+    ...(source && { sourceDiveId: originTag.diveId, sourceBaseline: toSourceFacts(source) }),
+  };
 }
 
 /** Stores the later of `save` and `record`, and keeps the other as a conflict version when neither includes it. */
@@ -54,9 +58,9 @@ async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord
   const { input, revision } = save;
   const id = record?.id ?? save.diveId;
   const updatedAt = clampUpdatedAt(input.updatedAt, record);
-  const heldPhotoKeys = await (record
-    ? listHeldPhotoKeys(write, record, save.fields)
-    : listOriginPhotoKeys(write, input));
+  const heldPhotoKeys = record
+    ? await listHeldPhotoKeys(write, record, save.fields)
+    : (save.originTag?.source?.photos.map((photo) => photo.storageKey) ?? []);
   const fields = await resolvePhotos(write, id, save.fields, heldPhotoKeys);
   const isWinner = !record || isWinningSave(record, updatedAt, input);
   const mutationIds = addMutationIds(record, input, isWinner);
@@ -75,7 +79,7 @@ async function applySave(write: LogbookWrite, save: DiveSave, record: DiveRecord
       storeEditedDive(write, row, record);
       await publishSourceChange(write, record, false);
     } else {
-      storeNewDive(write, { ...row, originDiveId: input.originDiveId }, () => createNotFoundError('Dive', id));
+      storeNewDive(write, { ...row, ...getOriginColumns(save) }, () => createNotFoundError('Dive', id));
     }
   } else {
     await updateMutationIds(transaction, id, revision, mutationIds);
@@ -92,12 +96,15 @@ async function findTargetRecord(write: LogbookWrite, input: DiveInput, record: D
 async function createDive(write: LogbookWrite, save: DiveSave): Promise<string> {
   const { transaction, userId } = write;
   const { originDiveId, updatedAt } = save.input;
-  const copy = originDiveId ? await findCopyRecord(transaction, userId, originDiveId) : undefined;
+  const originTag = originDiveId ? await findReceivedTag(transaction, { diveId: originDiveId, userId }) : undefined;
+  const copy = originTag?.groupDive
+    ? await findGroupRecord(transaction, userId, originTag.groupId)
+    : originDiveId && (await findCopyRecord(transaction, userId, originDiveId));
   if (copy && (copy.deletedAt === null || copy.deletedAt >= clampUpdatedAt(updatedAt))) {
     await insertDiveAlias(transaction, userId, save.diveId, copy.id);
     return replaceDive(write, save, copy);
   }
-  await applySave(write, save, undefined);
+  await applySave(write, { ...save, originTag }, undefined);
   return save.diveId;
 }
 
