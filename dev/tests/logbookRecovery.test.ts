@@ -251,12 +251,14 @@ test('a pull from a server that lost nothing reads the change feed once', async 
   expect(phone.requestPaths.filter((path) => path === '/dives/changes')).toHaveLength(2);
 });
 
-test('an edit that the server redirects to another copy is not treated as a loss', async () => {
+test('an edit that the server redirects to another copy is neither listed twice nor treated as a loss', async () => {
   const { sourceId, copyId } = await acceptBuddyDive();
   await member.delete(`/dives/${copyId}`);
   await member.post(`/dives/${sourceId}/buddies/me/accept`, { copyId: randomUUID() });
   await updateDive(phone.engine, copyId, { notes: 'Edited' });
   phone.requestPaths.length = 0;
+  await phone.flushOutbox('online');
+  expect(readLogbook(phone).dives).toHaveLength(1);
   await syncDevices(phone, tablet);
   expect(phone.requestPaths.filter((path) => path.startsWith('/dives'))).toEqual([
     `/dives/${copyId}`,

@@ -56,6 +56,9 @@ function buildDiveIndex(state: LocalState, entries: DiveEntry[], sortedReplica: 
     return record?.deletedAt === null ? record : undefined;
   }
 
+  // The record of an id that became an alias is stale until the next pull.
+  for (const aliasId of getCollection(state, 'diveAliases').keys())
+    if (records.has(aliasId)) changedDives.set(aliasId, undefined);
   for (const entry of entries) {
     const id = resolveId(entry.payload.diveId);
     const isDeletedCopy = isCopyEntry(entry) && records.get(id)?.deletedAt != null;
