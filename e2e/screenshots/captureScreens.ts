@@ -26,11 +26,9 @@ const EMPTY_STATE_PATHS = [
   '/chats',
   '/notifications',
   '/members',
-  '/members/[member]',
-  '/members/[member]/followers',
-  '/members/[member]/following',
-  '/buddies/[pro]',
-  '/reviews/pro/[pro]',
+  '/members/[id]',
+  '/members/[id]/followers',
+  '/members/[id]/following',
   '/moderation',
 ];
 
@@ -100,7 +98,6 @@ test('sheets and pickers with long names', ({ server, openDevice }) =>
 
 test('empty states', async ({ server, openDevice }) => {
   const member = await server.createMember({ displayName: 'Maximiliane Oberhuber-Wolkenstein', role: 'moderator' });
-  const pro = await server.createMember({ displayName: 'Ana Ribeiro', proRole: 'instructor', reviewsEnabled: true });
   const { page } = await openDevice({ member });
 
   async function captureEmptyState(name: string, path: string) {
@@ -112,9 +109,12 @@ test('empty states', async ({ server, openDevice }) => {
 
   for (const path of EMPTY_STATE_PATHS) {
     const name = path.match(/[a-z]+/g)?.join('-') ?? 'feed';
-    await captureEmptyState(name, path.replace('[member]', member.id).replace('[pro]', pro.id));
+    await captureEmptyState(name, path.replace('[id]', member.id));
   }
   // These records are created last, because they would fill the lists above.
+  const pro = await server.createMember({ displayName: 'Ana Ribeiro', proRole: 'instructor', reviewsEnabled: true });
+  await captureEmptyState('buddies-id', `/buddies/${pro.id}`);
+  await captureEmptyState('reviews', `/reviews/pro/${pro.id}`);
   const site = await putSite(member, { description: '' });
   await captureEmptyState('sites-id', `/sites/${site.id}`);
   await captureEmptyState('sites-id-dives', `/sites/${site.id}/dives`);

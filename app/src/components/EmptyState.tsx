@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, message, actions = [] }: EmptyStatePro
   // In a short window the full-size layout would put the actions under a Fab.
   const { isShort } = useWindowLayout();
   return (
-    <View className={cn('items-center gap-2 px-6', isShort ? 'py-4' : 'py-10')}>
+    <View className={cn('items-center gap-2 px-6', isShort ? 'py-7' : 'py-10')}>
       <IconCircle icon={icon} size={isShort ? 52 : 72} />
       <Text role="heading" aria-level={2} variant="heading" className="mt-2 text-center">
         {title}

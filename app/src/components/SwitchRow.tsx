@@ -13,18 +13,20 @@ export interface SwitchRowProps {
 
 export function SwitchRow({ label, description, value, onChange, isDisabled }: SwitchRowProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="justify-center">
       <Pressable
         accessible={false}
         tabIndex={-1}
         disabled={isDisabled}
         onPress={() => onChange(!value)}
-        className="min-h-11 flex-1 justify-center"
+        className="min-h-11 justify-center pr-16 active:opacity-70"
       >
         <Text>{label}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={isDisabled} />
+      <View className="absolute right-0">
+        <Switch aria-label={label} value={value} onValueChange={onChange} disabled={isDisabled} />
+      </View>
     </View>
   );
 }

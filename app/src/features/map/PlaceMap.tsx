@@ -106,8 +106,10 @@ export function PlaceMap<Place extends NamedPlace>({
           <Notice
             tone="warning"
             text={offlinePlaces ? t('map.offlinePlaces') : getErrorText(query.error)}
-            // Reconnecting refetches, so the offline notice needs no button over the map.
-            actions={isOnline ? [{ label: t('common.retry'), onPress: () => void query.refetch() }] : []}
+            // Reconnecting refetches, so no button has to cover the offline places.
+            actions={
+              isOnline || !offlinePlaces ? [{ label: t('common.retry'), onPress: () => void query.refetch() }] : []
+            }
           />
         )}
         {!query.isError && matches?.length === 0 && <Notice tone="warning" text={t('map.noMatches')} />}

@@ -24,14 +24,14 @@ function QueueChip({ queue, value, onChange }: QueueSelectorProps & { queue: Mod
 /** One chip for each queue, with its number of undecided items, and one for the upheld reports. */
 export function QueueSelector(props: QueueSelectorProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort } = useWindowLayout();
+  const { isLargeText } = useWindowLayout();
   return (
     <View
       role="radiogroup"
       aria-label={t('moderation.queueLabel')}
-      className={cn('border-b border-border bg-surface py-1.5', !isShort && 'px-4')}
+      className={cn('border-b border-border bg-surface py-1.5', !isLargeText && 'px-4')}
     >
-      <ChipRow isScrollable={isShort}>
+      <ChipRow isScrollable={isLargeText}>
         {MODERATION_QUEUES.map((queue) => (
           <QueueChip key={queue} queue={queue} {...props} />
         ))}

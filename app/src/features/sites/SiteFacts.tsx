@@ -34,7 +34,7 @@ export function SiteHeading({ site }: { site: Site }): ReactNode {
           <Text variant="caption">{t('sites.aliases', { names: site.aliases.join(', ') })}</Text>
         )}
       </View>
-      <ChipRow className="-my-1 gap-x-1.5">
+      <ChipRow className="gap-x-1.5">
         <Chip tone="info" icon={SITE_TYPE_ICONS[site.type]} label={t(`sites.types.${site.type}`)} />
         <Chip label={formatSiteDepth(site, unitSystem)} />
         <Chip label={site.level ? t(`sites.levels.${site.level}`) : t('sites.levelUnknown')} />

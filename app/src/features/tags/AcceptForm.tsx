@@ -51,7 +51,6 @@ export function AcceptForm({
   onAccepted,
   children,
 }: PropsWithChildren<{ source: Dive; onAccepted(diveId: string): void }>): ReactNode {
-  const { t } = useTranslation();
   const engine = useSyncEngine();
   return (
     <Form<AcceptFormValues, DiveFields>

@@ -70,6 +70,7 @@ function SourcePreview({ source, isCompared }: { source: Dive; isCompared: boole
 export function AcceptSheet({ source, onClose, onAccepted, onRemoved }: AcceptSheetProps): ReactNode {
   const { t } = useTranslation();
   const engine = useSyncEngine();
+  const { isNarrow } = useWindowLayout();
   const matchingDive = findMatchingDive(useLogbook().dives, source);
   const [prefersLink, setPrefersLink] = useState(true);
   const isInGroup = matchingDive?.groupId === source.groupId;
@@ -107,7 +108,7 @@ export function AcceptSheet({ source, onClose, onAccepted, onRemoved }: AcceptSh
             t('tags.taggedYou', { name: getShortName(source.owner) }),
             !linkedDive && t('tags.becomesDive', { number }),
           ])}
-          leading={<Avatar member={source.owner} size={44} />}
+          leading={!isNarrow && <Avatar member={source.owner} size={44} />}
           footer={footer}
           onClose={onClose}
         >
