@@ -57,18 +57,11 @@ function isWithinRadius({ lat, lng, radiusKm }: ListingFilters, position: Coordi
   return lat == null || lng == null || radiusKm == null || getDistanceKm({ lat, lng }, position) <= radiusKm;
 }
 
-/** The `match_keys` of the saved searches that the row named `listings` can match. */
-const LISTING_MATCH_KEYS = sql`list_matched_variants(listings.search_vector)
-  || ARRAY['/', listings.category || '/', '/' || listings.country_code, listings.category || '/' || listings.country_code]`;
-
-/**
- * The saved searches that the listing matches apart from their radius, of members who were not notified of it before.
- * OFFSET 0 selects the index on match_keys, so that build_search_query runs for few searches.
- */
+/** The saved searches that the listing matches apart from their radius, of members not notified of it before. */
 function buildCandidateQuery({ listingId, isRelisted = false, previousPriceCents }: ListingMatchEvent): Sql {
   return sql`
     SELECT search.user_id, search.filters, listings.lat, listings.lng
-    FROM listings, LATERAL (SELECT * FROM saved_searches WHERE match_keys && (SELECT ${LISTING_MATCH_KEYS}) OFFSET 0) search
+    FROM listings, list_candidate_searches(listings) search
     WHERE listings.id = ${listingId} AND search.user_id <> listings.seller_id
       AND (listings.created_at >= search.created_at OR ${isRelisted}
         OR ${previousPriceCents} > (search.filters ->> 'maxPriceCents')::bigint)
