@@ -65,6 +65,8 @@ export interface ContactsProvider {
 export interface ShareProvider {
   shareText(text: string): Promise<void>;
   shareFile(file: { name: string; mimeType: string; content: string }): Promise<void>;
+  /** Deletes the files that shareFile wrote. They outlive that call, because the receiving app may read them later. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface CrashReporter {

@@ -22,7 +22,7 @@ export interface SessionManager {
 const ACCOUNT_KEY = 'session-account';
 
 export function createSessionManager(adapters: Adapters, baseUrl: string): SessionManager {
-  const { tokenStore, recordStore, photoFileStore } = adapters;
+  const { tokenStore, recordStore, photoFileStore, shareProvider } = adapters;
   const sessionRevoker = createSessionRevoker(adapters, baseUrl);
   const runExclusively = pLimit(1);
 
@@ -35,6 +35,7 @@ export function createSessionManager(adapters: Adapters, baseUrl: string): Sessi
   async function endSession(): Promise<void> {
     useSessionStore.setState({ account: null, token: null });
     await AsyncStorage.removeItem(ACCOUNT_KEY).finally(revokeStoredToken);
+    await shareProvider.deleteSharedFiles();
   }
 
   async function eraseAccount(): Promise<void> {

@@ -8,4 +8,5 @@ export const shareProvider: ShareProvider = {
     const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+  deleteSharedFiles: async () => undefined,
 };

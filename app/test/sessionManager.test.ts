@@ -1,4 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { shareProvider } from '@/adapters/device/shareProvider';
 import { tokenStore } from '@/adapters/device/tokenStore';
 import { createNetworkError, RequestError } from '@/lib/errors';
 import { revokeSession } from '@/services/auth';
@@ -6,6 +9,7 @@ import { createSessionManager } from '@/services/sessionManager';
 import { useSessionStore } from '@/stores/sessionStore';
 
 jest.mock('@/services/auth', () => ({ createTokenClient: (_baseUrl, token) => token, revokeSession: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.useFakeTimers();
 
 const user = { id: 'member' };
@@ -14,7 +18,10 @@ const user = { id: 'member' };
 async function restartApp() {
   jest.clearAllTimers();
   useSessionStore.setState(useSessionStore.getInitialState());
-  const sessionManager = createSessionManager({ tokenStore, crashReporter: { reportError: console.error } }, '');
+  const sessionManager = createSessionManager(
+    { tokenStore, shareProvider, crashReporter: { reportError: console.error } },
+    '',
+  );
   await sessionManager.restoreSession();
   return sessionManager;
 }
@@ -64,4 +71,13 @@ test('a sign-out that fails in the keychain is completed at the next start', asy
   await restartApp();
   expect(useSessionStore.getState()).toEqual({ account: null, token: null });
   expect(await listRevokedTokens()).toEqual(['ended']);
+});
+
+test("ending a session deletes the account's exported file", async () => {
+  const sessionManager = await restartApp();
+  await shareProvider.shareFile({ name: 'export.json', mimeType: 'application/json', content: '{}' });
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  expect(new File(uri).exists).toBe(true);
+  await sessionManager.endSession();
+  expect(new File(uri).exists).toBe(false);
 });
