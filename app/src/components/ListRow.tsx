@@ -38,7 +38,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { isLargeText } = useWindowLayout();
   const lineCount = isLargeText ? undefined : 2;
-  const contentClasses = 'min-h-11 flex-1 flex-row items-center gap-3';
+  const contentClasses = cn('min-h-11 flex-row items-center gap-3', isLargeText ? 'w-3/4 grow' : 'flex-1');
   const content = (
     <>
       {leading}
@@ -64,7 +64,7 @@ export function ListRow({
     </>
   );
   return (
-    <View className={cn('flex-row items-center gap-3', className)}>
+    <View className={cn('flex-row items-center gap-3', isLargeText && 'flex-wrap justify-end', className)}>
       {onPress ? (
         <Pressable role={role} onPress={() => onPress()} className={cn(contentClasses, 'active:opacity-70')}>
           {content}
