@@ -1,7 +1,13 @@
 import { launchApp, layOutMaps, SAMPLE_SCREENS } from './support/launchApp';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import NativeMapView from 'react-native-maps';
 import { routeContext } from '@/routeContext';
+
+function setFontScale(fontScale: number) {
+  const metrics = { width: 390, height: 844, scale: 3, fontScale };
+  Dimensions.set({ window: metrics, screen: metrics });
+}
 
 test('the screen catalog covers every route file', () => {
   const routes = routeContext
@@ -11,10 +17,13 @@ test('the screen catalog covers every route file', () => {
   expect([...new Set(SAMPLE_SCREENS.map(({ route }) => route))].sort()).toEqual(routes.sort());
 });
 
-test.each(SAMPLE_SCREENS)('$name renders its content', async ({ memberName, path, expectedText }) => {
+test.each(SAMPLE_SCREENS)('$name renders at font scales 1 and 2', async ({ memberName, path, expectedText }) => {
+  setFontScale(1);
   await launchApp(memberName, path);
   await screen.findAllByText(expectedText, { exact: false });
   const mapCount = layOutMaps();
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(NativeMapView).length).toBe(mapCount));
+  act(() => setFontScale(2));
+  await screen.findAllByText(expectedText, { exact: false });
   screen.unmount();
 });

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import { createListing } from '@shotline/dev/testing/listingFixtures';
 import { putSite } from '@shotline/dev/testing/siteFixtures';
 import { expect, test } from '../support/fixtures.ts';
+import { visitScenarios } from '../support/scenarios.ts';
 import { SCREEN_PATTERN, setColorScheme, SHARD_INDEXES, visitScreens, waitForContent } from '../support/screens.ts';
 import { lengthenNames } from './longNames.ts';
-import { visitScenarios } from './scenarios.ts';
 
 const VIEWPORTS = [
   { width: 320, height: 640 },

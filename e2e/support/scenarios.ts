@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getSampleId } from '@shotline/dev/seed/context';
 import { loadSampleContent } from '@shotline/dev/seed/index';
-import { fillFields, getButton, getTextbox } from '../support/actions.ts';
-import { expect } from '../support/fixtures.ts';
-import { SCREEN_PATTERN, type PrepareContent, type ScreenFixtures } from '../support/screens.ts';
+import { fillFields, getButton, getTextbox } from './actions.ts';
+import { expect } from './fixtures.ts';
+import { SCREEN_PATTERN, type PrepareContent, type ScreenFixtures } from './screens.ts';
 
 type Step = (page: Page) => Promise<unknown>;
 
