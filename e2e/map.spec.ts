@@ -88,6 +88,8 @@ test('a position is set by the device, a tap and a drag, and a corrected country
   await getButton(page, 'Use my position').click();
   await expect(input).toHaveValue('10.106, 99.812');
   await expect(getButton(page, 'Country: Thailand')).toBeVisible();
+  // The map starts on Malta, so it must have left before its return can be awaited.
+  await expect(getMap(page, 'Thailand')).toBeVisible();
 
   await input.fill('36.011, 14.337');
   await expect(getMap(page, 'Malta')).toBeVisible();

@@ -57,6 +57,7 @@ export function PositionField({ label, hint, markers }: PositionFieldProps): Rea
   }, CAMERA_DEBOUNCE_MS);
 
   function setPositionText(text: string): void {
+    showPosition.cancel();
     void setValues((currentValues) => applyPosition(currentValues, text));
   }
 
