@@ -55,7 +55,8 @@ test('a chat that began on a listing opens from Chats while offline', async ({ s
   const { page, setOnline } = await openDevice({ member: maya, path: listing.path });
   await getButton(page, 'Chat about this item').click();
   const listResponse = page.waitForResponse(
-    async (response) => response.url().endsWith('/conversations') && (await response.text()).includes('slipway'),
+    async (response) =>
+      response.url().endsWith('/conversations') && (await response.text().catch(() => '')).includes('slipway'),
   );
   await sendText(page, 'Meet at the slipway?');
   await listResponse;

@@ -62,7 +62,7 @@ test("likes and comments on a followee's dive, and the feed shows the counts", a
   await expect(page.getByRole('heading', { name: 'Comments (1)' })).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(card, 'Unlike (1)')).toBeVisible();
-  expect(await followee.get(`/dives/${dive.id}/reactions`)).toMatchObject({ likeCount: 1, commentCount: 1 });
+  await expect.poll(() => followee.get(`/dives/${dive.id}/reactions`)).toMatchObject({ likeCount: 1, commentCount: 1 });
 
   await getButton(card, 'Comments (1)').click();
   await expect(getTextbox(page, 'Add a comment')).toHaveValue('');

@@ -156,13 +156,15 @@ test('a restored form keeps the edit and the tag changes that another device mad
   await submitDive(page);
   await expect(getVisibleText(page, 'Edited on two devices')).toBeVisible();
   await expect(getVisibleText(page, /waiting to sync/)).toBeHidden();
-  expect(await fetchLogbook(member)).toMatchObject([
-    {
-      maxDepthM: 21,
-      buddies: [{ user: { id: addedBuddy.id } }],
-      conflict: { versions: [{ notes: 'From the tablet' }] },
-    },
-  ]);
+  await expect
+    .poll(() => fetchLogbook(member))
+    .toMatchObject([
+      {
+        maxDepthM: 21,
+        buddies: [{ user: { id: addedBuddy.id } }],
+        conflict: { versions: [{ notes: 'From the tablet' }] },
+      },
+    ]);
 });
 
 test('Dive detail offers two losing edits in turn', async ({ server, openDevice }) => {

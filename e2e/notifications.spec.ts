@@ -53,6 +53,6 @@ test('every notification type has its text, is marked new on any page, and repor
     await expect(getVisibleText(page, 'No longer here'), targetType).toBeVisible();
     await getButton(page, 'Go back').click();
   }
-  expect(await member.get('/notifications/unread-count')).toEqual({ unreadCount: 0 });
+  await expect.poll(() => member.get('/notifications/unread-count')).toEqual({ unreadCount: 0 });
   await expect(getVisibleText(page, 'New')).toHaveCount(DEFAULT_PAGE_SIZE + 1);
 });

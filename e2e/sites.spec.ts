@@ -15,6 +15,7 @@ import {
   getVisibleText,
   openTab,
   submitEditor,
+  waitForResourceId,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fetchLogbook, REQUIRED_FIGURES, submitDive } from './support/logbook.ts';
@@ -109,7 +110,7 @@ test('three members create, suggest, accept, credit, merge and follow the redire
   await expect(getVisibleText(creatorPage, 'SS Thistlegorm · 60 m')).toBeVisible();
   await getButton(creatorPage, 'Mine is different').click();
   await expect(getVisibleText(creatorPage, 'Added by Ana')).toBeVisible();
-  const sitePath = new URL(creatorPage.url()).pathname;
+  const sitePath = `/sites/${await waitForResourceId(creatorPage, 'sites')}`;
 
   const { page: authorPage } = await openDevice({ member: author, path: sitePath });
   await getButton(authorPage, 'Suggest an edit').click();

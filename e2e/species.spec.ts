@@ -8,6 +8,7 @@ import {
   getVisibleText,
   openTab,
   restartApp,
+  waitForResourceId,
 } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fetchLogbook, getFact, getLink, putDive, REQUIRED_FIGURES, submitDive } from './support/logbook.ts';
@@ -27,7 +28,7 @@ test('a card is found by its scientific name, and its species is logged offline'
   await getLink(page, TURTLE_NAME).click();
   await expect(getFact(page, 'Maximum size: 150 cm')).toBeVisible();
   await expect(getButton(page, 'Edit species')).toBeHidden();
-  const speciesId = page.url().split('/').at(-1);
+  const speciesId = await waitForResourceId(page, 'species');
   await getButton(page, 'Back').click();
 
   setOnline(false);
@@ -60,7 +61,7 @@ test('a moderator adds a card with a credited photo, and its merge moves a sight
   await expect(getVisibleText(page, 'Ana Ribeiro · CC BY 4.0')).toBeVisible();
 
   const diver = await server.createMember();
-  const dive = await putDive(diver, { speciesIds: [page.url().split('/').at(-1)!] });
+  const dive = await putDive(diver, { speciesIds: [await waitForResourceId(page, 'species')] });
   const { page: diverPage } = await openDevice({ member: diver, path: `/dives/${dive.id}` });
   await expect(getLink(diverPage, 'Black sea turtle')).toBeVisible();
 

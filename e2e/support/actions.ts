@@ -30,6 +30,12 @@ export async function restartApp(page: Page, expectedPath: string | RegExp) {
   await page.reload();
 }
 
+/** Waits until the browser's URL is `/<collection>/<id>`, and returns the id. */
+export async function waitForResourceId(page: Page, collection: string) {
+  await expect(page).toHaveURL(new RegExp(`/${collection}/[0-9a-f-]{36}$`));
+  return page.url().split('/').at(-1)!;
+}
+
 /** Presses the editor's `buttonName`, and waits until both the screen and the browser's URL have left the editor. */
 export async function submitEditor(page: Page, buttonName: string) {
   await getButton(page, buttonName).click();
